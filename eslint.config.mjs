@@ -1,0 +1,102 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import unusedImports from 'eslint-plugin-unused-imports';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const forbid = (regex, message) => ({ regex, message });
+
+const network = forbid('^axios$', 'Only relay/ may reach the network.');
+const wholeDateFns = forbid(
+  '^date-fns$',
+  "Import one function ('date-fns/format'): the index loads them all.",
+);
+const sqlInScreens = {
+  ...forbid(
+    '^(drizzle-orm|@/db/(schema|app-database))',
+    'Screens and components reach data through hooks and db/functions.',
+  ),
+  allowTypeImports: true,
+};
+const impureDomain = forbid(
+  '^(react|expo|zustand|drizzle-orm|@/(db|components|hooks|screens|stores|platform)/)',
+  'domain/ imports neither React nor the database.',
+);
+const restrictImports = (...patterns) => ({
+  '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
+});
+
+// A term inside {braces} is a placeholder for fillTerms, so it is allowed.
+const TERM =
+  '(?<![{\\w\\x2f-])([Aa]lters?|[Ss]ystems?|[Ss]witch(es|ed|ing)?|[Ff]ront(s|ed|ing|ers?)?)(?![}\\w\\x2f-])';
+const defaultTerms = [
+  `JSXText[value=/${TERM}/]`,
+  `JSXAttribute[name.name=/^(label|title|aria-label|placeholder)$/] > Literal[value=/${TERM}/]`,
+  `Literal[value=/ /][value=/${TERM}/]`,
+  `TemplateElement[value.raw=/ /][value.raw=/${TERM}/]`,
+].map((selector) => ({
+  selector,
+  message: "Use the user's own term, from useTerms().",
+}));
+
+export default tseslint.config(
+  {
+    ignores: [
+      '**/dist/',
+      '**/.expo/',
+      '**/test-results/',
+      'frontend/{android,ios}/',
+      'frontend/public/sqlite/',
+    ],
+  },
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  {
+    languageOptions: { globals: { ...globals.node, ...globals.browser } },
+    plugins: { 'unused-imports': unusedImports },
+    rules: {
+      '@typescript-eslint/no-unused-vars': 'off',
+      'unused-imports/no-unused-imports': 'error',
+      'unused-imports/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{js,cjs}', '**/*.spec.tsx'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['frontend/src/**'],
+    ignores: ['**/*.spec.*'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      ...restrictImports(network, wholeDateFns),
+      'no-restricted-globals': [
+        'error',
+        ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({
+          name,
+          message: network.message,
+        })),
+      ],
+    },
+  },
+  { files: ['frontend/src/relay/**'], rules: restrictImports(wholeDateFns) },
+  {
+    files: ['frontend/src/domain/**'],
+    ignores: ['**/*.spec.*'],
+    rules: restrictImports(network, wholeDateFns, impureDomain),
+  },
+  {
+    files: ['frontend/src/{screens,components}/**'],
+    ignores: ['**/*.spec.*'],
+    rules: {
+      ...restrictImports(network, wholeDateFns, sqlInScreens),
+      'no-restricted-syntax': ['error', ...defaultTerms],
+    },
+  },
+);
