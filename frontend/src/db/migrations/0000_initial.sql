@@ -1,0 +1,347 @@
+CREATE TABLE `alters` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`name` text NOT NULL,
+	`alias` text,
+	`pronouns` text DEFAULT '' NOT NULL,
+	`color` text DEFAULT '#7e8fb0' NOT NULL,
+	`avatarAssetId` text,
+	`badge` text,
+	`role` text DEFAULT '' NOT NULL,
+	`tags` text NOT NULL,
+	`status` text DEFAULT 'active' NOT NULL,
+	`pinned` integer DEFAULT false NOT NULL,
+	`uiPresetId` text,
+	`privacyLevel` text DEFAULT 'private' NOT NULL,
+	`friendName` text DEFAULT '' NOT NULL,
+	`createdAt` integer NOT NULL,
+	`deletedAt` integer,
+	`description` text,
+	FOREIGN KEY (`avatarAssetId`) REFERENCES `assets`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`uiPresetId`) REFERENCES `ui_presets`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE TABLE `lifecycle_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`alterId` text NOT NULL,
+	`type` text NOT NULL,
+	`relatedAlterIds` text NOT NULL,
+	`date` integer NOT NULL,
+	`note` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `lifecycle_events_by_alter` ON `lifecycle_events` (`alterId`);--> statement-breakpoint
+CREATE TABLE `device_settings` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL,
+	`updatedAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `drafts` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL,
+	`updatedAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `settings` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL,
+	`updatedAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tombstones` (
+	`tableName` text NOT NULL,
+	`key` text NOT NULL,
+	`deletedAt` integer NOT NULL,
+	PRIMARY KEY(`tableName`, `key`)
+);
+--> statement-breakpoint
+CREATE TABLE `ui_presets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`name` text NOT NULL,
+	`theme` text NOT NULL,
+	`accent` text NOT NULL,
+	`textScale` real NOT NULL,
+	`layout` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `asset_images` (
+	`assetId` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`dataUri` text NOT NULL,
+	FOREIGN KEY (`assetId`) REFERENCES `assets`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `assets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`name` text DEFAULT '' NOT NULL,
+	`mime` text NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`tags` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	`thumbnail` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `assets_by_time` ON `assets` (`createdAt`,`id`);--> statement-breakpoint
+CREATE TABLE `channels` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`name` text NOT NULL,
+	`description` text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `chat_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`authorAlterId` text,
+	`body` text NOT NULL,
+	`mentions` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	`channelId` text NOT NULL,
+	FOREIGN KEY (`authorAlterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`channelId`) REFERENCES `channels`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `chat_messages_by_channel` ON `chat_messages` (`channelId`,`createdAt`,`id`);--> statement-breakpoint
+CREATE TABLE `meetings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`date` integer NOT NULL,
+	`attendeeIds` text NOT NULL,
+	`agenda` text NOT NULL,
+	`minutes` text
+);
+--> statement-breakpoint
+CREATE INDEX `meetings_by_time` ON `meetings` (`date`,`id`);--> statement-breakpoint
+CREATE TABLE `poll_votes` (
+	`postId` text NOT NULL,
+	`alterId` text NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`optionIndex` integer NOT NULL,
+	`comment` text DEFAULT '' NOT NULL,
+	PRIMARY KEY(`postId`, `alterId`),
+	FOREIGN KEY (`postId`) REFERENCES `polls`(`postId`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `polls` (
+	`postId` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`options` text NOT NULL,
+	`closesAt` integer,
+	FOREIGN KEY (`postId`) REFERENCES `posts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `posts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`authorAlterId` text,
+	`body` text NOT NULL,
+	`mentions` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	`groupId` text,
+	FOREIGN KEY (`authorAlterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`groupId`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `posts_by_board` ON `posts` (`groupId`,`createdAt`,`id`);--> statement-breakpoint
+CREATE INDEX `posts_by_time` ON `posts` (`createdAt`,`id`);--> statement-breakpoint
+CREATE TABLE `tasks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`title` text NOT NULL,
+	`listName` text DEFAULT '' NOT NULL,
+	`due` integer,
+	`urgency` text DEFAULT 'normal' NOT NULL,
+	`rrule` text,
+	`reminderAt` integer,
+	`done` integer DEFAULT false NOT NULL,
+	`completedAt` integer
+);
+--> statement-breakpoint
+CREATE TABLE `custom_fields` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`alterId` text,
+	`name` text NOT NULL,
+	`type` text NOT NULL,
+	`section` text DEFAULT '' NOT NULL,
+	`position` integer DEFAULT 0 NOT NULL,
+	`choices` text NOT NULL,
+	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `field_values` (
+	`alterId` text NOT NULL,
+	`fieldId` text NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`value` text NOT NULL,
+	PRIMARY KEY(`alterId`, `fieldId`),
+	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`fieldId`) REFERENCES `custom_fields`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `friends` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`code` text NOT NULL,
+	`displayLabel` text NOT NULL,
+	`keyPublic` text,
+	`visibility` text DEFAULT 'basic' NOT NULL,
+	`overrides` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `front_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`alterId` text,
+	`stateId` text,
+	`startAt` integer NOT NULL,
+	`endAt` integer,
+	`isPrimary` integer DEFAULT false NOT NULL,
+	`level` text DEFAULT 'front' NOT NULL,
+	`customStatus` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "ends_after_start" CHECK("endAt" is null or "endAt" >= "startAt"),
+	CONSTRAINT "alter_or_state" CHECK(("alterId" is null) <> ("stateId" is null)),
+	CONSTRAINT "primary_is_an_alter_in_front" CHECK("isPrimary" = 0 or ("alterId" is not null and "level" = 'front'))
+);
+--> statement-breakpoint
+CREATE INDEX `front_sessions_by_start` ON `front_sessions` (`startAt`);--> statement-breakpoint
+CREATE INDEX `front_sessions_by_end` ON `front_sessions` (`endAt`,`startAt`);--> statement-breakpoint
+CREATE INDEX `front_sessions_by_alter` ON `front_sessions` (`alterId`,`startAt`);--> statement-breakpoint
+CREATE UNIQUE INDEX `front_sessions_one_open_primary` ON `front_sessions` (`isPrimary`) WHERE "endAt" is null and "isPrimary" = 1;--> statement-breakpoint
+CREATE TABLE `front_states` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`name` text NOT NULL,
+	`color` text DEFAULT '#7e8fb0' NOT NULL,
+	`description` text DEFAULT '' NOT NULL,
+	`archived` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `switch_logs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`at` integer NOT NULL,
+	`fromAlterIds` text NOT NULL,
+	`toAlterIds` text NOT NULL,
+	`triggered` integer DEFAULT false NOT NULL,
+	`triggerText` text DEFAULT '' NOT NULL,
+	`note` text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `switch_logs_by_time` ON `switch_logs` (`at`,`id`);--> statement-breakpoint
+CREATE TABLE `group_members` (
+	`groupId` text NOT NULL,
+	`alterId` text NOT NULL,
+	`updatedAt` integer NOT NULL,
+	PRIMARY KEY(`groupId`, `alterId`),
+	FOREIGN KEY (`groupId`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `group_members_by_alter` ON `group_members` (`alterId`);--> statement-breakpoint
+CREATE TABLE `groups` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`name` text NOT NULL,
+	`kind` text DEFAULT 'group' NOT NULL,
+	`parentId` text,
+	`color` text DEFAULT '#7e8fb0' NOT NULL,
+	`emoji` text DEFAULT '' NOT NULL,
+	`description` text DEFAULT '' NOT NULL,
+	`privacyLevel` text DEFAULT 'friends' NOT NULL,
+	FOREIGN KEY (`parentId`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE TABLE `journal_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`authorAlterId` text,
+	`title` text DEFAULT '' NOT NULL,
+	`tags` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	`searchText` text DEFAULT '' NOT NULL,
+	`body` text NOT NULL,
+	FOREIGN KEY (`authorAlterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `journal_entries_by_time` ON `journal_entries` (`createdAt`,`id`);--> statement-breakpoint
+CREATE INDEX `journal_entries_by_author` ON `journal_entries` (`authorAlterId`,`createdAt`);--> statement-breakpoint
+CREATE TABLE `map_edges` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`layerId` text NOT NULL,
+	`fromNodeId` text NOT NULL,
+	`toNodeId` text NOT NULL,
+	`label` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`layerId`) REFERENCES `map_layers`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`fromNodeId`) REFERENCES `map_nodes`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`toNodeId`) REFERENCES `map_nodes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `map_edges_by_layer` ON `map_edges` (`layerId`);--> statement-breakpoint
+CREATE TABLE `map_layers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`name` text NOT NULL,
+	`parentLayerId` text,
+	FOREIGN KEY (`parentLayerId`) REFERENCES `map_layers`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE TABLE `map_nodes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`layerId` text NOT NULL,
+	`kind` text NOT NULL,
+	`alterId` text,
+	`assetId` text,
+	`label` text DEFAULT '' NOT NULL,
+	`x` real NOT NULL,
+	`y` real NOT NULL,
+	`linkedLayerId` text,
+	FOREIGN KEY (`layerId`) REFERENCES `map_layers`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`assetId`) REFERENCES `assets`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`linkedLayerId`) REFERENCES `map_layers`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `map_nodes_by_layer` ON `map_nodes` (`layerId`);--> statement-breakpoint
+CREATE INDEX `map_nodes_by_alter` ON `map_nodes` (`alterId`);--> statement-breakpoint
+CREATE TABLE `check_ins` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`at` integer NOT NULL,
+	`frontAlterIds` text NOT NULL,
+	`mood` integer NOT NULL,
+	`note` text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `check_ins_by_time` ON `check_ins` (`at`,`id`);--> statement-breakpoint
+CREATE TABLE `tracker_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`itemId` text NOT NULL,
+	`alterId` text,
+	`at` integer NOT NULL,
+	`intensity` integer,
+	`note` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `tracker_entries_by_time` ON `tracker_entries` (`at`,`id`);--> statement-breakpoint
+CREATE INDEX `tracker_entries_by_alter` ON `tracker_entries` (`alterId`,`at`);--> statement-breakpoint
+CREATE TABLE `tracker_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`kind` text NOT NULL,
+	`name` text NOT NULL,
+	`distressing` integer DEFAULT false NOT NULL,
+	`archived` integer DEFAULT false NOT NULL
+);

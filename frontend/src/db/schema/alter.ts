@@ -1,0 +1,74 @@
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { DEFAULT_ALTER_COLOR } from '@/domain/color';
+import { PRIVACY_LEVELS } from '@/domain/privacy';
+import { badgeSchema } from '@/domain/schemas/look';
+import { richTextSchema } from '@/domain/schemas/rich-text';
+import { uiPresets } from './app';
+import { assets } from './asset';
+import {
+  flag,
+  instant,
+  instantNow,
+  json,
+  plainText,
+  recordColumns,
+  stringList,
+} from './columns';
+
+/** A member of the system. After deletion the row stays, so kept history shows a former member. */
+export const alters = sqliteTable('alters', {
+  ...recordColumns(),
+  name: text().notNull(),
+  alias: text(),
+  pronouns: plainText(),
+  color: text().notNull().default(DEFAULT_ALTER_COLOR),
+  avatarAssetId: text().references(() => assets.id, { onDelete: 'set null' }),
+  badge: json(() => badgeSchema),
+  role: plainText(),
+  tags: stringList(),
+  status: text({ enum: ['active', 'dormant', 'fused', 'archived'] })
+    .notNull()
+    .default('active'),
+  pinned: flag(),
+  uiPresetId: text().references(() => uiPresets.id, { onDelete: 'set null' }),
+  privacyLevel: text({ enum: PRIVACY_LEVELS }).notNull().default('private'),
+  /** Shown to friends in place of the name. */
+  friendName: plainText(),
+  createdAt: instantNow(),
+  deletedAt: instant(),
+  description: json(() => richTextSchema),
+});
+export type Alter = typeof alters.$inferSelect;
+export type NewAlter = typeof alters.$inferInsert;
+
+/** For a record that is nothing without its alter. */
+export const ownerAlterId = () =>
+  text().references(() => alters.id, { onDelete: 'cascade' });
+
+/** For a record that can do without an alter. */
+export const optionalAlterId = () =>
+  text().references(() => alters.id, { onDelete: 'set null' });
+
+/** A turn in an alter's life. Their status follows these. */
+export const lifecycleEvents = sqliteTable(
+  'lifecycle_events',
+  {
+    ...recordColumns(),
+    alterId: ownerAlterId().notNull(),
+    type: text({
+      enum: [
+        'new_presence',
+        'emergence',
+        'split',
+        'fusion',
+        'dormancy',
+        'reactivation',
+      ],
+    }).notNull(),
+    relatedAlterIds: stringList(),
+    date: instant().notNull(),
+    note: plainText(),
+  },
+  (table) => [index('lifecycle_events_by_alter').on(table.alterId)],
+);
+export type LifecycleEvent = typeof lifecycleEvents.$inferSelect;

@@ -1,0 +1,36 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import {
+  instantNow,
+  plainText,
+  recordColumns,
+  stringList,
+  updatedAt,
+} from './columns';
+
+/** An image in the library. It lives in the database, so encryption and backup cover it. */
+export const assets = sqliteTable(
+  'assets',
+  {
+    ...recordColumns(),
+    name: plainText(),
+    mime: text().notNull(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    tags: stringList(),
+    createdAt: instantNow(),
+    /** A data: URI. */
+    thumbnail: text().notNull(),
+  },
+  (table) => [index('assets_by_time').on(table.createdAt, table.id)],
+);
+export type Asset = typeof assets.$inferSelect;
+
+/** An asset at full size, kept apart so that lists never read it. */
+export const assetImages = sqliteTable('asset_images', {
+  assetId: text()
+    .primaryKey()
+    .references(() => assets.id, { onDelete: 'cascade' }),
+  updatedAt: updatedAt(),
+  /** A data: URI. */
+  dataUri: text().notNull(),
+});

@@ -1,0 +1,106 @@
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
+import { agendaSchema } from '@/domain/schemas/meeting';
+import { richTextSchema } from '@/domain/schemas/rich-text';
+import { optionalAlterId, ownerAlterId } from './alter';
+import {
+  instant,
+  instantNow,
+  json,
+  plainText,
+  recordColumns,
+  stringList,
+  updatedAt,
+} from './columns';
+import { groups } from './group';
+
+const messageColumns = () => ({
+  ...recordColumns(),
+  authorAlterId: optionalAlterId(),
+  /** Plain text, in which `<@id>` mentions an alter, so a rename breaks nothing. */
+  body: text().notNull(),
+  mentions: stringList(),
+  createdAt: instantNow(),
+});
+
+/** A post on a group's board or, with no `groupId`, on the system's. */
+export const posts = sqliteTable(
+  'posts',
+  {
+    ...messageColumns(),
+    groupId: text().references(() => groups.id, { onDelete: 'set null' }),
+  },
+  (table) => [
+    index('posts_by_board').on(table.groupId, table.createdAt, table.id),
+    index('posts_by_time').on(table.createdAt, table.id),
+  ],
+);
+export type Post = typeof posts.$inferSelect;
+
+/** A question attached to a post. */
+export const polls = sqliteTable('polls', {
+  postId: text()
+    .primaryKey()
+    .references(() => posts.id, { onDelete: 'cascade' }),
+  updatedAt: updatedAt(),
+  options: stringList(),
+  closesAt: instant(),
+});
+
+/** One vote for each alter. */
+export const pollVotes = sqliteTable(
+  'poll_votes',
+  {
+    postId: text()
+      .notNull()
+      .references(() => polls.postId, { onDelete: 'cascade' }),
+    alterId: ownerAlterId().notNull(),
+    updatedAt: updatedAt(),
+    optionIndex: integer().notNull(),
+    comment: plainText(),
+  },
+  (table) => [primaryKey({ columns: [table.postId, table.alterId] })],
+);
+
+/** A chat channel. */
+export const channels = sqliteTable('channels', {
+  ...recordColumns(),
+  name: text().notNull(),
+  description: plainText(),
+});
+
+/** A message in a channel. */
+export const chatMessages = sqliteTable(
+  'chat_messages',
+  {
+    ...messageColumns(),
+    channelId: text()
+      .notNull()
+      .references(() => channels.id, { onDelete: 'cascade' }),
+  },
+  (table) => [
+    index('chat_messages_by_channel').on(
+      table.channelId,
+      table.createdAt,
+      table.id,
+    ),
+  ],
+);
+
+/** A guided meeting. It has minutes once it is finished. */
+export const meetings = sqliteTable(
+  'meetings',
+  {
+    ...recordColumns(),
+    date: instantNow(),
+    attendeeIds: stringList(),
+    agenda: json(() => agendaSchema).notNull(),
+    minutes: json(() => richTextSchema),
+  },
+  (table) => [index('meetings_by_time').on(table.date, table.id)],
+);

@@ -1,0 +1,47 @@
+import {
+  customType,
+  integer,
+  text,
+  type SQLiteTable,
+} from 'drizzle-orm/sqlite-core';
+import type { ZodType } from 'zod';
+import { now } from '@/domain/clock';
+import { newId } from '@/domain/id';
+import { stringListSchema } from '@/domain/schemas/common';
+
+/** UTC milliseconds. */
+export const instant = () => integer();
+export const instantNow = () => instant().notNull().$defaultFn(now);
+export const flag = () => integer({ mode: 'boolean' }).notNull().default(false);
+export const plainText = () => text().notNull().default('');
+
+/** A merge keeps the newer edit, so every table in a backup has this. */
+export const updatedAt = () => instantNow().$onUpdateFn(now);
+
+export const recordColumns = () => ({
+  id: text().primaryKey().$defaultFn(newId),
+  updatedAt: updatedAt(),
+});
+
+export type JsonColumnConfig = { schema: () => ZodType };
+
+/** A JSON column. A restore checks values against its schema, found at `column.config.fieldConfig`. */
+export const json = <Value>(schema: () => ZodType<Value>) =>
+  customType<{ data: Value; driverData: string; config: JsonColumnConfig }>({
+    dataType: () => 'text',
+    toDriver: (value) => JSON.stringify(value),
+    fromDriver: (stored) => JSON.parse(stored) as Value,
+  })({ schema });
+
+export const stringList = () =>
+  json(() => stringListSchema)
+    .notNull()
+    .$defaultFn(() => []);
+
+export const deviceTables = new Set<SQLiteTable>();
+
+/** Marks a table that backups, merges and undo leave alone. */
+export function deviceOnly<Table extends SQLiteTable>(table: Table): Table {
+  deviceTables.add(table);
+  return table;
+}

@@ -1,0 +1,30 @@
+import { index, sqliteTable } from 'drizzle-orm/sqlite-core';
+import { richTextSchema } from '@/domain/schemas/rich-text';
+import { optionalAlterId } from './alter';
+import {
+  instantNow,
+  json,
+  plainText,
+  recordColumns,
+  stringList,
+} from './columns';
+
+/** A free-written entry, or the answer to a prompt. */
+export const journalEntries = sqliteTable(
+  'journal_entries',
+  {
+    ...recordColumns(),
+    authorAlterId: optionalAlterId(),
+    title: plainText(),
+    tags: stringList(),
+    createdAt: instantNow(),
+    /** Title and body as folded plain text. */
+    searchText: plainText(),
+    body: json(() => richTextSchema).notNull(),
+  },
+  (table) => [
+    index('journal_entries_by_time').on(table.createdAt, table.id),
+    index('journal_entries_by_author').on(table.authorAlterId, table.createdAt),
+  ],
+);
+export type JournalEntry = typeof journalEntries.$inferSelect;

@@ -1,0 +1,64 @@
+import {
+  index,
+  real,
+  sqliteTable,
+  text,
+  type AnySQLiteColumn,
+} from 'drizzle-orm/sqlite-core';
+import { ownerAlterId } from './alter';
+import { assets } from './asset';
+import { plainText, recordColumns } from './columns';
+
+/** One canvas of the inner world. */
+export const mapLayers = sqliteTable('map_layers', {
+  ...recordColumns(),
+  name: text().notNull(),
+  parentLayerId: text().references((): AnySQLiteColumn => mapLayers.id, {
+    onDelete: 'set null',
+  }),
+});
+
+const layerId = () =>
+  text()
+    .notNull()
+    .references(() => mapLayers.id, { onDelete: 'cascade' });
+
+/** An alter, a location or an image, placed on a layer. */
+export const mapNodes = sqliteTable(
+  'map_nodes',
+  {
+    ...recordColumns(),
+    layerId: layerId(),
+    kind: text({ enum: ['alter', 'location', 'image'] }).notNull(),
+    alterId: ownerAlterId(),
+    assetId: text().references(() => assets.id, { onDelete: 'set null' }),
+    label: plainText(),
+    x: real().notNull(),
+    y: real().notNull(),
+    linkedLayerId: text().references(() => mapLayers.id, {
+      onDelete: 'set null',
+    }),
+  },
+  (table) => [
+    index('map_nodes_by_layer').on(table.layerId),
+    index('map_nodes_by_alter').on(table.alterId),
+  ],
+);
+
+const nodeId = () =>
+  text()
+    .notNull()
+    .references(() => mapNodes.id, { onDelete: 'cascade' });
+
+/** A labelled relationship between two nodes. */
+export const mapEdges = sqliteTable(
+  'map_edges',
+  {
+    ...recordColumns(),
+    layerId: layerId(),
+    fromNodeId: nodeId(),
+    toNodeId: nodeId(),
+    label: plainText(),
+  },
+  (table) => [index('map_edges_by_layer').on(table.layerId)],
+);

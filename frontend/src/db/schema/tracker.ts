@@ -1,0 +1,48 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { optionalAlterId } from './alter';
+import { flag, instant, plainText, recordColumns, stringList } from './columns';
+
+/** The user's own things to track. Built-in ones are content, not rows. */
+export const trackerItems = sqliteTable('tracker_items', {
+  ...recordColumns(),
+  kind: text({
+    enum: ['emotion', 'symptom', 'trigger', 'habit', 'activity'],
+  }).notNull(),
+  name: text().notNull(),
+  distressing: flag(),
+  archived: flag(),
+});
+
+/** One logging of an item. */
+export const trackerEntries = sqliteTable(
+  'tracker_entries',
+  {
+    ...recordColumns(),
+    /** A built-in item's id or one from `tracker_items`. */
+    itemId: text().notNull(),
+    alterId: optionalAlterId(),
+    at: instant().notNull(),
+    /** 0 to 10. */
+    intensity: integer(),
+    note: plainText(),
+  },
+  (table) => [
+    index('tracker_entries_by_time').on(table.at, table.id),
+    index('tracker_entries_by_alter').on(table.alterId, table.at),
+  ],
+);
+export type TrackerEntry = typeof trackerEntries.$inferSelect;
+
+/** A mood from 1 to 5, with who was in front. */
+export const checkIns = sqliteTable(
+  'check_ins',
+  {
+    ...recordColumns(),
+    at: instant().notNull(),
+    frontAlterIds: stringList(),
+    mood: integer().notNull(),
+    note: plainText(),
+  },
+  (table) => [index('check_ins_by_time').on(table.at, table.id)],
+);
+export type CheckIn = typeof checkIns.$inferSelect;

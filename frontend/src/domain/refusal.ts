@@ -1,0 +1,7 @@
+/**
+ * An act that the app declines, with a reason written for the user.
+ * The reason may hold term placeholders such as {alter}.
+ */
+export class Refusal extends Error {
+  override name = 'Refusal';
+}

@@ -1,0 +1,6 @@
+import { z } from 'zod';
+import { setting } from './define';
+
+export const altersSettings = {
+  showHiddenAlters: setting('data', () => z.boolean(), false),
+};

@@ -1,0 +1,68 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { MINUTE, now } from './clock';
+
+/** Instants from `from` up to, but not including, `to`. */
+export type TimeRange = { from: number; to: number };
+
+/** The whole local days that hold these two instants, and all between. */
+export const wholeDays = (first: number, last = first): TimeRange => ({
+  from: startOfDay(first).getTime(),
+  to: addDays(startOfDay(last), 1).getTime(),
+});
+
+/** "45 min", "3 h 5 min", "2 d 4 h". */
+export function formatDuration(milliseconds: number): string {
+  const minutes = Math.max(0, Math.floor(milliseconds / MINUTE));
+  const hours = Math.floor(minutes / 60);
+  const join = (large: string, small: number, unit: string) =>
+    small ? `${large} ${small} ${unit}` : large;
+  if (hours < 1) return `${minutes} min`;
+  if (hours < 48) return join(`${hours} h`, minutes % 60, 'min');
+  return join(`${Math.floor(hours / 24).toLocaleString()} d`, hours % 24, 'h');
+}
+
+/** Making a formatter is slow, so each is kept until the zone's offset changes. */
+function formatter(options: Intl.DateTimeFormatOptions) {
+  let cached: { offset: number; format: Intl.DateTimeFormat } | undefined;
+  return (at: number): string => {
+    const offset = new Date().getTimezoneOffset();
+    if (cached?.offset !== offset) {
+      cached = { offset, format: new Intl.DateTimeFormat(undefined, options) };
+    }
+    return cached.format.format(at);
+  };
+}
+
+export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
+export const formatDate = formatter({
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
+const formatWeekday = formatter({
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+});
+
+const NEAR_DAYS: Record<number, string> = {
+  [-1]: 'Yesterday',
+  0: 'Today',
+  1: 'Tomorrow',
+};
+
+/** "Today", "Tue 3 Mar", or a full date in another year. */
+export function formatDay(at: number): string {
+  const today = now();
+  const isThisYear =
+    new Date(at).getFullYear() === new Date(today).getFullYear();
+  return (
+    NEAR_DAYS[differenceInCalendarDays(at, today)] ??
+    (isThisYear ? formatWeekday(at) : formatDate(at))
+  );
+}
+
+export const formatMoment = (at: number): string =>
+  `${formatDay(at)}, ${formatTime(at)}`;

@@ -1,0 +1,2 @@
+// The same cases on every run. Set SEED to explore others.
+require('fast-check').configureGlobal({ seed: Number(process.env.SEED ?? 1) });
