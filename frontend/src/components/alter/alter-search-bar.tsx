@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { AlterSearch } from '@/hooks/use-alter-search';
+import { useTerms } from '@/stores/settings';
+import { IconButton } from '../button';
+import { ToggleRow } from '../row';
+import { Select } from '../select';
+import { SearchField } from '../text-field';
+
+export function AlterSearchBar({ search }: { search: AlterSearch }) {
+  const t = useTerms();
+  const [isOpen, setOpen] = useState(false);
+  const isFiltered = search.groupId !== null || search.showHidden;
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1">
+          <SearchField
+            label={`Search ${t.alters}`}
+            value={search.query}
+            onChange={search.setQuery}
+          />
+        </View>
+        <IconButton
+          icon={isFiltered ? 'funnel' : 'funnel-outline'}
+          tone={isFiltered ? 'accent-ink' : 'ink'}
+          label={isFiltered ? 'Filters, on' : 'Filters'}
+          aria-expanded={isOpen}
+          onPress={() => setOpen(!isOpen)}
+        />
+      </View>
+      {isOpen && search.groups.length > 0 && (
+        <Select
+          label="Group"
+          hideLabel
+          value={search.groupId}
+          onChange={search.setGroupId}
+          options={[
+            { value: null, label: 'All groups' },
+            ...search.groups.map(({ id, name }) => ({
+              value: id,
+              label: name,
+            })),
+          ]}
+        />
+      )}
+      {isOpen && (
+        <ToggleRow
+          card
+          title="Show dormant, fused and archived"
+          value={search.showHidden}
+          onChange={search.setShowHidden}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { useIsCompact } from '@/stores/appearance';
+import { Text } from './text';
+
+/** `flush` drops the padding, for a card of rows. */
+export function Card({
+  flush,
+  className = '',
+  ...props
+}: ViewProps & { flush?: boolean }) {
+  const padding = useIsCompact() ? 'gap-2 p-3' : 'gap-3 p-4';
+  return (
+    <View
+      {...props}
+      className={`rounded-2xl bg-surface ${flush ? 'overflow-hidden' : padding} ${className}`}
+    />
+  );
+}
+
+type SectionProps = { title: string; action?: ReactNode; children: ReactNode };
+
+export function Section({ title, action, children }: SectionProps) {
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center justify-between gap-2 pl-1">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="label"
+          tone="muted"
+          bold
+          className="shrink"
+        >
+          {title}
+        </Text>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}

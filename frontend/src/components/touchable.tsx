@@ -1,0 +1,44 @@
+import { useRef } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+import { showError } from '@/stores/overlays';
+
+export type TouchableProps = Omit<PressableProps, 'onPress'> & {
+  /** While a returned promise is pending, more presses are ignored. If it rejects, the error is shown. */
+  onPress?: () => unknown;
+  /** Shrinks a little under the finger. Must not change after the first render. */
+  springs?: boolean;
+};
+
+/** The base of everything that can be tapped. */
+export function Touchable({
+  onPress,
+  springs,
+  className = '',
+  ...props
+}: TouchableProps) {
+  const isBusy = useRef(false);
+
+  async function press() {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    try {
+      await onPress?.();
+    } catch (error) {
+      showError(error);
+    } finally {
+      isBusy.current = false;
+    }
+  }
+
+  const feedback = springs
+    ? 'scale-100 transition-transform active:scale-95'
+    : '';
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      onPress={press}
+      className={`${props.disabled ? 'opacity-40' : ''} active:opacity-70 ${feedback} ${className}`}
+    />
+  );
+}

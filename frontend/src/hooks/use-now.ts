@@ -1,0 +1,17 @@
+import { useEffect, useReducer } from 'react';
+import { AppState } from 'react-native';
+import { now } from '@/domain/clock';
+
+/** The time, rendering again at each interval and on return to the foreground. Not for a query's input. */
+export function useNow(intervalMs = 20_000): number {
+  const [, tick] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(tick, intervalMs);
+    const subscription = AppState.addEventListener('change', tick);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [intervalMs]);
+  return now();
+}

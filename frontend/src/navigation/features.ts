@@ -1,0 +1,75 @@
+import type { ComponentType } from 'react';
+import { altersFeature, type AltersRoutes } from '@/screens/alters/feature';
+import { boardsFeature, type BoardsRoutes } from '@/screens/boards/feature';
+import { friendsFeature, type FriendsRoutes } from '@/screens/friends/feature';
+import { frontFeature, type FrontRoutes } from '@/screens/front/feature';
+import { homeFeature, type HomeRoutes } from '@/screens/home/feature';
+import {
+  insightsFeature,
+  type InsightsRoutes,
+} from '@/screens/insights/feature';
+import { journalFeature, type JournalRoutes } from '@/screens/journal/feature';
+import { mapFeature, type MapRoutes } from '@/screens/map/feature';
+import { profileFeature, type ProfileRoutes } from '@/screens/profile/feature';
+import {
+  relationshipsFeature,
+  type RelationshipsRoutes,
+} from '@/screens/relationships/feature';
+import {
+  settingsFeature,
+  type SettingsRoutes,
+} from '@/screens/settings/feature';
+import { supportFeature, type SupportRoutes } from '@/screens/support/feature';
+import { tasksFeature, type TasksRoutes } from '@/screens/tasks/feature';
+import {
+  trackersFeature,
+  type TrackersRoutes,
+} from '@/screens/trackers/feature';
+import {
+  transferFeature,
+  type TransferRoutes,
+} from '@/screens/transfer/feature';
+import type { Feature } from './feature';
+
+/** Every route with its params, which are strings so that a link can carry them. */
+export type Routes = AltersRoutes &
+  BoardsRoutes &
+  FriendsRoutes &
+  FrontRoutes &
+  HomeRoutes &
+  InsightsRoutes &
+  JournalRoutes &
+  MapRoutes &
+  ProfileRoutes &
+  RelationshipsRoutes &
+  SettingsRoutes &
+  SupportRoutes &
+  TasksRoutes &
+  TrackersRoutes &
+  TransferRoutes;
+
+export type RouteName = keyof Routes;
+
+export const FEATURES: Feature[] = [
+  altersFeature,
+  boardsFeature,
+  friendsFeature,
+  frontFeature,
+  homeFeature,
+  insightsFeature,
+  journalFeature,
+  mapFeature,
+  profileFeature,
+  relationshipsFeature,
+  settingsFeature,
+  supportFeature,
+  tasksFeature,
+  trackersFeature,
+  transferFeature,
+];
+
+export const SCREENS = new Map(
+  FEATURES.flatMap(({ screens }) =>
+    Object.entries(screens as Record<string, () => ComponentType>),
+  ),
+);

@@ -1,0 +1,93 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createElement, memo, useMemo } from 'react';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+import { ErrorBoundary } from '@/components/error-boundary';
+import { refreshQueriesInView } from '@/hooks/query-client';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { useLayout } from '@/stores/appearance';
+import { useTheme } from '@/styles/theme';
+import { FeatureServices } from './feature-services';
+import { SCREENS } from './features';
+import { linking } from './linking';
+import { navigationRef, showFirstScreen, TABS_ROUTE } from './navigate';
+import { TabBar } from './tab-bar';
+
+// On the web too, so that a hidden tab is out of the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const RouteScreen = memo(function RouteScreen({
+  route,
+}: {
+  route: { name: string; params?: object };
+}) {
+  const screen = SCREENS.get(route.name)?.();
+  // A screen that is given other params starts afresh, so that no state crosses between records.
+  return (
+    <ErrorBoundary key={JSON.stringify(route.params)}>
+      {screen && createElement(screen, route.params)}
+    </ErrorBoundary>
+  );
+});
+
+function Tabs() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      {[...useLayout().tabs, 'More'].map((name) => (
+        <Tab.Screen key={name} name={name} component={RouteScreen} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator() {
+  const { scheme, colors } = useTheme();
+  const isStill = useReducedMotion();
+  const theme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return {
+      ...base,
+      colors: { ...base.colors, background: colors.background },
+    };
+  }, [scheme, colors]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={showFirstScreen}
+      onStateChange={refreshQueriesInView}
+    >
+      <Stack.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: isStill
+            ? 'none'
+            : route.name === 'FrontPanel'
+              ? 'slide_from_bottom'
+              : 'default',
+        })}
+      >
+        <Stack.Screen name={TABS_ROUTE} component={Tabs} />
+        {[...SCREENS.keys()].map((name) => (
+          <Stack.Screen key={name} name={name} component={RouteScreen} />
+        ))}
+      </Stack.Navigator>
+      <FeatureServices />
+    </NavigationContainer>
+  );
+}

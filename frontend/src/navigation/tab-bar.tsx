@@ -1,0 +1,63 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Text, View } from 'react-native';
+import { Icon, type IconName } from '@/components/icon';
+import { Touchable } from '@/components/touchable';
+import { fillTerms } from '@/domain/terms';
+import { useTerms } from '@/stores/settings';
+import { useTheme } from '@/styles/theme';
+import { DESTINATIONS, type DestinationName } from './destinations';
+
+// Five labels share one line, so they grow less than other text.
+const MAX_LABEL_SCALE = 1.15;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const t = useTerms();
+  const { colors, textScale } = useTheme();
+  return (
+    <View
+      role="navigation"
+      className="bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <View role="tablist" className="w-full max-w-column flex-row self-center">
+        {state.routes.map(({ key, name }, index) => {
+          const { label, icon } = DESTINATIONS[name as DestinationName];
+          const isActive = index === state.index;
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={fillTerms(label, t)}
+              aria-selected={isActive}
+              onPress={() => navigation.navigate(name)}
+              className="min-h-16 flex-1 items-center justify-center gap-0.5 py-1.5"
+            >
+              <View
+                className={`h-8 w-14 items-center justify-center rounded-full ${isActive ? 'bg-accent' : ''}`}
+              >
+                <Icon
+                  name={
+                    isActive ? (icon.replace('-outline', '') as IconName) : icon
+                  }
+                  tone={isActive ? 'on-accent' : 'ink'}
+                />
+              </View>
+              <Text
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                style={{
+                  color: colors.ink,
+                  fontSize: 12 * Math.min(textScale, MAX_LABEL_SCALE),
+                  fontWeight: isActive ? '600' : '400',
+                  maxWidth: '100%',
+                }}
+              >
+                {fillTerms(label, t)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Card, Section } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { DISCLAIMER } from '@/content/disclaimer';
+import { changeSettings } from '@/hooks/write';
+import { openFirst } from '@/navigation/navigate';
+import { AppearanceFields } from '@/screens/settings/appearance-fields';
+import { TermsFields } from '@/screens/settings/terms-fields';
+import { useSetting, useTerms } from '@/stores/settings';
+
+const STEPS = ['Welcome', 'Make it yours', 'Ready'];
+
+export function FirstRunScreen() {
+  const t = useTerms();
+  const appearance = useSetting('appearance');
+  const [step, setStep] = useState(0);
+  const finish = () => changeSettings({ firstRunDone: true });
+  const frame = {
+    title: STEPS[step] ?? '',
+    onBack: step > 0 ? () => setStep(step - 1) : undefined,
+    footer: <Button label="Continue" onPress={() => setStep(step + 1)} />,
+  };
+
+  if (step === 0) {
+    return (
+      <Screen key={step} {...frame}>
+        <View className="gap-2 pt-2">
+          <Text variant="display">A private place for all of you</Text>
+          <Text tone="muted">
+            There is no account. What you write stays on this device.
+          </Text>
+        </View>
+        <Section title="Which words do you use? You can change them later.">
+          <TermsFields />
+        </Section>
+      </Screen>
+    );
+  }
+
+  if (step === 1) {
+    return (
+      <Screen key={step} {...frame}>
+        <AppearanceFields
+          value={appearance}
+          onChange={(next) => changeSettings({ appearance: next })}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      key={step}
+      {...frame}
+      footer={
+        <>
+          <Button label="Start empty" onPress={finish} />
+          <Button
+            label="Import"
+            variant="tonal"
+            onPress={() => {
+              openFirst('Import');
+              return finish();
+            }}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        icon="sparkles-outline"
+        title={`Start fresh, or bring your ${t.system} along`}
+        message="Import reads a backup of this app, or an export from Simply Plural, PluralKit, Octocon, Tupperbox, Ampersand or PluralPort."
+      />
+      <Card>
+        <Text variant="label" tone="muted">
+          {DISCLAIMER}
+        </Text>
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import type { Feature } from '@/navigation/feature';
+
+export type FriendsRoutes = {
+  Friends: undefined;
+};
+
+export const friendsFeature: Feature<FriendsRoutes> = {
+  screens: {},
+};

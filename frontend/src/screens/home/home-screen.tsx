@@ -1,0 +1,43 @@
+import { createElement } from 'react';
+import { IconButton } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { FEATURES } from '@/navigation/features';
+import { go } from '@/navigation/navigate';
+import { FrontCard } from '@/screens/front/front-card';
+import { useLayout } from '@/stores/appearance';
+import { useSetting } from '@/stores/settings';
+
+export function HomeScreen() {
+  const { homeCards } = useLayout();
+  return (
+    <Screen
+      title={useSetting('systemName') || 'Home'}
+      actions={
+        <IconButton
+          icon="leaf-outline"
+          tone="accent-ink"
+          label="Quick Support"
+          onPress={() => go('Support')}
+        />
+      }
+      menu={[
+        {
+          label: 'Settings',
+          icon: 'settings-outline',
+          onPress: () => go('Settings'),
+        },
+      ]}
+    >
+      <FrontCard />
+      {FEATURES.map(
+        ({ homeNotice }, key) =>
+          homeNotice && createElement(homeNotice(), { key }),
+      )}
+      {homeCards.map((key) => {
+        const card = FEATURES.find((feature) => feature.homeCards?.[key])
+          ?.homeCards?.[key];
+        return card && createElement(card(), { key });
+      })}
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import type { Feature } from '@/navigation/feature';
+
+export type SupportRoutes = {
+  Support: undefined;
+  Learn: undefined;
+};
+
+export const supportFeature: Feature<SupportRoutes> = {
+  screens: {},
+};

@@ -1,0 +1,9 @@
+import type { Feature } from '@/navigation/feature';
+
+export type TrackersRoutes = {
+  Trackers: undefined;
+};
+
+export const trackersFeature: Feature<TrackersRoutes> = {
+  screens: {},
+};

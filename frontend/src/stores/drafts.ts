@@ -1,0 +1,46 @@
+import { appDatabase } from '@/db/app-database';
+import { readDrafts, saveDraft } from '@/db/functions/draft';
+import { showError } from './overlays';
+
+const SAVE_DELAY_MS = 250;
+
+let drafts = new Map<string, unknown>();
+const unsaved = new Set<string>();
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export async function loadDrafts(): Promise<void> {
+  drafts = await appDatabase().read(readDrafts);
+}
+
+export const forgetDrafts = (): void => drafts.clear();
+
+export const draftOf = <Value>(key: string): Value | undefined =>
+  drafts.get(key) as Value | undefined;
+
+export async function flushDrafts(): Promise<void> {
+  clearTimeout(timer);
+  timer = undefined;
+  const changes = [...unsaved].map((key) => ({ key, draft: drafts.get(key) }));
+  unsaved.clear();
+  if (changes.length === 0) return;
+  try {
+    await appDatabase().write(async (db) => {
+      for (const change of changes) await saveDraft(db, change);
+    });
+  } catch (error) {
+    for (const { key } of changes) unsaved.add(key);
+    showError(error, 'Your draft could not be saved.');
+  }
+}
+
+export function keepDraft(key: string, draft: unknown): void {
+  drafts.set(key, draft);
+  unsaved.add(key);
+  timer ??= setTimeout(flushDrafts, SAVE_DELAY_MS);
+}
+
+export function discardDraft(key: string): void {
+  if (!drafts.delete(key)) return;
+  unsaved.add(key);
+  void flushDrafts();
+}
