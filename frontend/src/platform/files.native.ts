@@ -1,0 +1,54 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { newId } from '@/domain/id';
+import type {
+  FileLabel,
+  FileWriter,
+  PickedFile,
+  ReadableFile,
+} from './file-types';
+
+const readable = (file: File): ReadableFile => ({
+  size: file.size,
+  async read(offset, length) {
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return await handle.readBytes(Math.min(length, file.size - offset));
+    } finally {
+      handle.close();
+    }
+  },
+});
+
+function remove(file: File) {
+  if (file.exists) file.delete();
+}
+
+/** Null if the user picked nothing. Any type is allowed, since files are known by their content. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync()).assets?.[0];
+  if (!asset) return null;
+  const file = new File(asset.uri);
+  return { ...readable(file), name: asset.name, discard: () => remove(file) };
+}
+
+/**
+ * Starts a file for the user to keep. It stays until the next sweep of the cache,
+ * because the receiving app may still be reading when the share sheet closes.
+ */
+export function createFile({ name, mime }: FileLabel): FileWriter {
+  const folder = new Directory(Paths.cache, 'exports', newId());
+  folder.create({ intermediates: true });
+  const file = new File(folder, name);
+  file.create();
+  return {
+    append: (text) => file.write(text, { append: true }),
+    finish: () => ({
+      ...readable(file),
+      offer: () => shareAsync(file.uri, { mimeType: mime }),
+    }),
+    discard: () => remove(file),
+  };
+}
