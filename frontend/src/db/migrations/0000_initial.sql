@@ -287,6 +287,8 @@ CREATE TABLE `map_edges` (
 );
 --> statement-breakpoint
 CREATE INDEX `map_edges_by_layer` ON `map_edges` (`layerId`);--> statement-breakpoint
+CREATE INDEX `map_edges_by_source` ON `map_edges` (`fromNodeId`);--> statement-breakpoint
+CREATE INDEX `map_edges_by_target` ON `map_edges` (`toNodeId`);--> statement-breakpoint
 CREATE TABLE `map_layers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

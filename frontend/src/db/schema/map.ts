@@ -60,5 +60,9 @@ export const mapEdges = sqliteTable(
     toNodeId: nodeId(),
     label: plainText(),
   },
-  (table) => [index('map_edges_by_layer').on(table.layerId)],
+  (table) => [
+    index('map_edges_by_layer').on(table.layerId),
+    index('map_edges_by_source').on(table.fromNodeId),
+    index('map_edges_by_target').on(table.toNodeId),
+  ],
 );

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Loaded } from '@/components/loaded';
+import { Segmented } from '@/components/segmented';
+import { now } from '@/domain/clock';
+import { rangeOf, type Preset } from '@/domain/insights/period';
+import { AlterBreakdown } from './alter-breakdown';
+import { useFrontTime } from './use-front-time';
+
+const RANGES = [
+  { value: 'week', label: '7 days' },
+  { value: 'month', label: '30 days' },
+  { value: 'all', label: 'All time' },
+] as const;
+
+/** An alter's front figures, for their profile. */
+export function AlterFigures({ alterId }: { alterId: string }) {
+  const [preset, setPreset] = useState<Preset>('month');
+  const query = useFrontTime(rangeOf(preset, now()));
+  return (
+    <View className="gap-4">
+      <Segmented<Preset>
+        label="Range"
+        options={RANGES}
+        value={preset}
+        onChange={setPreset}
+      />
+      <Loaded query={query}>
+        {(figures) => <AlterBreakdown alterId={alterId} figures={figures} />}
+      </Loaded>
+    </View>
+  );
+}
