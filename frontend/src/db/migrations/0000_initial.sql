@@ -84,6 +84,7 @@ CREATE TABLE `assets` (
 	`height` integer NOT NULL,
 	`tags` text NOT NULL,
 	`createdAt` integer NOT NULL,
+	`searchText` text DEFAULT '' NOT NULL,
 	`thumbnail` text NOT NULL
 );
 --> statement-breakpoint

@@ -18,6 +18,8 @@ export const assets = sqliteTable(
     height: integer().notNull(),
     tags: stringList(),
     createdAt: instantNow(),
+    /** Name and tags as folded text. */
+    searchText: plainText(),
     /** A data: URI. */
     thumbnail: text().notNull(),
   },

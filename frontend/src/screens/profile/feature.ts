@@ -1,4 +1,5 @@
 import type { Feature } from '@/navigation/feature';
+import { keepThumbnailsFresh } from '@/stores/thumbnails';
 
 export type ProfileRoutes = {
   AlterProfile: { id: string };
@@ -8,4 +9,5 @@ export type ProfileRoutes = {
 
 export const profileFeature: Feature<ProfileRoutes> = {
   screens: {},
+  start: keepThumbnailsFresh,
 };

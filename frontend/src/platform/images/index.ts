@@ -1,0 +1,2 @@
+export { pickImages, recoverPickedImages, type PickedImage } from './pick';
+export { prepareImage } from './prepare';
