@@ -187,14 +187,35 @@ CREATE TABLE `field_values` (
 	FOREIGN KEY (`fieldId`) REFERENCES `custom_fields`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `friend_channels` (
+	`code` text PRIMARY KEY NOT NULL,
+	`keyPublic` text,
+	`isBehind` integer DEFAULT false NOT NULL,
+	`onRelay` text NOT NULL,
+	`sentCounter` integer DEFAULT 0 NOT NULL,
+	`readCounter` integer DEFAULT 0 NOT NULL,
+	`status` text,
+	`statusAt` integer,
+	`helloNonce` text,
+	`mustPairAgain` integer DEFAULT false NOT NULL,
+	`hasWrongKey` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `friends` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
 	`code` text NOT NULL,
 	`displayLabel` text NOT NULL,
 	`keyPublic` text,
+	`fingerprint` text,
+	`safetyNumberCompared` integer DEFAULT false NOT NULL,
 	`visibility` text DEFAULT 'basic' NOT NULL,
 	`overrides` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `relay_secrets` (
+	`code` text PRIMARY KEY NOT NULL,
+	`secret` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `front_sessions` (
