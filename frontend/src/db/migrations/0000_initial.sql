@@ -109,16 +109,29 @@ CREATE TABLE `chat_messages` (
 );
 --> statement-breakpoint
 CREATE INDEX `chat_messages_by_channel` ON `chat_messages` (`channelId`,`createdAt`,`id`);--> statement-breakpoint
+CREATE INDEX `chat_messages_with_mentions` ON `chat_messages` (`createdAt`,`id`,`mentions`) WHERE "mentions" <> '[]';--> statement-breakpoint
 CREATE TABLE `meetings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
 	`date` integer NOT NULL,
 	`attendeeIds` text NOT NULL,
+	`step` integer DEFAULT 0 NOT NULL,
+	`postId` text,
 	`agenda` text NOT NULL,
-	`minutes` text
+	`minutes` text,
+	FOREIGN KEY (`postId`) REFERENCES `posts`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE INDEX `meetings_by_time` ON `meetings` (`date`,`id`);--> statement-breakpoint
+CREATE INDEX `meetings_by_post` ON `meetings` (`postId`);--> statement-breakpoint
+CREATE TABLE `mention_alerts` (
+	`alterId` text NOT NULL,
+	`recordId` text NOT NULL,
+	`isRaised` integer DEFAULT false NOT NULL,
+	PRIMARY KEY(`alterId`, `recordId`),
+	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `poll_votes` (
 	`postId` text NOT NULL,
 	`alterId` text NOT NULL,
@@ -152,6 +165,7 @@ CREATE TABLE `posts` (
 --> statement-breakpoint
 CREATE INDEX `posts_by_board` ON `posts` (`groupId`,`createdAt`,`id`);--> statement-breakpoint
 CREATE INDEX `posts_by_time` ON `posts` (`createdAt`,`id`);--> statement-breakpoint
+CREATE INDEX `posts_with_mentions` ON `posts` (`createdAt`,`id`,`mentions`) WHERE "mentions" <> '[]';--> statement-breakpoint
 CREATE TABLE `tasks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -288,6 +302,7 @@ CREATE TABLE `journal_entries` (
 	`authorAlterId` text,
 	`title` text DEFAULT '' NOT NULL,
 	`tags` text NOT NULL,
+	`mentions` text DEFAULT '[]' NOT NULL,
 	`createdAt` integer NOT NULL,
 	`searchText` text DEFAULT '' NOT NULL,
 	`body` text NOT NULL,
@@ -296,6 +311,8 @@ CREATE TABLE `journal_entries` (
 --> statement-breakpoint
 CREATE INDEX `journal_entries_by_time` ON `journal_entries` (`createdAt`,`id`);--> statement-breakpoint
 CREATE INDEX `journal_entries_by_author` ON `journal_entries` (`authorAlterId`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `journal_entries_by_tags` ON `journal_entries` (`tags`);--> statement-breakpoint
+CREATE INDEX `journal_entries_with_mentions` ON `journal_entries` (`createdAt`,`id`,`mentions`) WHERE "mentions" <> '[]';--> statement-breakpoint
 CREATE TABLE `map_edges` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -9,6 +10,8 @@ import { agendaSchema } from '@/domain/schemas/meeting';
 import { richTextSchema } from '@/domain/schemas/rich-text';
 import { optionalAlterId, ownerAlterId } from './alter';
 import {
+  deviceOnly,
+  flag,
   instant,
   instantNow,
   json,
@@ -38,6 +41,9 @@ export const posts = sqliteTable(
   (table) => [
     index('posts_by_board').on(table.groupId, table.createdAt, table.id),
     index('posts_by_time').on(table.createdAt, table.id),
+    index('posts_with_mentions')
+      .on(table.createdAt, table.id, table.mentions)
+      .where(sql`"mentions" <> '[]'`),
   ],
 );
 export type Post = typeof posts.$inferSelect;
@@ -73,6 +79,7 @@ export const channels = sqliteTable('channels', {
   name: text().notNull(),
   description: plainText(),
 });
+export type Channel = typeof channels.$inferSelect;
 
 /** A message in a channel. */
 export const chatMessages = sqliteTable(
@@ -89,8 +96,12 @@ export const chatMessages = sqliteTable(
       table.createdAt,
       table.id,
     ),
+    index('chat_messages_with_mentions')
+      .on(table.createdAt, table.id, table.mentions)
+      .where(sql`"mentions" <> '[]'`),
   ],
 );
+export type ChatMessage = typeof chatMessages.$inferSelect;
 
 /** A guided meeting. It has minutes once it is finished. */
 export const meetings = sqliteTable(
@@ -99,8 +110,30 @@ export const meetings = sqliteTable(
     ...recordColumns(),
     date: instantNow(),
     attendeeIds: stringList(),
+    /** Where in the guide it was left. */
+    step: integer().notNull().default(0),
+    /** The post that holds its minutes. */
+    postId: text().references(() => posts.id, { onDelete: 'set null' }),
     agenda: json(() => agendaSchema).notNull(),
     minutes: json(() => richTextSchema),
   },
-  (table) => [index('meetings_by_time').on(table.date, table.id)],
+  (table) => [
+    index('meetings_by_time').on(table.date, table.id),
+    index('meetings_by_post').on(table.postId),
+  ],
+);
+export type Meeting = typeof meetings.$inferSelect;
+
+/** A mention that waits for its alter to come to the front, and then to be read. */
+export const mentionAlerts = deviceOnly(
+  sqliteTable(
+    'mention_alerts',
+    {
+      alterId: ownerAlterId().notNull(),
+      /** A post, chat message or journal entry. */
+      recordId: text().notNull(),
+      isRaised: flag(),
+    },
+    (table) => [primaryKey({ columns: [table.alterId, table.recordId] })],
+  ),
 );

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, sqliteTable } from 'drizzle-orm/sqlite-core';
 import { richTextSchema } from '@/domain/schemas/rich-text';
 import { optionalAlterId } from './alter';
@@ -17,6 +18,7 @@ export const journalEntries = sqliteTable(
     authorAlterId: optionalAlterId(),
     title: plainText(),
     tags: stringList(),
+    mentions: stringList().default(sql`'[]'`),
     createdAt: instantNow(),
     /** Title and body as folded plain text. */
     searchText: plainText(),
@@ -25,6 +27,10 @@ export const journalEntries = sqliteTable(
   (table) => [
     index('journal_entries_by_time').on(table.createdAt, table.id),
     index('journal_entries_by_author').on(table.authorAlterId, table.createdAt),
+    index('journal_entries_by_tags').on(table.tags),
+    index('journal_entries_with_mentions')
+      .on(table.createdAt, table.id, table.mentions)
+      .where(sql`"mentions" <> '[]'`),
   ],
 );
 export type JournalEntry = typeof journalEntries.$inferSelect;

@@ -4,6 +4,7 @@
  * Nodes: paragraph, heading {level 1-3}, bulletList, orderedList {start},
  * listItem, blockquote, horizontalRule, hardBreak, image {assetId, alt}, text.
  * Marks: bold, italic, strike, code, spoiler, link {href}.
+ * A saved journal entry also marks each "@Name" with mention {alterId}.
  */
 export type RichNode = {
   type: string;

@@ -1,0 +1,120 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { PixelRatio, Platform, View } from 'react-native';
+import { readAssetImage } from '@/db/functions/asset';
+import { EMPTY_RICH_TEXT, type RichText } from '@/domain/rich-text/document';
+import { normalizeRichText } from '@/domain/rich-text/normalize';
+import { readOnce } from '@/hooks/use-read';
+import { useTheme } from '@/styles/theme';
+import { Field, type FieldProps } from '../field';
+import { MentionSuggestions } from '../mention-suggestions';
+import type { Caret, Command, EditorHandle } from './editor/bridge';
+import { EditorHost } from './editor/host';
+import { Toolbar } from './toolbar';
+
+const FIELD_HEIGHT = 180;
+const RECENT_EDITS = 20;
+
+type Props = FieldProps & {
+  value: RichText | null | undefined;
+  onChange: (value: RichText) => void;
+  placeholder?: string;
+  /** Takes all the height of its parent, and shows no label. */
+  fill?: boolean;
+  /** Offers names after "@" and "-", where the text is parsed for them. */
+  suggestsNames?: boolean;
+};
+
+function useEditorVariables() {
+  const { colors, textScale } = useTheme();
+  // iOS does not pass the device's text size on to a web view. Android does.
+  const deviceScale = Platform.OS === 'ios' ? PixelRatio.getFontScale() : 1;
+  return {
+    '--editor-scale': String(textScale * deviceScale),
+    '--editor-ink': colors.ink,
+    '--editor-muted': colors.muted,
+    '--editor-line': colors.line,
+    '--editor-raised': colors.raised,
+    '--editor-accent': colors['accent-ink'],
+  };
+}
+
+/** The app's one editor of rich text. */
+export function RichTextField({
+  value,
+  onChange,
+  placeholder = '',
+  fill,
+  suggestsNames,
+  ...field
+}: Props) {
+  const { textScale } = useTheme();
+  const variables = useEditorVariables();
+  const editor = useRef<EditorHandle>(null);
+  const [caret, setCaret] = useState<Caret>({ formats: [], before: '' });
+  const shown = useRef(value ?? EMPTY_RICH_TEXT);
+  const unechoed = useRef<string[]>([]);
+  // A web view has no commands until its page has loaded, and then reads the content itself.
+  const run = (command: Command) => editor.current?.run?.(command);
+
+  // The editor's own edits come back as `value`, perhaps late. Anything else replaces its content.
+  useEffect(() => {
+    const content = value ?? EMPTY_RICH_TEXT;
+    const json = JSON.stringify(content);
+    const echoed = unechoed.current.indexOf(json);
+    unechoed.current = echoed < 0 ? [] : unechoed.current.slice(echoed + 1);
+    if (echoed >= 0 || json === JSON.stringify(shown.current)) return;
+    shown.current = content;
+    editor.current?.run?.({
+      type: 'load',
+      content: normalizeRichText(content),
+    });
+  }, [value]);
+
+  function change(edited: RichText) {
+    const { content } = normalizeRichText(edited);
+    // The editor keeps an empty last line to type in.
+    while (content.at(-1)?.content?.length === 0) content.pop();
+    shown.current = { type: 'doc', content };
+    unechoed.current = [
+      ...unechoed.current.slice(-RECENT_EDITS),
+      JSON.stringify(shown.current),
+    ];
+    onChange(shown.current);
+  }
+
+  const box = (
+    <View
+      className={`overflow-hidden rounded-xl border border-line bg-background ${fill ? 'flex-1' : ''}`}
+    >
+      <Toolbar caret={caret} run={run} />
+      <View style={fill ? { flex: 1 } : { height: FIELD_HEIGHT * textScale }}>
+        <EditorHost
+          ref={editor}
+          label={field.label}
+          placeholder={placeholder}
+          variables={variables}
+          readContent={async () => normalizeRichText(shown.current)}
+          readImage={(id) => readOnce(readAssetImage, { id })}
+          onChange={change}
+          onCaret={(next) =>
+            setCaret((last) =>
+              replaceEqualDeep(
+                last,
+                suggestsNames ? next : { ...next, before: '' },
+              ),
+            )
+          }
+        />
+      </View>
+      <MentionSuggestions
+        className="p-2"
+        beforeCaret={caret.before}
+        onPick={({ replaces, text }) =>
+          run({ type: 'complete', replaces, text })
+        }
+      />
+    </View>
+  );
+  return fill ? box : <Field {...field}>{box}</Field>;
+}
