@@ -1,11 +1,19 @@
-import { desc, isNull } from 'drizzle-orm';
+import { getTableColumns, isNull } from 'drizzle-orm';
 import type { Db } from '../connection';
 import { frontSessions, type FrontSession } from '../schema';
+import { stayStart } from './front-range';
 
-/** The open sessions, primary first. */
-export const readCurrentFront = (db: Db): Promise<FrontSession[]> =>
-  db
-    .select()
+/** An open session, with the start of the stay that it is part of. */
+export type OpenSession = FrontSession & { since: number };
+
+const rank = ({ isPrimary, level, alterId }: OpenSession) =>
+  isPrimary ? 0 : level !== 'front' ? 3 : alterId ? 1 : 2;
+
+/** The open sessions: the primary, other alters in front, states, then the co-conscious. */
+export async function readCurrentFront(db: Db): Promise<OpenSession[]> {
+  const sessions = await db
+    .select({ ...getTableColumns(frontSessions), since: stayStart() })
     .from(frontSessions)
-    .where(isNull(frontSessions.endAt))
-    .orderBy(desc(frontSessions.isPrimary), frontSessions.startAt);
+    .where(isNull(frontSessions.endAt));
+  return sessions.sort((a, b) => rank(a) - rank(b) || a.since - b.since);
+}

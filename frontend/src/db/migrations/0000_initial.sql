@@ -232,6 +232,21 @@ CREATE TABLE `relay_secrets` (
 	`secret` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `front_notes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`toAlterId` text,
+	`authorAlterId` text,
+	`frontAlterIds` text NOT NULL,
+	`body` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	`readAt` integer,
+	FOREIGN KEY (`toAlterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`authorAlterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `front_notes_by_time` ON `front_notes` (`createdAt`,`id`);--> statement-breakpoint
+CREATE INDEX `front_notes_unread` ON `front_notes` (`createdAt`) WHERE "readAt" is null;--> statement-breakpoint
 CREATE TABLE `front_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -242,6 +257,7 @@ CREATE TABLE `front_sessions` (
 	`isPrimary` integer DEFAULT false NOT NULL,
 	`level` text DEFAULT 'front' NOT NULL,
 	`customStatus` text DEFAULT '' NOT NULL,
+	`maybeAlterIds` text,
 	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade,
 	CONSTRAINT "ends_after_start" CHECK("endAt" is null or "endAt" >= "startAt"),
 	CONSTRAINT "alter_or_state" CHECK(("alterId" is null) <> ("stateId" is null)),
@@ -251,6 +267,7 @@ CREATE TABLE `front_sessions` (
 CREATE INDEX `front_sessions_by_start` ON `front_sessions` (`startAt`);--> statement-breakpoint
 CREATE INDEX `front_sessions_by_end` ON `front_sessions` (`endAt`,`startAt`);--> statement-breakpoint
 CREATE INDEX `front_sessions_by_alter` ON `front_sessions` (`alterId`,`startAt`);--> statement-breakpoint
+CREATE INDEX `front_sessions_long` ON `front_sessions` (`endAt`,`startAt`) WHERE "endAt" - "startAt" > 86400000;--> statement-breakpoint
 CREATE UNIQUE INDEX `front_sessions_one_open_primary` ON `front_sessions` (`isPrimary`) WHERE "endAt" is null and "isPrimary" = 1;--> statement-breakpoint
 CREATE TABLE `front_states` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -259,6 +276,14 @@ CREATE TABLE `front_states` (
 	`color` text DEFAULT '#7e8fb0' NOT NULL,
 	`description` text DEFAULT '' NOT NULL,
 	`archived` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `line_ups` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`name` text NOT NULL,
+	`alterIds` text NOT NULL,
+	`coconsciousAlterIds` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `switch_logs` (

@@ -6,9 +6,19 @@ import {
   text,
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
+import { DAY } from '@/domain/clock';
 import { DEFAULT_ALTER_COLOR } from '@/domain/color';
-import { ownerAlterId } from './alter';
-import { flag, instant, plainText, recordColumns, stringList } from './columns';
+import { stringListSchema } from '@/domain/schemas/common';
+import { optionalAlterId, ownerAlterId } from './alter';
+import {
+  flag,
+  instant,
+  instantNow,
+  json,
+  plainText,
+  recordColumns,
+  stringList,
+} from './columns';
 
 /** The user's own states that are not people. Built-in ones are content, not rows. */
 export const frontStates = sqliteTable('front_states', {
@@ -18,6 +28,10 @@ export const frontStates = sqliteTable('front_states', {
   description: plainText(),
   archived: flag(),
 });
+export type FrontStateRow = typeof frontStates.$inferSelect;
+
+/** Shorter sessions are found by their start. These are few, and have an index of their own. */
+export const IS_LONG_SESSION = sql.raw(`"endAt" - "startAt" > ${DAY}`);
 
 /** A span in which nothing about one alter or state changed. Touching spans are one stay. */
 export const frontSessions = sqliteTable(
@@ -35,11 +49,16 @@ export const frontSessions = sqliteTable(
       .notNull()
       .default('front'),
     customStatus: plainText(),
+    /** Who an "unsure" stretch might be. */
+    maybeAlterIds: json(() => stringListSchema),
   },
   (table) => [
     index('front_sessions_by_start').on(table.startAt),
     index('front_sessions_by_end').on(table.endAt, table.startAt),
     index('front_sessions_by_alter').on(table.alterId, table.startAt),
+    index('front_sessions_long')
+      .on(table.endAt, table.startAt)
+      .where(IS_LONG_SESSION),
     uniqueIndex('front_sessions_one_open_primary')
       .on(table.isPrimary)
       .where(sql`"endAt" is null and "isPrimary" = 1`),
@@ -68,3 +87,35 @@ export const switchLogs = sqliteTable(
   (table) => [index('switch_logs_by_time').on(table.at, table.id)],
 );
 export type SwitchLog = typeof switchLogs.$inferSelect;
+
+/** A saved set of fronters, to switch to in one tap. */
+export const lineUps = sqliteTable('line_ups', {
+  ...recordColumns(),
+  name: text().notNull(),
+  /** In front. The first is primary. */
+  alterIds: stringList(),
+  coconsciousAlterIds: stringList(),
+});
+export type LineUp = typeof lineUps.$inferSelect;
+
+/** A note for one alter or, with no `toAlterId`, for whoever is next. */
+export const frontNotes = sqliteTable(
+  'front_notes',
+  {
+    ...recordColumns(),
+    toAlterId: ownerAlterId(),
+    authorAlterId: optionalAlterId(),
+    /** Who was in front when it was written, and so is not "next". */
+    frontAlterIds: stringList(),
+    body: text().notNull(),
+    createdAt: instantNow(),
+    readAt: instant(),
+  },
+  (table) => [
+    index('front_notes_by_time').on(table.createdAt, table.id),
+    index('front_notes_unread')
+      .on(table.createdAt)
+      .where(sql`"readAt" is null`),
+  ],
+);
+export type FrontNote = typeof frontNotes.$inferSelect;
