@@ -166,19 +166,52 @@ CREATE TABLE `posts` (
 CREATE INDEX `posts_by_board` ON `posts` (`groupId`,`createdAt`,`id`);--> statement-breakpoint
 CREATE INDEX `posts_by_time` ON `posts` (`createdAt`,`id`);--> statement-breakpoint
 CREATE INDEX `posts_with_mentions` ON `posts` (`createdAt`,`id`,`mentions`) WHERE "mentions" <> '[]';--> statement-breakpoint
+CREATE TABLE `exercises` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`title` text NOT NULL,
+	`type` text NOT NULL,
+	`steps` text NOT NULL,
+	`inhale` integer DEFAULT 0 NOT NULL,
+	`hold` integer DEFAULT 0 NOT NULL,
+	`exhale` integer DEFAULT 0 NOT NULL,
+	`feelings` text NOT NULL,
+	`createdAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `exercises_by_creation` ON `exercises` (`createdAt`,`id`);--> statement-breakpoint
+CREATE TABLE `lesson_progress` (
+	`lessonId` text PRIMARY KEY NOT NULL,
+	`completedAt` integer,
+	`reflection` text DEFAULT '' NOT NULL,
+	`updatedAt` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `tasks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
 	`title` text NOT NULL,
+	`note` text DEFAULT '' NOT NULL,
 	`listName` text DEFAULT '' NOT NULL,
 	`due` integer,
+	`allDay` integer DEFAULT false NOT NULL,
 	`urgency` text DEFAULT 'normal' NOT NULL,
 	`rrule` text,
 	`reminderAt` integer,
+	`reminderSeen` integer DEFAULT false NOT NULL,
 	`done` integer DEFAULT false NOT NULL,
-	`completedAt` integer
+	`completedAt` integer,
+	`authorAlterId` text,
+	`createdAt` integer NOT NULL,
+	FOREIGN KEY (`authorAlterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
+CREATE INDEX `tasks_in_order` ON `tasks` (`done`,(case "urgency" when 'urgent' then 0 when 'high' then 1 when 'normal' then 2 else 3 end),("due" is null),`due`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `tasks_by_due` ON `tasks` (`due`,`done`);--> statement-breakpoint
+CREATE INDEX `tasks_by_list` ON `tasks` (`listName`,`done`);--> statement-breakpoint
+CREATE INDEX `tasks_by_completion` ON `tasks` (`done`,`completedAt`);--> statement-breakpoint
+CREATE INDEX `tasks_by_creation` ON `tasks` (`createdAt`);--> statement-breakpoint
+CREATE INDEX `tasks_by_reminder` ON `tasks` (`done`,`reminderSeen`,`reminderAt`);--> statement-breakpoint
 CREATE TABLE `custom_fields` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

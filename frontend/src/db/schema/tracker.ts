@@ -1,13 +1,12 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { TRACKER_KINDS } from '@/domain/tracker';
 import { optionalAlterId } from './alter';
 import { flag, instant, plainText, recordColumns, stringList } from './columns';
 
 /** The user's own things to track. Built-in ones are content, not rows. */
 export const trackerItems = sqliteTable('tracker_items', {
   ...recordColumns(),
-  kind: text({
-    enum: ['emotion', 'symptom', 'trigger', 'habit', 'activity'],
-  }).notNull(),
+  kind: text({ enum: TRACKER_KINDS }).notNull(),
   name: text().notNull(),
   distressing: flag(),
   archived: flag(),

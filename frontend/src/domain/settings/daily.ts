@@ -3,4 +3,24 @@ import { setting } from './define';
 
 export const dailySettings = {
   lastSupportPromptAt: setting('device', () => z.number().nullable(), null),
+  /** How the user has changed built-in tracker items, by id. */
+  trackerOverrides: setting(
+    'data',
+    () =>
+      z.record(
+        z.string(),
+        z.object({ distressing: z.boolean(), archived: z.boolean() }).partial(),
+      ),
+    {},
+  ),
+  /** Lets notifications carry their real words. A restore must never turn this on. */
+  notificationDetails: setting('device', () => z.boolean(), false),
+  /** Minutes after midnight at which to ask who is here. Empty means never. */
+  whoIsHereTimes: setting(
+    'data',
+    () => z.array(z.number().int().min(0).max(1439)).max(6),
+    [],
+  ),
+  /** Home stops showing a "who's here?" reminder from before this time. */
+  whoIsHereSeenAt: setting('device', () => z.number(), 0),
 };

@@ -1,0 +1,69 @@
+export const FEELINGS = [
+  'dissociated',
+  'stuck',
+  'overwhelmed',
+  'panicky',
+] as const;
+export type Feeling = (typeof FEELINGS)[number];
+
+export const EXERCISE_TYPES = ['grounding', 'breathing'] as const;
+
+/** Seconds. `rest` follows the breath out. */
+export type Pace = {
+  inhale: number;
+  hold: number;
+  exhale: number;
+  rest?: number;
+};
+
+export type Exercise = Pace & {
+  id: string;
+  title: string;
+  type: (typeof EXERCISE_TYPES)[number];
+  steps: string[];
+  feelings: string[];
+  builtIn: boolean;
+};
+
+export type BreathPhase = keyof Pace;
+export type Breath = {
+  phase: BreathPhase;
+  length: number;
+  secondsLeft: number;
+};
+
+const PHASES = ['inhale', 'hold', 'exhale', 'rest'] as const;
+
+/** Where the breath is after so many whole seconds. */
+export function breathAt(pace: Pace, second: number): Breath {
+  // A restored exercise can hold any numbers, and a breath needs an in and an out.
+  const lengthOf = (phase: BreathPhase) =>
+    Math.max(
+      pace[phase] ?? 0,
+      phase === 'inhale' || phase === 'exhale' ? 1 : 0,
+    );
+  let offset = second % PHASES.reduce((sum, phase) => sum + lengthOf(phase), 0);
+  let phase: BreathPhase = 'inhale';
+  for (phase of PHASES) {
+    if (offset < lengthOf(phase)) break;
+    offset -= lengthOf(phase);
+  }
+  return {
+    phase,
+    length: lengthOf(phase),
+    secondsLeft: lengthOf(phase) - offset,
+  };
+}
+
+/** The exercises that suit a feeling. Those that name it first lead. */
+export const suggestedFor = (feeling: Feeling, all: Exercise[]): Exercise[] =>
+  all
+    .filter(({ feelings }) => feelings.includes(feeling))
+    .sort((a, b) => a.feelings.indexOf(feeling) - b.feelings.indexOf(feeling));
+
+/** The editor takes one step on each line. */
+export const stepsOf = (text: string): string[] =>
+  text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { MINUTE, now } from '../clock';
+import { EXERCISE_TYPES, stepsOf } from '../exercise';
+import { MAX_REPEAT_INTERVAL, REPEAT_UNITS } from '../recurrence';
+import { URGENCIES } from '../task';
+import { MAX_INTENSITY, MOOD_LABELS, TRACKER_KINDS } from '../tracker';
+import { lineSchema, requiredLine, stringListSchema } from './common';
+
+const noteSchema = z.string().trim();
+
+/** Null stands for the moment of saving. */
+const pastTimeSchema = z
+  .number()
+  .nullable()
+  .refine(
+    (at) => at === null || at <= now() + MINUTE,
+    'That time has not happened yet.',
+  );
+
+export const trackerItemSchema = z.object({
+  name: requiredLine('Give it a name.'),
+  kind: z.enum(TRACKER_KINDS),
+  distressing: z.boolean(),
+  archived: z.boolean(),
+});
+export type TrackerItemValues = z.infer<typeof trackerItemSchema>;
+
+export const trackerLogSchema = z.object({
+  itemIds: z.array(z.string()).min(1, 'Choose something to log.'),
+  alterId: z.string().nullable(),
+  at: pastTimeSchema,
+  intensity: z.number().int().min(0).max(MAX_INTENSITY).nullable(),
+  note: noteSchema,
+});
+export type TrackerLogValues = z.infer<typeof trackerLogSchema>;
+
+export const checkInSchema = z.object({
+  mood: z.number().int().min(1, 'Choose a mood.').max(MOOD_LABELS.length),
+  note: noteSchema,
+  frontAlterIds: stringListSchema,
+  at: pastTimeSchema,
+});
+export type CheckInValues = z.infer<typeof checkInSchema>;
+
+export const taskSchema = z.object({
+  title: requiredLine('Say what needs doing.'),
+  note: noteSchema,
+  listName: lineSchema,
+  urgency: z.enum(URGENCIES),
+  due: z.number().nullable(),
+  allDay: z.boolean(),
+  repeat: z
+    .object({
+      unit: z.enum(REPEAT_UNITS),
+      every: z.number().int().min(1).max(MAX_REPEAT_INTERVAL),
+      weekdays: z.array(z.number().int().min(0).max(6)),
+    })
+    .nullable(),
+  reminderAt: z.number().nullable(),
+  authorAlterId: z.string().nullable(),
+});
+export type TaskValues = z.infer<typeof taskSchema>;
+
+export const MAX_BREATH_SECONDS = 12;
+const breathSeconds = (min: number) =>
+  z.number().int().min(min).max(MAX_BREATH_SECONDS);
+
+export const exerciseSchema = z
+  .object({
+    title: requiredLine('Give it a name.'),
+    type: z.enum(EXERCISE_TYPES),
+    steps: z.string(),
+    inhale: breathSeconds(1),
+    hold: breathSeconds(0),
+    exhale: breathSeconds(1),
+    feelings: stringListSchema,
+  })
+  .refine(
+    ({ type, steps }) => type === 'breathing' || stepsOf(steps).length > 0,
+    {
+      path: ['steps'],
+      message: 'Write at least one step.',
+    },
+  );
+export type ExerciseValues = z.infer<typeof exerciseSchema>;
