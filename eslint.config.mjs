@@ -64,7 +64,7 @@ export default tseslint.config(
     },
   },
   {
-    files: ['**/*.{js,cjs}', '**/*.spec.tsx'],
+    files: ['**/*.{js,cjs}', '**/*.spec.tsx', 'frontend/test/**'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -7,6 +7,7 @@ allowBuilds:
   '@parcel/watcher': false
   better-sqlite3-multiple-ciphers: false
   unrs-resolver: false
+  koffi: false
 permissions:
   expo-sqlite:
     skills: false

@@ -14,27 +14,17 @@ const holdTabLock = () =>
       .catch(() => reject(new Error('otherTab')));
   });
 
-/** A closed tab's file handles can outlive its lock by a moment. */
-async function installPool(sqlite, triesLeft = 10) {
-  try {
-    return await sqlite.installOpfsSAHPoolVfs({
-      name: POOL,
-      initialCapacity: 8,
-      forceReinitIfPreviouslyFailed: true,
-    });
-  } catch (error) {
-    if (error.name !== 'NoModificationAllowedError') throw error;
-    if (triesLeft === 0) throw new Error('otherTab', { cause: error });
-    await new Promise((resolve) => setTimeout(resolve, 100));
-    return installPool(sqlite, triesLeft - 1);
-  }
-}
-
 async function start() {
   // The other OPFS backend needs headers that we do not send.
   globalThis.sqlite3ApiConfig = { warn() {} };
   const [sqlite] = await Promise.all([initSqlite(), holdTabLock()]);
-  const pool = await installPool(sqlite);
+  const pool = await sqlite
+    .installOpfsSAHPoolVfs({ name: POOL, initialCapacity: 8 })
+    .catch((cause) => {
+      throw cause.name === 'NoModificationAllowedError'
+        ? new Error('filesBusy', { cause })
+        : cause;
+    });
   sqlite.capi.sqlite3mc_vfs_create(POOL, 0);
   return { sqlite, pool };
 }
@@ -87,8 +77,10 @@ const calls = ({ sqlite, pool }) => ({
   exec: (name, sql) => void open.get(name).db.exec(sql),
   values: query,
   list: () => pool.getFileNames().map((path) => path.slice(1)),
-  copy: (from, to) => void pool.importDb(`/${to}`, pool.exportFile(`/${from}`)),
-  remove: (name) => void pool.unlink(`/${name}`),
+  remove(name) {
+    pool.unlink(`/${name}`);
+    pool.unlink(`/${name}-journal`);
+  },
 });
 
 self.onmessage = async ({ data: { id, call, args } }) => {

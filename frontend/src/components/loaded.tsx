@@ -13,6 +13,10 @@ export function Loading() {
   );
 }
 
+export const Gone = () => (
+  <EmptyState icon="trash-outline" title="This is no longer here" />
+);
+
 type Props<Data> = {
   query: { data: Data | undefined; error: Error | null };
   children: (data: NonNullable<Data>) => ReactNode;
@@ -34,7 +38,6 @@ export function Loaded<Data>({
     );
   }
   if (data === undefined) return <Loading />;
-  if (data === null)
-    return <EmptyState icon="trash-outline" title="This is no longer here" />;
+  if (data === null) return <Gone />;
   return children(data);
 }

@@ -8,7 +8,7 @@ export interface SqlDriver {
   close(): Promise<void>;
 }
 
-export type OpenProblem = 'otherTab' | 'newerApp' | 'unreadable';
+export type OpenProblem = 'otherTab' | 'newerApp' | 'keyMissing' | 'unreadable';
 
 /** A database that could not be opened. It has been left as it was. */
 export class OpenError extends Error {

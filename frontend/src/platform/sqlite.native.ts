@@ -1,7 +1,15 @@
-import { openDatabaseAsync, type SQLiteBindParams } from 'expo-sqlite';
+import { Directory } from 'expo-file-system';
+import {
+  defaultDatabaseDirectory,
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteBindParams,
+} from 'expo-sqlite';
 import type { SqlDriver } from '@/db/driver';
+import { sqlcipherFiles } from '@/db/files';
 
-export async function openDatabaseFile(name: string): Promise<SqlDriver> {
+async function open(name: string): Promise<SqlDriver> {
+  // A shared connection would stay keyed after the lock.
   const database = await openDatabaseAsync(name, { useNewConnection: true });
   return {
     exec: (sql) => database.execAsync(sql),
@@ -21,3 +29,15 @@ export async function openDatabaseFile(name: string): Promise<SqlDriver> {
     close: () => database.closeAsync(),
   };
 }
+
+export const databaseFiles = sqlcipherFiles({
+  open,
+  async list() {
+    const folder = new Directory(
+      `file://${encodeURI(defaultDatabaseDirectory)}`,
+    );
+    return folder.exists ? folder.list().map(({ name }) => name) : [];
+  },
+  remove: (name) => deleteDatabaseAsync(name),
+  pathOf: (name) => `${defaultDatabaseDirectory}/${name}`,
+});

@@ -1,4 +1,5 @@
-import { OpenError, type SqlDriver } from '@/db/driver';
+import { OpenError } from '@/db/driver';
+import { multipleCiphersFiles } from '@/db/files';
 
 type Reply = { id: number; result?: unknown; error?: string };
 
@@ -9,7 +10,7 @@ declare global {
 const waiting = new Map<number, (reply: Reply) => void>();
 let nextId = 0;
 
-/** index.html starts the first worker. One that could not start is replaced at the next call. */
+/** index.html starts the first worker. */
 function worker(): Worker {
   const current = (globalThis.sqliteWorker ??= new Worker('/sqlite-worker.js', {
     type: 'module',
@@ -28,23 +29,41 @@ function ask<Result>(call: string, ...args: unknown[]): Promise<Result> {
     const id = nextId++;
     waiting.set(id, ({ result, error }) => {
       waiting.delete(id);
-      if (error === undefined) return resolve(result as Result);
-      if (error !== 'otherTab') return reject(new Error(error));
-      globalThis.sqliteWorker?.terminate();
-      globalThis.sqliteWorker = undefined;
-      reject(new OpenError('otherTab'));
+      if (error === undefined) resolve(result as Result);
+      else reject(new Error(error));
     });
     worker().postMessage({ id, call, args });
   });
 }
 
-export async function openDatabaseFile(name: string): Promise<SqlDriver> {
-  await ask('open', name);
-  void navigator.storage.persist();
-  return {
-    exec: (sql) => ask('exec', name, sql),
-    run: (sql, params) => ask('values', name, sql, params),
-    values: (sql, params) => ask('values', name, sql, params),
-    close: () => ask('close', name),
-  };
+/** The first call at start-up. A worker that could not get the files cannot try again, so it is replaced. */
+async function list(triesLeft = 5): Promise<string[]> {
+  try {
+    return await ask('list');
+  } catch (error) {
+    const { message } = error as Error;
+    if (message !== 'otherTab' && message !== 'filesBusy') throw error;
+    globalThis.sqliteWorker?.terminate();
+    globalThis.sqliteWorker = undefined;
+    if (message === 'otherTab' || triesLeft === 0)
+      throw new OpenError('otherTab');
+    // A closed tab's file handles can outlive its lock by a moment.
+    await new Promise((resolve) => setTimeout(resolve, 200));
+    return list(triesLeft - 1);
+  }
 }
+
+export const databaseFiles = multipleCiphersFiles({
+  list,
+  async open(name) {
+    await ask('open', name);
+    return {
+      exec: (sql) => ask('exec', name, sql),
+      run: (sql, params) => ask('values', name, sql, params),
+      values: (sql, params) => ask('values', name, sql, params),
+      close: () => ask('close', name),
+    };
+  },
+  remove: (name) => ask('remove', name),
+  pathOf: (name) => `/${name}`,
+});

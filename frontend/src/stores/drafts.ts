@@ -12,7 +12,10 @@ export async function loadDrafts(): Promise<void> {
   drafts = await appDatabase().read(readDrafts);
 }
 
-export const forgetDrafts = (): void => drafts.clear();
+export function forgetDrafts(): void {
+  drafts.clear();
+  unsaved.clear();
+}
 
 export const draftOf = <Value>(key: string): Value | undefined =>
   drafts.get(key) as Value | undefined;

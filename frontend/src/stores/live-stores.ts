@@ -59,6 +59,5 @@ export async function startLiveStores(
     altersStore.setState(altersStore.getInitialState());
     presetsStore.setState(presetsStore.getInitialState());
     settingsStore.setState(settingsStore.getInitialState());
-    applyAppearance();
   };
 }

@@ -1,35 +1,110 @@
 import { create } from 'zustand';
 import { setAppDatabase } from '@/db/app-database';
-import { openConnection } from '@/db/connection';
 import { OpenError } from '@/db/driver';
-import { keepQueriesFresh } from '@/hooks/query-client';
-import { openDatabaseFile } from '@/platform/sqlite';
-import { loadDrafts } from './drafts';
+import { keepQueriesFresh, queryClient } from '@/hooks/query-client';
+import { readLock } from '@/vault/record';
+import { inspectStorage, openStorage } from '@/vault/storage';
+import { thisDevice } from '@/vault/this-device';
+import { flushDrafts, forgetDrafts, loadDrafts } from './drafts';
 import { startLiveStores } from './live-stores';
+import { showLock } from './lock';
+import { closeOverlays } from './overlays';
 
 type Session =
-  { phase: 'opening' | 'open' } | { phase: 'failed'; error: OpenError };
+  | { phase: 'opening' | 'locked' | 'open' }
+  | { phase: 'working'; message: string }
+  | { phase: 'failed'; error: OpenError };
 
 export const sessionStore = create<Session>(() => ({ phase: 'opening' }));
 
-export async function openSession(): Promise<void> {
-  sessionStore.setState({ phase: 'opening' }, true);
+const enter = (session: Session) => sessionStore.setState(session, true);
+
+const jobs = new Set<Promise<unknown>>();
+let closeDatabase: (() => Promise<void>) | undefined;
+let closing: Promise<void> = Promise.resolve();
+
+async function showingFailure(work: () => Promise<void>): Promise<void> {
   try {
-    const connection = await openConnection(await openDatabaseFile('app.db'));
-    setAppDatabase(connection);
-    await Promise.all([startLiveStores(connection), loadDrafts()]);
-    keepQueriesFresh(connection);
-    sessionStore.setState({ phase: 'open' }, true);
+    await work();
   } catch (cause) {
-    const error =
-      cause instanceof OpenError ? cause : new OpenError('unreadable', cause);
-    sessionStore.setState({ phase: 'failed', error }, true);
+    enter({
+      phase: 'failed',
+      error:
+        cause instanceof OpenError ? cause : new OpenError('unreadable', cause),
+    });
   }
 }
 
+/** Opens the database. `secret` comes from the lock, and only an encrypted one needs it. */
+export const openSession = (secret: string | null): Promise<void> =>
+  showingFailure(async () => {
+    await closing;
+    const lock = await readLock(thisDevice);
+    const connection = await openStorage(thisDevice, lock, secret);
+    const stops: (() => void)[] = [];
+    closeDatabase = async () => {
+      await flushDrafts();
+      for (const stop of stops) stop();
+      forgetDrafts();
+      setAppDatabase(undefined);
+      await connection.close();
+    };
+    setAppDatabase(connection);
+    const [stopStores] = await Promise.all([
+      startLiveStores(connection),
+      loadDrafts(),
+    ]);
+    stops.push(stopStores, keepQueriesFresh(connection));
+    showLock(lock);
+    enter({ phase: 'open' });
+  });
+
+/** Takes the app off the screen at once, and closes the database when its work is done. */
+export function closeSession(next: Session): Promise<void> {
+  enter(next);
+  closeOverlays();
+  const close = closeDatabase;
+  closeDatabase = undefined;
+  if (close) {
+    // The pause lets screens unmount and features stop first.
+    const unmounted = new Promise((resolve) => setTimeout(resolve, 50));
+    closing = Promise.allSettled([unmounted, ...jobs])
+      .then(close)
+      .catch(() => undefined)
+      .then(closeOverlays);
+  }
+  return closing;
+}
+
+/** At launch: shows the lock if there is one, and otherwise opens. */
+export const startSession = (): Promise<void> =>
+  showingFailure(async () => {
+    await closeSession({ phase: 'opening' });
+    const lock = await inspectStorage(thisDevice);
+    showLock(lock);
+    if (lock) enter({ phase: 'locked' });
+    else await openSession(null);
+  });
+
+export const lockNow = (): Promise<void> => closeSession({ phase: 'locked' });
+
+/** After the data has been replaced: drops what was read from the old data. Screens stay. */
+export async function reloadSession(): Promise<void> {
+  await loadDrafts();
+  await queryClient.invalidateQueries();
+}
+
+export const isAutoLockHeld = (): boolean => jobs.size > 0;
+
 /** Keeps the app from locking itself while a picker, share sheet or long job is under way. */
-export function withoutAutoLock<Result>(
+export async function withoutAutoLock<Result>(
   work: () => Promise<Result>,
 ): Promise<Result> {
-  return work();
+  const job = work();
+  jobs.add(job);
+  try {
+    return await job;
+  } finally {
+    jobs.delete(job);
+  }
 }

@@ -2,13 +2,15 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import type { Appearance } from '@/domain/appearance';
 import { appearanceStore } from '@/stores/appearance';
 import { ThemeScope, type Theme } from './theme';
 import { colorsFor } from './tokens';
 
 /** The theme of the appearance in force. */
-export function useAppTheme(): Theme {
-  const { theme, accent, textScale } = appearanceStore();
+export const useAppTheme = (): Theme => useThemeOf(appearanceStore());
+
+export function useThemeOf({ theme, accent, textScale }: Appearance): Theme {
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'device' ? deviceScheme : theme;
   return useMemo(

@@ -1,8 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, notInArray } from 'drizzle-orm';
 import type { Appearance } from '@/domain/appearance';
 import { newId } from '@/domain/id';
 import type { Db } from '../connection';
-import { uiPresets, type UiPreset } from '../schema';
+import { alters, uiPresets, type UiPreset } from '../schema';
 
 export const listPresets = (db: Db): Promise<UiPreset[]> =>
   db.select().from(uiPresets).orderBy(uiPresets.name);
@@ -28,4 +28,19 @@ export async function deletePreset(
   { id }: { id: string },
 ): Promise<void> {
   await db.delete(uiPresets).where(eq(uiPresets.id, id));
+}
+
+/** Makes these alters, and no others, use the preset. */
+export async function linkPreset(
+  db: Db,
+  { id, alterIds }: { id: string; alterIds: string[] },
+): Promise<void> {
+  await db
+    .update(alters)
+    .set({ uiPresetId: null })
+    .where(and(eq(alters.uiPresetId, id), notInArray(alters.id, alterIds)));
+  await db
+    .update(alters)
+    .set({ uiPresetId: id })
+    .where(inArray(alters.id, alterIds));
 }

@@ -8,6 +8,7 @@ import { Text } from '@/components/text';
 import { DISCLAIMER } from '@/content/disclaimer';
 import { changeSettings } from '@/hooks/write';
 import { openFirst } from '@/navigation/navigate';
+import { LockRows } from '@/screens/security/lock-rows';
 import { AppearanceFields } from '@/screens/settings/appearance-fields';
 import { TermsFields } from '@/screens/settings/terms-fields';
 import { useSetting, useTerms } from '@/stores/settings';
@@ -75,6 +76,9 @@ export function FirstRunScreen() {
         title={`Start fresh, or bring your ${t.system} along`}
         message="Import reads a backup of this app, or an export from Simply Plural, PluralKit, Octocon, Tupperbox, Ampersand or PluralPort."
       />
+      <Card flush>
+        <LockRows />
+      </Card>
       <Card>
         <Text variant="label" tone="muted">
           {DISCLAIMER}

@@ -1,7 +1,11 @@
+import { Button } from '@/components/button';
 import { EmptyState, type EmptyStateProps } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import type { OpenError, OpenProblem } from '@/db/driver';
-import { openSession } from '@/stores/session';
+import { deleteAllData } from '@/hooks/lock-actions';
+import { openFirst } from '@/navigation/navigate';
+import { confirm } from '@/stores/overlays';
+import { startSession } from '@/stores/session';
 
 const EXPLANATIONS: Record<OpenProblem, EmptyStateProps> = {
   otherTab: {
@@ -16,6 +20,12 @@ const EXPLANATIONS: Record<OpenProblem, EmptyStateProps> = {
     message:
       'A newer version wrote them. They have been left as they are. Update the app to open them.',
   },
+  keyMissing: {
+    icon: 'key-outline',
+    title: 'The key to your records is missing',
+    message:
+      'They are encrypted, and this device no longer has the key. Nobody can read them without it. You can import a backup, or start fresh.',
+  },
   unreadable: {
     icon: 'alert-circle-outline',
     title: 'Your records could not be opened',
@@ -24,10 +34,35 @@ const EXPLANATIONS: Record<OpenProblem, EmptyStateProps> = {
   },
 };
 
+async function startOver(thenImport: boolean) {
+  const isSure = await confirm({
+    title: 'Erase the unreadable records?',
+    message: 'This makes room for new ones, and cannot be undone.',
+    action: 'Erase',
+    destructive: true,
+  });
+  if (!isSure) return;
+  if (thenImport) openFirst('Import');
+  await deleteAllData();
+}
+
 export function OpenProblemScreen({ error }: { error: OpenError }) {
   const { message, ...explanation } = EXPLANATIONS[error.problem];
+  const actions =
+    error.problem === 'keyMissing' ? (
+      <>
+        <Button label="Import a backup" onPress={() => startOver(true)} />
+        <Button
+          label="Start fresh"
+          variant="danger"
+          onPress={() => startOver(false)}
+        />
+      </>
+    ) : (
+      <Button label="Try again" onPress={startSession} />
+    );
   return (
-    <Screen title="Daybook">
+    <Screen title="Daybook" footer={actions}>
       <EmptyState
         {...explanation}
         message={
@@ -35,7 +70,6 @@ export function OpenProblemScreen({ error }: { error: OpenError }) {
             ? `${message} (${error.message})`
             : message
         }
-        action={{ label: 'Try again', onPress: openSession }}
       />
     </Screen>
   );

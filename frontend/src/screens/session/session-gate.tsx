@@ -1,25 +1,52 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { Loading } from '@/components/loaded';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
 import { Navigator } from '@/navigation/navigator';
+import { shieldFromDevice, sweepCaches } from '@/platform/device-privacy';
 import { FirstRunScreen } from '@/screens/first-run/first-run-screen';
-import { flushDrafts } from '@/stores/drafts';
-import { openSession, sessionStore } from '@/stores/session';
+import { startAutoLock } from '@/stores/auto-lock';
+import { showError } from '@/stores/overlays';
+import { sessionStore, startSession } from '@/stores/session';
 import { useSetting } from '@/stores/settings';
+import { LockScreen } from './lock-screen';
 import { OpenProblemScreen } from './open-problem-screen';
 
-/** Shows the app only once its database is open. */
+/** Shows the app only once the lock is passed and the database is open. */
 export function SessionGate() {
   const session = sessionStore();
   const firstRunDone = useSetting('firstRunDone');
 
   useEffect(() => {
-    void openSession();
-    const subscription = AppState.addEventListener('change', flushDrafts);
-    return () => subscription.remove();
+    void startSession();
+    shieldFromDevice()
+      .then(sweepCaches)
+      .catch((error) =>
+        showError(
+          error,
+          'A privacy protection of this device could not be set.',
+        ),
+      );
+    return startAutoLock();
   }, []);
 
-  if (session.phase === 'failed')
-    return <OpenProblemScreen error={session.error} />;
-  if (session.phase === 'opening') return null;
-  return firstRunDone ? <Navigator /> : <FirstRunScreen />;
+  switch (session.phase) {
+    case 'opening':
+      return null;
+    case 'locked':
+      return <LockScreen />;
+    case 'failed':
+      return <OpenProblemScreen error={session.error} />;
+    case 'working':
+      return (
+        <Screen title={session.message}>
+          <Loading />
+          <Text tone="muted" className="text-center">
+            Keep the app open until this is done.
+          </Text>
+        </Screen>
+      );
+    case 'open':
+      return firstRunDone ? <Navigator /> : <FirstRunScreen />;
+  }
 }

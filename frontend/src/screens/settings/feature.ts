@@ -1,12 +1,31 @@
 import type { Feature } from '@/navigation/feature';
+import { SecurityScreen } from '@/screens/security/security-screen';
+import { AppearanceScreen } from './appearance-screen';
 import { MoreScreen } from './more-screen';
+import { PresetScreen } from './preset-screen';
+import { PresetsScreen } from './presets-screen';
+import { SettingsScreen } from './settings-screen';
+import { TermsScreen } from './terms-screen';
 
 export type SettingsRoutes = {
   More: undefined;
   Settings: undefined;
+  Terms: undefined;
+  Appearance: undefined;
+  Presets: undefined;
   Preset: { id: string };
+  Security: undefined;
+  Licences: undefined;
 };
 
 export const settingsFeature: Feature<SettingsRoutes> = {
-  screens: { More: () => MoreScreen },
+  screens: {
+    More: () => MoreScreen,
+    Settings: () => SettingsScreen,
+    Terms: () => TermsScreen,
+    Appearance: () => AppearanceScreen,
+    Presets: () => PresetsScreen,
+    Preset: () => PresetScreen,
+    Security: () => SecurityScreen,
+  },
 };

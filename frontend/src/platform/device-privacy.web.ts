@@ -1,0 +1,7 @@
+/** The browser's pickers and downloads leave no copies with the app. */
+export function sweepCaches(): void {}
+
+/** Asks the browser not to evict the database when the disk runs low. */
+export async function shieldFromDevice(): Promise<void> {
+  void navigator.storage?.persist();
+}

@@ -1,0 +1,38 @@
+import type { SqlDriver } from '@/db/driver';
+import type { SecretStore } from './secret-names';
+import { databaseFiles } from './sqlite';
+
+const FILE = 'lock.db';
+let opening: Promise<SqlDriver> | undefined;
+
+async function openFile(): Promise<SqlDriver> {
+  const driver = await databaseFiles.open(FILE, null);
+  await driver.exec(
+    'PRAGMA secure_delete = ON; CREATE TABLE IF NOT EXISTS items (name PRIMARY KEY, value)',
+  );
+  return driver;
+}
+
+const query = async (sql: string, ...params: string[]) =>
+  (await (opening ??= openFile())).values(sql, params);
+const queryIfUsed: typeof query = async (...args) =>
+  opening || (await databaseFiles.list()).includes(FILE) ? query(...args) : [];
+
+/**
+ * A browser has no secure storage. This is a plain file, so it must hold only
+ * what is already wrapped by a passphrase. It is SQLite so that a write is atomic.
+ */
+export const secretStore: SecretStore = {
+  get: async (name) =>
+    ((
+      await queryIfUsed('SELECT value FROM items WHERE name = ?', name)
+    )[0]?.[0] as string | undefined) ?? null,
+  set: async (name, value) =>
+    void (await query(
+      'INSERT OR REPLACE INTO items VALUES (?, ?)',
+      name,
+      value,
+    )),
+  remove: async (name) =>
+    void (await queryIfUsed('DELETE FROM items WHERE name = ?', name)),
+};

@@ -1,0 +1,49 @@
+import { AppState } from 'react-native';
+import { MINUTE, now } from '@/domain/clock';
+import { flushDrafts } from './drafts';
+import { lockStore } from './lock';
+import { isAutoLockHeld, lockNow, sessionStore } from './session';
+
+/** A picker takes the app out of view, but a phone left in one must still lock. */
+const LONGEST_HOLD_MS = 5 * MINUTE;
+
+/** Saves drafts whenever the app leaves the screen, and locks it after the chosen time away. */
+export function startAutoLock(): () => void {
+  let away: { since: number; limit: number } | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function lockIfDue() {
+    if (
+      !away ||
+      lockStore.getState().mode === 'none' ||
+      sessionStore.getState().phase !== 'open'
+    )
+      return;
+    // A clock that was set back counts as time away too.
+    if (Math.abs(now() - away.since) >= away.limit) void lockNow();
+  }
+
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') {
+      clearTimeout(timer);
+      lockIfDue();
+      away = undefined;
+      return;
+    }
+    void flushDrafts();
+    if (state !== 'background' || away) return;
+    const limit = Math.max(
+      lockStore.getState().awayMs,
+      isAutoLockHeld() ? LONGEST_HOLD_MS : 0,
+    );
+    away = { since: now(), limit };
+    lockIfDue();
+    // Phones suspend timers, so the return to the foreground checks as well.
+    timer = setTimeout(lockIfDue, limit + 100);
+  });
+
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}

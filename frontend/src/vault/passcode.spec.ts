@@ -1,0 +1,79 @@
+import { HOUR, setClock } from '@/domain/clock';
+import { waitBeforeNextTry } from '@/domain/passcode';
+import { createVaultDevice } from '../../test/vault-device';
+import {
+  changePasscode,
+  changeRecoveryCode,
+  createLock,
+  newRecoveryCode,
+  removeLock,
+  secretFromPasscode,
+  secretFromRecoveryCode,
+  setBiometrics,
+} from './passcode';
+import { changeLock } from './record';
+
+afterEach(() => setClock());
+
+it('waits longer after each wrong try, up to an hour', () => {
+  const waits = [4, 5, 6, 7, 5000].map((wrongTries) =>
+    waitBeforeNextTry({ wrongTries, lastTryAt: 0 }, 0),
+  );
+  expect(waits).toEqual([0, 30_000, 60_000, 120_000, HOUR]);
+});
+
+it('delays even the right passcode after five wrong ones, but never the recovery code', async () => {
+  const device = createVaultDevice();
+  const code = newRecoveryCode();
+  const secret = await createLock(device, '1234', code);
+  const guessFiveTimes = async () => {
+    for (let tries = 0; tries < 5; tries++) {
+      await expect(secretFromPasscode(device, '0000')).rejects.toThrow(
+        'not the passcode',
+      );
+    }
+  };
+  setClock(() => 1000);
+  await guessFiveTimes();
+  await expect(secretFromPasscode(device, '1234')).rejects.toThrow(
+    'Wait 30 seconds',
+  );
+  setClock(() => 31_000);
+  expect(await secretFromPasscode(device, '1234')).toBe(secret);
+  await guessFiveTimes();
+  expect(await secretFromRecoveryCode(device, code.toLowerCase())).toBe(secret);
+});
+
+it('stores neither the passcode nor the secret', async () => {
+  const device = createVaultDevice();
+  const secret = await createLock(device, 'open sesame', 'CODE');
+  expect(device.items.get('vault')).not.toMatch(new RegExp(`sesame|${secret}`));
+});
+
+it('keeps the key when a new fingerprint voids the biometric item', async () => {
+  const device = createVaultDevice();
+  const secret = await createLock(device, '1234', 'CODE');
+  await setBiometrics(device, secret, true);
+  device.items.delete('biometric');
+  expect(await secretFromPasscode(device, '1234')).toBe(secret);
+});
+
+it('ends the old recovery code when a new one is made', async () => {
+  const device = createVaultDevice();
+  const secret = await createLock(device, '1234', 'FIRST');
+  await changeRecoveryCode(device, secret, 'SECOND');
+  await expect(secretFromRecoveryCode(device, 'FIRST')).rejects.toThrow(
+    'not the recovery code',
+  );
+  expect(await secretFromRecoveryCode(device, 'SECOND')).toBe(secret);
+});
+
+it('keeps the lock, and in a browser a passphrase, while encryption is on', async () => {
+  const device = { ...createVaultDevice(), hasSecureStorage: false };
+  const secret = await createLock(device, 'a long enough phrase', 'CODE');
+  await changeLock(device, { encrypted: true });
+  await expect(removeLock(device)).rejects.toThrow('Turn encryption off first');
+  await expect(changePasscode(device, secret, '123456789012')).rejects.toThrow(
+    'not only digits',
+  );
+});
