@@ -1,4 +1,5 @@
 const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/dist/prebuild'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/empty.js',
     '^@/(.*)$': '<rootDir>/src/$1',
@@ -12,6 +13,7 @@ const NATIVE_SOURCES =
 
 module.exports = {
   testTimeout: 60_000,
+
   projects: [
     {
       ...shared,

@@ -1,3 +1,4 @@
+import { addOfflineSupport } from './add-offline-support.mjs';
 import { copySqlite } from './copy-sqlite.mjs';
 import { runExpo, TO_STDERR } from './run.mjs';
 import { whenChanged } from './when-changed.mjs';
@@ -26,8 +27,10 @@ await whenChanged(
     salt: process.env.EXPO_PUBLIC_RELAY_URL,
     stamp: 'frontend/dist/web.stamp',
   },
-  () =>
+  () => {
     runExpo(['export', '--platform', 'web', '--output-dir', 'dist/web'], {
       stdio: TO_STDERR,
-    }),
+    });
+    addOfflineSupport();
+  },
 );

@@ -8,7 +8,14 @@
     />
     <meta name="referrer" content="no-referrer" />
     <title>%WEB_TITLE%</title>
-    <link rel="icon" href="data:," />
+    <!-- No image, font or frame can come from an address, whatever a record holds. -->
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="img-src 'self' data: blob:; font-src 'self' data:; media-src 'none'; object-src 'none'; frame-src 'self' blob:"
+    />
+    <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.json" />
     <style>
       html,
       body,

@@ -7,8 +7,12 @@ export function openNodeDriver(file = ':memory:'): SqlDriver {
   return {
     exec: async (sql) => void sqlite.exec(sql),
     run: async (sql, params) => void sqlite.prepare(sql).run(params),
-    values: async (sql, params) =>
-      sqlite.prepare(sql).raw().all(params) as unknown[][],
+    async values(sql, params) {
+      const statement = sqlite.prepare(sql);
+      if (statement.reader) return statement.raw().all(params) as unknown[][];
+      statement.run(params);
+      return [];
+    },
     close: async () => void sqlite.close(),
   };
 }

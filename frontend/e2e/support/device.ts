@@ -33,6 +33,7 @@ export class Device {
       locale: 'en-GB',
       timezoneId: 'Europe/Berlin',
       reducedMotion: 'reduce',
+      serviceWorkers: 'block',
       ...this.options,
     });
     this.context.setDefaultTimeout(20_000);

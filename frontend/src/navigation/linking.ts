@@ -1,4 +1,5 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { listenForLinks, takeWaitingLink } from './incoming-links';
 import { SCREENS } from './features';
 import { isTab, TABS_ROUTE } from './navigate';
 
@@ -16,6 +17,8 @@ function getStateFromPath(path: string) {
 export const linking: LinkingOptions<ParamListBase> = {
   prefixes: ['daybook://'],
   getStateFromPath,
+  getInitialURL: takeWaitingLink,
+  subscribe: listenForLinks,
   // The address never names a screen, so the browser's history gives nothing away.
   getPathFromState: () => '/',
 };

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Loading } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { collectLinks } from '@/navigation/incoming-links';
 import { Navigator } from '@/navigation/navigator';
 import { shieldFromDevice, sweepCaches } from '@/platform/device-privacy';
 import { FirstRunScreen } from '@/screens/first-run/first-run-screen';
@@ -27,8 +28,9 @@ export function SessionGate() {
           'A privacy protection of this device could not be set.',
         ),
       );
-    return startAutoLock();
   }, []);
+  useEffect(startAutoLock, []);
+  useEffect(collectLinks, []);
 
   switch (session.phase) {
     case 'opening':
