@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { Loaded } from '@/components/loaded';
+import { Screen } from '@/components/screen';
+import { deleteExercise, readExercise } from '@/db/functions/exercise';
+import { useRead } from '@/hooks/use-read';
+import { write } from '@/hooks/write';
+import { goBack } from '@/navigation/navigate';
+import { ExercisePlayer } from './exercise-player';
+import { ExerciseSheet } from './exercise-sheet';
+
+export function ExerciseScreen({ id }: { id: string }) {
+  const query = useRead(readExercise, { id });
+  const [isEditing, setEditing] = useState(false);
+  const own = query.data?.builtIn === false ? query.data : undefined;
+
+  async function remove() {
+    if (
+      await write(
+        deleteExercise,
+        { id },
+        { done: 'Exercise deleted', undoable: true },
+      )
+    )
+      goBack();
+  }
+
+  return (
+    <Screen
+      title={query.data?.title ?? 'Exercise'}
+      menu={
+        own && [
+          {
+            label: 'Edit',
+            icon: 'pencil-outline',
+            onPress: () => setEditing(true),
+          },
+          {
+            label: 'Delete',
+            icon: 'trash-outline',
+            destructive: true,
+            onPress: remove,
+          },
+        ]
+      }
+    >
+      <Loaded query={query}>
+        {(exercise) => <ExercisePlayer exercise={exercise} onFinish={goBack} />}
+      </Loaded>
+      {isEditing && (
+        <ExerciseSheet exercise={own} onClose={() => setEditing(false)} />
+      )}
+    </Screen>
+  );
+}

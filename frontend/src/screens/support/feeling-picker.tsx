@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { FEELINGS, type Feeling } from '@/domain/exercise';
+import { capitalize } from '@/domain/text';
+import { useTheme } from '@/styles/theme';
+
+const LOOKS: Record<Feeling, { icon: IconName; hint: string }> = {
+  dissociated: { icon: 'cloud-outline', hint: 'Foggy or far away' },
+  stuck: { icon: 'snow-outline', hint: 'Can’t move or start' },
+  overwhelmed: { icon: 'water-outline', hint: 'It’s all too much' },
+  panicky: { icon: 'flash-outline', hint: 'Scared or racing' },
+};
+
+type Props = { value: Feeling | null; onChange: (feeling: Feeling) => void };
+
+export function FeelingPicker({ value, onChange }: Props) {
+  const isLargeText = useTheme().textScale > 1.1;
+  return (
+    <View
+      role="radiogroup"
+      aria-label="How does it feel?"
+      className="flex-row flex-wrap gap-2"
+    >
+      {FEELINGS.map((feeling) => {
+        const isChosen = feeling === value;
+        const tone = isChosen ? 'accent-ink' : 'ink';
+        return (
+          <Touchable
+            key={feeling}
+            springs
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(feeling)}
+            className={`grow gap-2 rounded-2xl border-2 p-3 ${isLargeText ? 'w-full flex-row items-center' : 'basis-2/5'} ${
+              isChosen
+                ? 'border-accent bg-accent-soft'
+                : 'border-surface bg-surface'
+            }`}
+          >
+            <Icon
+              name={isChosen ? 'checkmark-circle' : LOOKS[feeling].icon}
+              size={26}
+              tone="accent-ink"
+            />
+            <View className="shrink">
+              <Text bold tone={tone}>
+                {capitalize(feeling)}
+              </Text>
+              <Text variant="caption" tone={isChosen ? tone : 'muted'}>
+                {LOOKS[feeling].hint}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { Icon } from '@/components/icon';
+import { Row, type RowProps } from '@/components/row';
+import { HELPLINES, type Resource } from '@/content/resources';
+
+export function ResourceRow({
+  resource: { title, description, url },
+  ...row
+}: { resource: Resource } & Partial<RowProps>) {
+  return (
+    <Row
+      role="link"
+      title={title}
+      subtitle={description}
+      detail={<Icon name="open-outline" size={18} tone="muted" />}
+      onPress={() =>
+        openBrowserAsync(url, {
+          windowFeatures: { noopener: true, noreferrer: true },
+        })
+      }
+      {...row}
+    />
+  );
+}
+
+export const HelplineRow = () => (
+  <ResourceRow
+    card
+    resource={HELPLINES}
+    icon="call-outline"
+    title="Talk to someone"
+    subtitle="Opens Find A Helpline. If anyone is in danger, call your emergency number."
+  />
+);

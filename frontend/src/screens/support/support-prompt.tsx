@@ -1,0 +1,17 @@
+import type { ComponentProps } from 'react';
+import { Button } from '@/components/button';
+import type { Sheet } from '@/components/sheet';
+import { SupportOffer } from './support-offer';
+
+/**
+ * The distress prompt, as props for a Sheet. A sheet that is already open turns
+ * into it by taking these, because iOS cannot show a modal while another closes.
+ */
+export const supportPrompt = (
+  onClose: () => void,
+): ComponentProps<typeof Sheet> => ({
+  title: 'Quick Support',
+  onClose,
+  footer: <Button variant="tonal" label="Not now" onPress={onClose} />,
+  children: <SupportOffer />,
+});

@@ -1,0 +1,111 @@
+import { useEffect } from 'react';
+import { AltersField } from '@/components/alter/alter-field';
+import { Field } from '@/components/field';
+import { FormField } from '@/components/form-field';
+import { SaveOrDelete } from '@/components/save-or-delete';
+import { Sheet } from '@/components/sheet';
+import {
+  deleteCheckIn,
+  readCheckIn,
+  saveCheckIn,
+} from '@/db/functions/check-in';
+import type { CheckIn } from '@/db/schema';
+import { checkInSchema } from '@/domain/schemas/daily';
+import { moodLabel } from '@/domain/tracker';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { useRecordToEdit } from '@/hooks/use-record-to-edit';
+import { writeAndClose } from '@/hooks/write-and-close';
+import { alterIdsInFront } from '@/stores/front';
+import { useTerms } from '@/stores/settings';
+import { MoodPicker } from './mood-picker';
+import { WhenField } from './when-field';
+
+type FormProps = {
+  checkIn?: CheckIn;
+  /** The mood that was tapped to open it. */
+  mood?: number;
+  onClose: () => void;
+};
+
+export function CheckInForm({ checkIn, mood, onClose }: FormProps) {
+  const t = useTerms();
+  const id = checkIn?.id;
+  const { control, submit, setValue } = useDraftForm(
+    `check-in:${id ?? 'new'}`,
+    checkInSchema,
+    {
+      mood: checkIn?.mood ?? mood ?? 0,
+      note: checkIn?.note ?? '',
+      frontAlterIds: checkIn?.frontAlterIds ?? alterIdsInFront(),
+      at: checkIn?.at ?? null,
+    },
+  );
+  // The mood just tapped counts for more than one left in a draft.
+  useEffect(() => {
+    if (mood) setValue('mood', mood);
+  }, [mood, setValue]);
+
+  return (
+    <Sheet
+      title={id ? 'Edit check-in' : 'Check in'}
+      onClose={onClose}
+      footer={
+        <SaveOrDelete
+          onSave={submit((values) =>
+            writeAndClose(
+              onClose,
+              saveCheckIn,
+              { ...values, id },
+              { done: id ? undefined : 'Checked in' },
+            ),
+          )}
+          onDelete={
+            id
+              ? () =>
+                  writeAndClose(
+                    onClose,
+                    deleteCheckIn,
+                    { id },
+                    { done: 'Check-in deleted', undoable: true },
+                  )
+              : undefined
+          }
+        />
+      }
+    >
+      <FormField control={control} name="mood">
+        {({ error, ...field }) => (
+          <Field
+            label={
+              field.value
+                ? `Mood: ${moodLabel(field.value).toLowerCase()}`
+                : 'Mood'
+            }
+            error={error}
+          >
+            <MoodPicker {...field} />
+          </Field>
+        )}
+      </FormField>
+      <FormField control={control} name="note" label="Note" multiline />
+      <FormField control={control} name="frontAlterIds">
+        {(field) => <AltersField {...field} label={t.Fronting} />}
+      </FormField>
+      <FormField control={control} name="at">
+        {(field) => <WhenField {...field} isSaved={Boolean(id)} />}
+      </FormField>
+    </Sheet>
+  );
+}
+
+/** Edits or deletes one check-in. */
+export function CheckInSheet({
+  id,
+  onClose,
+}: {
+  id: string;
+  onClose: () => void;
+}) {
+  const checkIn = useRecordToEdit(readCheckIn, id, onClose);
+  return checkIn && <CheckInForm checkIn={checkIn} onClose={onClose} />;
+}

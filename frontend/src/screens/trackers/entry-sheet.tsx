@@ -1,0 +1,63 @@
+import { SaveOrDelete } from '@/components/save-or-delete';
+import { Sheet } from '@/components/sheet';
+import {
+  deleteTrackerEntry,
+  readTrackerEntry,
+  updateTrackerEntry,
+} from '@/db/functions/tracker';
+import type { TrackerEntry } from '@/db/schema';
+import { trackerLogSchema } from '@/domain/schemas/daily';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { useRecordToEdit } from '@/hooks/use-record-to-edit';
+import { writeAndClose } from '@/hooks/write-and-close';
+import { EntryFields } from './entry-fields';
+
+function EntryForm({
+  entry,
+  onClose,
+}: {
+  entry: TrackerEntry;
+  onClose: () => void;
+}) {
+  const { id, itemId, alterId, at, intensity, note } = entry;
+  const { control, submit } = useDraftForm(
+    `tracker-entry:${id}`,
+    trackerLogSchema,
+    { itemIds: [itemId], alterId, at, intensity, note },
+  );
+  return (
+    <Sheet
+      title="Edit entry"
+      onClose={onClose}
+      footer={
+        <SaveOrDelete
+          onSave={submit((values) =>
+            writeAndClose(onClose, updateTrackerEntry, { ...values, id }),
+          )}
+          onDelete={() =>
+            writeAndClose(
+              onClose,
+              deleteTrackerEntry,
+              { id },
+              { done: 'Entry deleted', undoable: true },
+            )
+          }
+        />
+      }
+    >
+      <EntryFields isSaved control={control} />
+    </Sheet>
+  );
+}
+
+/** Edits or deletes one tracker entry. */
+export function TrackerEntrySheet({
+  id,
+  onClose,
+}: {
+  id: string;
+  onClose: () => void;
+}) {
+  const entry = useRecordToEdit(readTrackerEntry, id, onClose);
+  return entry && <EntryForm entry={entry} onClose={onClose} />;
+}
