@@ -4,6 +4,7 @@ import { formatDay, formatMoment, wholeDays } from './time';
 
 export const URGENCIES = ['low', 'normal', 'high', 'urgent'] as const;
 
+const MORNING = 9 * 60;
 const NOON = 12 * 60;
 
 export const minuteOfDay = (at: number): number =>
@@ -30,3 +31,22 @@ export const carryReminder = (
   from: number,
   to: number,
 ): number => addDays(reminderAt, differenceInCalendarDays(to, from)).getTime();
+
+/** A reminder set for the very moment that a task is due follows its time too. */
+export const reminderAfterMove = (
+  reminderAt: number,
+  from: number,
+  to: number,
+): number => (reminderAt === from ? to : carryReminder(reminderAt, from, to));
+
+/** When it is due, or that morning. If that has passed, the start of the next hour. */
+export function suggestReminder(
+  due: number | null,
+  allDay: boolean,
+  at: number,
+): number {
+  const onTime = due !== null && allDay ? atMinuteOfDay(due, MORNING) : due;
+  return onTime !== null && onTime > at
+    ? onTime
+    : new Date(at).setMinutes(60, 0, 0);
+}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_WHO_IS_HERE_TIMES } from '../who-is-here';
 import { setting } from './define';
 
 export const dailySettings = {
@@ -18,7 +19,7 @@ export const dailySettings = {
   /** Minutes after midnight at which to ask who is here. Empty means never. */
   whoIsHereTimes: setting(
     'data',
-    () => z.array(z.number().int().min(0).max(1439)).max(6),
+    () => z.array(z.number().int().min(0).max(1439)).max(MAX_WHO_IS_HERE_TIMES),
     [],
   ),
   /** Home stops showing a "who's here?" reminder from before this time. */

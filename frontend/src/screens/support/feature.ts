@@ -1,6 +1,8 @@
 import type { Feature } from '@/navigation/feature';
 import { ExerciseScreen } from './exercise-screen';
 import { ExercisesScreen } from './exercises-screen';
+import { LearnScreen } from './learn-screen';
+import { LessonScreen } from './lesson-screen';
 import { SupportScreen } from './support-screen';
 
 export type SupportRoutes = {
@@ -8,6 +10,7 @@ export type SupportRoutes = {
   Exercises: undefined;
   Exercise: { id: string };
   Learn: undefined;
+  Lesson: { id: string };
 };
 
 export const supportFeature: Feature<SupportRoutes> = {
@@ -15,5 +18,7 @@ export const supportFeature: Feature<SupportRoutes> = {
     Support: () => SupportScreen,
     Exercises: () => ExercisesScreen,
     Exercise: () => ExerciseScreen,
+    Learn: () => LearnScreen,
+    Lesson: () => LessonScreen,
   },
 };

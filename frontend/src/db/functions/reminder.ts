@@ -1,0 +1,70 @@
+import { and, eq, gt } from 'drizzle-orm';
+import { now } from '@/domain/clock';
+import { nextAskings } from '@/domain/who-is-here';
+import type { Notice } from '@/platform/notifier/types';
+import type { Db } from '../connection';
+import { tasks } from '../schema';
+import { readSettings } from './setting';
+
+/** iOS keeps 64 pending notifications and silently drops the rest. */
+export const MAX_SCHEDULED = 60;
+/** A share of its own, so that a frequent "who's here?" and a long task list cannot crowd each other out. */
+const MAX_ASKINGS = 24;
+
+export const REMINDER_PREFIX = 'reminder:';
+
+type TaskReminder = { id: string; title: string; at: number };
+
+/** Reminders of open tasks that nobody has dismissed, the earliest first. */
+export async function listTaskReminders(
+  db: Db,
+  { after, limit }: { after: number; limit: number },
+): Promise<TaskReminder[]> {
+  const rows = await db
+    .select({ id: tasks.id, title: tasks.title, at: tasks.reminderAt })
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.done, false),
+        eq(tasks.reminderSeen, false),
+        gt(tasks.reminderAt, after),
+      ),
+    )
+    .orderBy(tasks.reminderAt)
+    .limit(limit);
+  return rows as TaskReminder[];
+}
+
+export async function dismissReminder(
+  db: Db,
+  { id }: { id: string },
+): Promise<void> {
+  await db.update(tasks).set({ reminderSeen: true }).where(eq(tasks.id, id));
+}
+
+/** Everything that should be scheduled on the device right now. */
+export async function planReminders(db: Db): Promise<Notice[]> {
+  const after = now();
+  const { whoIsHereTimes } = await readSettings(db);
+  const askings = nextAskings(whoIsHereTimes, after, MAX_ASKINGS);
+  const upcoming = await listTaskReminders(db, {
+    after,
+    limit: MAX_SCHEDULED - askings.length,
+  });
+  return [
+    ...upcoming.map(({ id, title, at }) => ({
+      id: REMINDER_PREFIX + id,
+      title: 'Reminder',
+      body: title,
+      at,
+      opens: { screen: 'Tasks', params: { taskId: id } },
+    })),
+    ...askings.map((at) => ({
+      id: REMINDER_PREFIX + at,
+      title: 'Who’s here?',
+      body: 'It’s all right not to be sure.',
+      at,
+      opens: { screen: 'FrontPanel' },
+    })),
+  ];
+}
