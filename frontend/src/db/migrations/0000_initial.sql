@@ -16,11 +16,23 @@ CREATE TABLE `alters` (
 	`friendName` text DEFAULT '' NOT NULL,
 	`createdAt` integer NOT NULL,
 	`deletedAt` integer,
+	`deletion` text,
 	`description` text,
 	FOREIGN KEY (`avatarAssetId`) REFERENCES `assets`(`id`) ON UPDATE no action ON DELETE set null,
 	FOREIGN KEY (`uiPresetId`) REFERENCES `ui_presets`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
+CREATE TABLE `binned_rows` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`alterId` text NOT NULL,
+	`tableName` text NOT NULL,
+	`columnName` text,
+	`data` text NOT NULL,
+	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `binned_rows_by_alter` ON `binned_rows` (`alterId`,`tableName`);--> statement-breakpoint
 CREATE TABLE `lifecycle_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -413,6 +425,16 @@ CREATE TABLE `map_nodes` (
 --> statement-breakpoint
 CREATE INDEX `map_nodes_by_layer` ON `map_nodes` (`layerId`);--> statement-breakpoint
 CREATE INDEX `map_nodes_by_alter` ON `map_nodes` (`alterId`);--> statement-breakpoint
+CREATE TABLE `external_people` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`name` text NOT NULL,
+	`sortKey` text DEFAULT '' NOT NULL,
+	`relation` text DEFAULT '' NOT NULL,
+	`notes` text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `external_people_by_name` ON `external_people` (`sortKey`,`id`);--> statement-breakpoint
 CREATE TABLE `check_ins` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

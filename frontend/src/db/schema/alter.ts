@@ -1,6 +1,8 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { DEFAULT_ALTER_COLOR } from '@/domain/color';
 import { PRIVACY_LEVELS } from '@/domain/privacy';
+import { LIFECYCLE_TYPES } from '@/domain/lifecycle';
+import { storedRowSchema } from '@/domain/schemas/stored-row';
 import { badgeSchema } from '@/domain/schemas/look';
 import { richTextSchema } from '@/domain/schemas/rich-text';
 import { uiPresets } from './app';
@@ -36,6 +38,8 @@ export const alters = sqliteTable('alters', {
   friendName: plainText(),
   createdAt: instantNow(),
   deletedAt: instant(),
+  /** Set for as long as a deleted alter can be restored. */
+  deletion: text({ enum: ['historyKept', 'historyDeleted'] }),
   description: json(() => richTextSchema),
 });
 export type Alter = typeof alters.$inferSelect;
@@ -55,16 +59,7 @@ export const lifecycleEvents = sqliteTable(
   {
     ...recordColumns(),
     alterId: ownerAlterId().notNull(),
-    type: text({
-      enum: [
-        'new_presence',
-        'emergence',
-        'split',
-        'fusion',
-        'dormancy',
-        'reactivation',
-      ],
-    }).notNull(),
+    type: text({ enum: LIFECYCLE_TYPES }).notNull(),
     relatedAlterIds: stringList(),
     date: instant().notNull(),
     note: plainText(),
@@ -72,3 +67,17 @@ export const lifecycleEvents = sqliteTable(
   (table) => [index('lifecycle_events_by_alter').on(table.alterId)],
 );
 export type LifecycleEvent = typeof lifecycleEvents.$inferSelect;
+
+/** What deleting an alter took out of other tables, held until they are restored or removed for good. */
+export const binnedRows = sqliteTable(
+  'binned_rows',
+  {
+    ...recordColumns(),
+    alterId: ownerAlterId().notNull(),
+    tableName: text().notNull(),
+    /** Null if the whole row was taken. Otherwise the row stayed, and this column lost a reference. */
+    columnName: text(),
+    data: json(() => storedRowSchema).notNull(),
+  },
+  (table) => [index('binned_rows_by_alter').on(table.alterId, table.tableName)],
+);

@@ -1,11 +1,39 @@
+import { purgeDeletedAlters } from '@/db/functions/alter-deletion';
+import { hasExpired } from '@/domain/alter-deletion';
+import { now } from '@/domain/clock';
+import { write } from '@/hooks/write';
 import type { Feature } from '@/navigation/feature';
+import { altersStore } from '@/stores/alters';
+import { AlterEditScreen } from './edit/alter-edit-screen';
+import { FieldsScreen } from './fields/fields-screen';
+import { GroupsScreen } from './groups/groups-screen';
+import { AltersScreen } from './list/alters-screen';
+import { DeletedAltersScreen } from './removal/deleted-alters-screen';
+import { MergeScreen } from './removal/merge-screen';
 
 export type AltersRoutes = {
   Alters: undefined;
   AlterEdit: { id: string };
+  AlterMerge: { id: string };
+  CustomFields: { alterId?: string } | undefined;
+  DeletedAlters: undefined;
   Groups: undefined;
 };
 
 export const altersFeature: Feature<AltersRoutes> = {
-  screens: {},
+  screens: {
+    Alters: () => AltersScreen,
+    AlterEdit: () => AlterEditScreen,
+    AlterMerge: () => MergeScreen,
+    CustomFields: () => FieldsScreen,
+    DeletedAlters: () => DeletedAltersScreen,
+    Groups: () => GroupsScreen,
+  },
+  start() {
+    const everyone = [...altersStore.getState().byId.values()];
+    if (everyone.some((alter) => hasExpired(alter, now()))) {
+      void write(purgeDeletedAlters, undefined);
+    }
+    return () => undefined;
+  },
 };

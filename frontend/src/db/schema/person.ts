@@ -1,0 +1,17 @@
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { plainText, recordColumns } from './columns';
+
+/** Someone outside the system. */
+export const externalPeople = sqliteTable(
+  'external_people',
+  {
+    ...recordColumns(),
+    name: text().notNull(),
+    /** The name, folded for sorting and search. */
+    sortKey: plainText(),
+    relation: plainText(),
+    notes: plainText(),
+  },
+  (table) => [index('external_people_by_name').on(table.sortKey, table.id)],
+);
+export type ExternalPerson = typeof externalPeople.$inferSelect;

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { LIFECYCLE_TYPES } from '../lifecycle';
+import { PRIVACY_LEVELS } from '../privacy';
+import {
+  hexColorSchema,
+  lineSchema,
+  requiredLine,
+  stringListSchema,
+} from './common';
+import { richTextSchema } from './rich-text';
+
+export const newAlterSchema = z.object({
+  name: requiredLine('Give a name. It can be changed later.'),
+  pronouns: lineSchema,
+  color: hexColorSchema,
+});
+
+export const alterDetailsSchema = newAlterSchema.extend({
+  alias: lineSchema.regex(/^(?![@-])/, 'Leave out the @ or - at the start.'),
+  avatarAssetId: z.string().nullable(),
+  role: lineSchema,
+  tags: stringListSchema,
+  description: richTextSchema,
+  groupIds: stringListSchema,
+  uiPresetId: z.string().nullable(),
+  privacyLevel: z.enum(PRIVACY_LEVELS),
+  friendName: lineSchema,
+});
+export type AlterDetails = z.infer<typeof alterDetailsSchema>;
+
+/** Only what was edited, so that saving cannot undo a change made elsewhere meanwhile. */
+export const changedDetails = (
+  before: AlterDetails,
+  after: AlterDetails,
+): Partial<AlterDetails> =>
+  Object.fromEntries(
+    Object.entries(after).filter(
+      ([name, value]) =>
+        JSON.stringify(value) !==
+        JSON.stringify(before[name as keyof AlterDetails]),
+    ),
+  );
+
+export const lifecycleEventSchema = z.object({
+  type: z.enum(LIFECYCLE_TYPES),
+  date: z.number(),
+  relatedAlterIds: stringListSchema,
+  note: z.string().trim(),
+});
+
+export const groupSchema = z.object({
+  name: requiredLine('Give it a name.'),
+  kind: z.enum(['group', 'subsystem', 'sidesystem']),
+  color: hexColorSchema,
+  emoji: lineSchema,
+  description: z.string().trim(),
+  privacyLevel: z.enum(PRIVACY_LEVELS),
+  memberIds: stringListSchema,
+});
+export type GroupDetails = z.infer<typeof groupSchema>;
+
+export const systemSchema = z.object({
+  systemName: lineSchema,
+  systemDescription: z.string().trim(),
+});

@@ -1,0 +1,137 @@
+import type { MenuItems } from '@/components/menu';
+import {
+  countHistory,
+  deleteAlter,
+  restoreAlter,
+} from '@/db/functions/alter-deletion';
+import { setArchived } from '@/db/functions/lifecycle';
+import { RESTORE_DAYS } from '@/domain/alter-deletion';
+import { fillTerms } from '@/domain/terms';
+import { countOf } from '@/domain/text';
+import { readOnce } from '@/hooks/use-read';
+import { write } from '@/hooks/write';
+import { go } from '@/navigation/navigate';
+import { useAlter, type ListedAlter } from '@/stores/alters';
+import { choose, showToast } from '@/stores/overlays';
+import { currentTerms, useTerms } from '@/stores/settings';
+import { writeAskingFirst } from './write-asking-first';
+
+type Named = { id: string; name: string };
+
+export const detailsDraftKey = (id: string): string => `alter:${id}`;
+
+const archive = ({ id, name }: Named, archived: boolean) =>
+  write(
+    setArchived,
+    { id, archived },
+    {
+      done: archived ? `Archived ${name}` : `${name} is out of the archive`,
+      undoable: true,
+    },
+  );
+
+export const restore = ({ id, name }: Named): Promise<unknown> =>
+  writeAskingFirst(restoreAlter, { id }, { done: `Restored ${name}` });
+
+/** "12 front records, 1 post", or nothing if there is no history. */
+export async function describeHistory(id: string): Promise<string> {
+  const counts = await readOnce(countHistory, { id });
+  return fillTerms(
+    counts.map(({ count, one, many }) => countOf(count, one, many)).join(', '),
+    currentTerms(),
+  );
+}
+
+async function askToDelete(alter: ListedAlter) {
+  const { id, name, status } = alter;
+  const history = await describeHistory(id);
+  const canArchive = status !== 'archived';
+  const answer = await choose<'archive' | 'keep' | 'erase'>({
+    title: `Delete ${name}?`,
+    message: [
+      canArchive &&
+        'Archiving only hides them from lists, and keeps everything.',
+      history &&
+        `Their history holds ${history}. If kept, it shows as “Former member”.`,
+      `If deleted, they can be restored for ${RESTORE_DAYS} days.`,
+    ]
+      .filter(Boolean)
+      .join('\n\n'),
+    choices: [
+      ...(canArchive
+        ? [{ label: 'Archive instead', value: 'archive' as const }]
+        : []),
+      {
+        label: history ? 'Delete, keep history' : 'Delete',
+        value: 'keep',
+        destructive: true,
+      },
+      ...(history
+        ? [
+            {
+              label: 'Delete with history',
+              value: 'erase' as const,
+              destructive: true,
+            },
+          ]
+        : []),
+    ],
+  });
+
+  if (answer === 'archive') await archive(alter, true);
+  else if (
+    answer &&
+    (await write(deleteAlter, { id, keepHistory: answer === 'keep' }))
+  ) {
+    go('Alters');
+    showToast(`Deleted ${name}`, {
+      label: 'Undo',
+      onPress: () => restore(alter),
+    });
+  }
+}
+
+/** What can be done to an alter, for a screen's overflow menu. */
+export function useAlterMenu(id: string, { canEdit = true } = {}): MenuItems {
+  const t = useTerms();
+  const alter = useAlter(id);
+  if (!alter) return [];
+  if (alter.deletedAt !== null) {
+    return [
+      alter.deletion && {
+        label: 'Restore',
+        icon: 'arrow-undo-outline',
+        onPress: () => restore(alter),
+      },
+    ];
+  }
+  const isArchived = alter.status === 'archived';
+  return [
+    canEdit && {
+      label: 'Edit details',
+      icon: 'pencil-outline',
+      onPress: () => go('AlterEdit', { id }),
+    },
+    canEdit && {
+      label: 'Custom fields',
+      icon: 'reader-outline',
+      onPress: () => go('CustomFields', { alterId: id }),
+    },
+    {
+      label: isArchived ? 'Take out of the archive' : 'Archive',
+      icon: 'archive-outline',
+      onPress: () => archive(alter, !isArchived),
+    },
+    {
+      label: `Merge into another ${t.alter}`,
+      icon: 'git-merge-outline',
+      onPress: () => go('AlterMerge', { id }),
+    },
+    {
+      label: 'Delete',
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => askToDelete(alter),
+    },
+  ];
+}

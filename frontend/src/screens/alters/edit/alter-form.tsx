@@ -1,0 +1,198 @@
+import { useState } from 'react';
+import { AssetField } from '@/components/asset/asset-field';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card, Section } from '@/components/card';
+import { ColorField } from '@/components/color-field';
+import { FormField } from '@/components/form-field';
+import { RichTextField } from '@/components/rich-text/rich-text-field';
+import { LinkRow } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { aliasHolder, saveAlterDetails } from '@/db/functions/alter-edit';
+import {
+  alterDetailsSchema,
+  changedDetails,
+  type AlterDetails,
+} from '@/domain/schemas/alter-forms';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { readOnce } from '@/hooks/use-read';
+import { write } from '@/hooks/write';
+import { go, goBack } from '@/navigation/navigate';
+import { discardDraft, draftOf } from '@/stores/drafts';
+import { confirm, showToast } from '@/stores/overlays';
+import { useTerms } from '@/stores/settings';
+import { detailsDraftKey, useAlterMenu } from '../alter-menu';
+import { ListTextField } from '../list-text-field';
+import { PrivacyField } from '../privacy-field';
+import { writeAskingFirst } from '../write-asking-first';
+import { GroupsField } from './groups-field';
+import { PresetField } from './preset-field';
+
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export function AlterForm({
+  id,
+  stored,
+}: {
+  id: string;
+  stored: AlterDetails;
+}) {
+  const t = useTerms();
+  const draftKey = detailsDraftKey(id);
+  const [opened] = useState({
+    stored,
+    withDraft: draftOf(draftKey) !== undefined,
+  });
+  const { control, submit, setError, formState } = useDraftForm(
+    draftKey,
+    alterDetailsSchema,
+    stored,
+  );
+
+  const save = submit(async (details) => {
+    const changes = changedDetails(opened.stored, details);
+    const holder = await readOnce(aliasHolder, {
+      id,
+      alias: changes.alias ?? '',
+    });
+    if (holder !== undefined) {
+      setError(
+        'alias',
+        { message: `${holder} already has this alias.` },
+        { shouldFocus: true },
+      );
+      return false;
+    }
+    // Choosing their level is deliberate. Leaving a group can show them by accident.
+    const store = changes.groupIds ? writeAskingFirst : write;
+    const saved = await store(saveAlterDetails, { ...changes, id });
+    if (saved) {
+      showToast('Saved');
+      goBack();
+    }
+    return saved;
+  });
+
+  async function discard() {
+    const isSure = await confirm({
+      title: 'Discard the unsaved changes?',
+      message: 'Someone else may have been in the middle of them.',
+      action: 'Discard',
+      destructive: true,
+    });
+    if (!isSure) return;
+    discardDraft(draftKey);
+    goBack();
+  }
+
+  return (
+    <Screen
+      title={`Edit ${stored.name}`}
+      menu={useAlterMenu(id, { canEdit: false })}
+      footer={
+        <>
+          {Object.keys(formState.errors).length > 0 && (
+            <Text variant="caption" tone="danger" className="text-center">
+              Not saved yet. See the note in red above.
+            </Text>
+          )}
+          <Button label="Save" onPress={save} />
+        </>
+      }
+    >
+      {opened.withDraft && (
+        <Banner message="This holds changes from earlier that were never saved.">
+          <Button variant="plain" label="Discard them" onPress={discard} />
+        </Banner>
+      )}
+
+      <Card>
+        <FormField
+          control={control}
+          name="name"
+          label="Name"
+          autoCorrect={false}
+          autoCapitalize="words"
+        />
+        <FormField
+          control={control}
+          name="pronouns"
+          label="Pronouns"
+          {...AS_TYPED}
+        />
+        <FormField
+          control={control}
+          name="alias"
+          label="Alias"
+          hint="A short name of their own: @alias mentions them, and -alias signs as them."
+          {...AS_TYPED}
+        />
+        <FormField control={control} name="role" label="Role" />
+        <FormField control={control} name="tags">
+          {(field) => (
+            <ListTextField
+              label="Tags"
+              hint="With commas between."
+              {...AS_TYPED}
+              {...field}
+            />
+          )}
+        </FormField>
+      </Card>
+
+      <FormField control={control} name="description">
+        {(field) => <RichTextField label="Description" {...field} />}
+      </FormField>
+
+      <Card flush>
+        <LinkRow
+          icon="reader-outline"
+          title="Custom fields"
+          subtitle="Age, birthday, favourite things, or anything else"
+          onPress={() => go('CustomFields', { alterId: id })}
+        />
+      </Card>
+
+      <Section title="Appearance">
+        <Card>
+          <FormField control={control} name="avatarAssetId">
+            {({ value, onChange }) => (
+              <AssetField noun="avatar" value={value} onChange={onChange} />
+            )}
+          </FormField>
+          <FormField control={control} name="color">
+            {(field) => <ColorField label="Colour" {...field} />}
+          </FormField>
+          <FormField control={control} name="uiPresetId">
+            {(field) => <PresetField {...field} />}
+          </FormField>
+        </Card>
+      </Section>
+
+      <FormField control={control} name="groupIds">
+        {(field) => <GroupsField {...field} />}
+      </FormField>
+
+      <Section title="Sharing with friends">
+        <Card>
+          <FormField control={control} name="privacyLevel">
+            {(field) => (
+              <PrivacyField
+                {...field}
+                hint={`Friends only ever see a name and colour, while ${t.fronting}. A stricter group narrows this.`}
+              />
+            )}
+          </FormField>
+          <FormField
+            control={control}
+            name="friendName"
+            label="Name to show friends"
+            hint="Leave it empty to show the name above."
+            autoCorrect={false}
+          />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

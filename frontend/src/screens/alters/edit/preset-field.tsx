@@ -1,0 +1,40 @@
+import { ChoiceChips } from '@/components/chip';
+import { Field } from '@/components/field';
+import { listPresets } from '@/db/functions/preset';
+import { useRead } from '@/hooks/use-read';
+
+type Props = {
+  value: string | null;
+  onChange: (presetId: string | null) => unknown;
+};
+
+const THEME_ICONS = {
+  light: 'sunny-outline',
+  dark: 'moon-outline',
+  device: 'contrast-outline',
+} as const;
+
+export function PresetField({ value, onChange }: Props) {
+  const presets = useRead(listPresets).data ?? [];
+  return (
+    <Field
+      label="Preset"
+      hideLabel
+      hint="The whole app takes on this theme, text size and layout while they are primary. Presets are made in Settings."
+    >
+      <ChoiceChips
+        label="Linked preset"
+        value={value}
+        onChange={onChange}
+        options={[
+          { value: null, label: 'Default' },
+          ...presets.map(({ id, name, theme }) => ({
+            value: id,
+            label: name,
+            icon: THEME_ICONS[theme],
+          })),
+        ]}
+      />
+    </Field>
+  );
+}

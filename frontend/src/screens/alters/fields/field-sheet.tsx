@@ -1,0 +1,139 @@
+import { useWatch } from 'react-hook-form';
+import { Button } from '@/components/button';
+import { Chip, ChipRow, ChoiceChips } from '@/components/chip';
+import { FormField } from '@/components/form-field';
+import { ToggleRow } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { saveField } from '@/db/functions/field';
+import type { CustomField } from '@/db/schema';
+import {
+  FIELD_TYPE_LABELS,
+  FIELD_TYPES,
+  hasChoices,
+} from '@/domain/fields/types';
+import { fieldFormSchema } from '@/domain/schemas/field-form';
+import { fillTerms } from '@/domain/terms';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { write } from '@/hooks/write';
+import { alterNameOf } from '@/stores/alters';
+import { useTerms } from '@/stores/settings';
+import { ListTextField } from '../list-text-field';
+
+type Props = {
+  /** Whose fields are open, if anyone's. */
+  alterId?: string;
+  field?: CustomField;
+  sectionNames: string[];
+  onClose: () => void;
+};
+
+/** Makes a field, or changes its name, type or section. */
+export function FieldSheet({ alterId, field, sectionNames, onClose }: Props) {
+  const t = useTerms();
+  const { control, submit, setValue } = useDraftForm(
+    `field:${field?.id ?? 'new'}`,
+    fieldFormSchema,
+    {
+      name: '',
+      type: 'text',
+      section: '',
+      choices: [],
+      ...field,
+      isForEveryone: !field?.alterId,
+    },
+  );
+  const type = useWatch({ control, name: 'type' });
+  // Narrowing a shared field to one alter would hide everyone else's answers.
+  const ownerId = !field || field.alterId ? alterId : undefined;
+
+  const save = submit(async ({ isForEveryone, ...details }) => {
+    const saved = await write(saveField, {
+      ...details,
+      id: field?.id,
+      alterId: ownerId && !isForEveryone ? ownerId : null,
+    });
+    if (saved) onClose();
+    return saved;
+  });
+
+  return (
+    <Sheet
+      title={field ? 'Edit field' : 'New field'}
+      onClose={onClose}
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus={!field}
+      />
+      <FormField control={control} name="type">
+        {(bound) => (
+          <ChoiceChips
+            label="Type"
+            options={FIELD_TYPES.map((value) => ({
+              value,
+              label: fillTerms(FIELD_TYPE_LABELS[value], t),
+            }))}
+            {...bound}
+          />
+        )}
+      </FormField>
+      {field && type !== field.type && (
+        <Text variant="caption" tone="muted">
+          No answer is lost. Any that do not fit the new type stay as they were
+          entered.
+        </Text>
+      )}
+      {hasChoices(type) && (
+        <FormField control={control} name="choices">
+          {(bound) => (
+            <ListTextField
+              label="Choices"
+              hint="One on each line."
+              multiline
+              {...bound}
+            />
+          )}
+        </FormField>
+      )}
+      <FormField
+        control={control}
+        name="section"
+        label="Section"
+        hint="Optional. Fields in one section are shown together."
+      />
+      {sectionNames.length > 0 && (
+        <ChipRow>
+          {sectionNames.map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              aria-label={`Put in ${name}`}
+              onPress={() => setValue('section', name)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {ownerId && (
+        <FormField control={control} name="isForEveryone">
+          {({ value, onChange }) => (
+            <ToggleRow
+              card
+              title={`For every ${t.alter}`}
+              subtitle={
+                value
+                  ? 'Each gives their own answer'
+                  : `Only ${alterNameOf(ownerId)} has this field`
+              }
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        </FormField>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,208 @@
+import { Platform, View } from 'react-native';
+import { AlterField } from '@/components/alter/alter-field';
+import { AssetField } from '@/components/asset/asset-field';
+import { IconButton } from '@/components/button';
+import { Chip, ChipRow, ChoiceChips } from '@/components/chip';
+import { ColorField } from '@/components/color-field';
+import { DateField } from '@/components/date-field';
+import { Field } from '@/components/field';
+import { RichTextField } from '@/components/rich-text/rich-text-field';
+import { TextField, type TextFieldProps } from '@/components/text-field';
+import type { CustomField } from '@/db/schema';
+import { DEFAULT_ALTER_COLOR } from '@/domain/color';
+import { fromIsoDate, instantOf, isoDayOf } from '@/domain/fields/dates';
+import type { Entry } from '@/domain/fields/entry';
+import { MAX_RATING, type ValueOf } from '@/domain/fields/types';
+import { EMPTY_RICH_TEXT } from '@/domain/rich-text/document';
+import type { FieldType, FieldValue } from '@/domain/schemas/field-value';
+import { STARS } from './field-value-view';
+
+type Props = {
+  field: CustomField;
+  entry: Entry;
+  onChange: (entry: Entry) => void;
+  error?: string;
+};
+
+type Box = Partial<Omit<TextFieldProps, 'value' | 'onChange'>>;
+
+// iOS's decimal pad has no minus sign.
+const SIGNED: Box = {
+  keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+};
+const DIGITS: Box = { keyboardType: 'number-pad' };
+
+const YES_OR_NO = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
+];
+
+const BOXES: Partial<Record<FieldType, { boxes: Box[]; hint?: string }>> = {
+  text: { boxes: [{ multiline: true }] },
+  number: { boxes: [SIGNED] },
+  range: {
+    boxes: [
+      { ...SIGNED, label: 'From' },
+      { ...SIGNED, label: 'To' },
+    ],
+  },
+  list: { boxes: [{ multiline: true }], hint: 'One on each line.' },
+  link: {
+    boxes: [
+      { keyboardType: 'url', autoCapitalize: 'none', autoCorrect: false },
+    ],
+  },
+  partialDate: {
+    boxes: [
+      { ...DIGITS, label: 'Day', maxLength: 2 },
+      { ...DIGITS, label: 'Month', maxLength: 2 },
+      { ...DIGITS, label: 'Year', maxLength: 4 },
+    ],
+    hint: 'Fill in only what is known, such as a day and month, or just a year.',
+  },
+};
+
+function TypedInput({ field, entry, onChange, error }: Props) {
+  const { boxes = [], hint } = BOXES[field.type] ?? {};
+  const texts = boxes.map((_, index) => entry.boxes[index] ?? '');
+  return (
+    <Field label={field.name} hideLabel hint={hint} error={error}>
+      <View className="flex-row gap-2">
+        {boxes.map((box, index) => (
+          <View key={index} className="flex-1">
+            <TextField
+              label={field.name}
+              hideLabel={!box.label}
+              autoFocus={index === 0}
+              {...box}
+              value={texts[index] ?? ''}
+              onChange={(text) =>
+                onChange({
+                  ...entry,
+                  boxes: texts.map((old, at) => (at === index ? text : old)),
+                })
+              }
+            />
+          </View>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+/** The control for a field's type. */
+export function ValueInput(props: Props) {
+  const { field, entry, onChange } = props;
+  const named = { label: field.name, hideLabel: true };
+
+  const bind = <Type extends FieldType>(type: Type) => ({
+    value: (entry.picked?.value ?? null) as ValueOf<Type> | null,
+    onChange: (value: ValueOf<Type> | null) =>
+      onChange({
+        ...entry,
+        picked: value === null ? null : ({ type, value } as FieldValue),
+      }),
+  });
+  // An answer stays on offer after its choice has been renamed or removed.
+  const choicesWith = (answers: string[]) => [
+    ...new Set([...field.choices, ...answers]),
+  ];
+
+  switch (field.type) {
+    case 'richText': {
+      const { value, onChange: pick } = bind('richText');
+      return (
+        <RichTextField
+          {...named}
+          value={value ?? EMPTY_RICH_TEXT}
+          onChange={pick}
+        />
+      );
+    }
+    case 'yesNo':
+      return <ChoiceChips {...named} options={YES_OR_NO} {...bind('yesNo')} />;
+    case 'choice': {
+      const bound = bind('choice');
+      const choices = choicesWith(bound.value === null ? [] : [bound.value]);
+      return (
+        <ChoiceChips
+          {...named}
+          options={choices.map((value) => ({ value, label: value }))}
+          {...bound}
+        />
+      );
+    }
+    case 'choices': {
+      const { value, onChange: pick } = bind('choices');
+      const chosen = value ?? [];
+      return (
+        <ChipRow>
+          {choicesWith(chosen).map((choice) => (
+            <Chip
+              key={choice}
+              label={choice}
+              selected={chosen.includes(choice)}
+              onPress={() =>
+                pick(
+                  chosen.includes(choice)
+                    ? chosen.filter((other) => other !== choice)
+                    : [...chosen, choice],
+                )
+              }
+            />
+          ))}
+        </ChipRow>
+      );
+    }
+    case 'date': {
+      const { value, onChange: pick } = bind('date');
+      const at = instantOf(fromIsoDate(value ?? '') ?? {});
+      return (
+        <DateField
+          {...named}
+          mode="date"
+          value={at}
+          onChange={(next) => pick(isoDayOf(next))}
+        />
+      );
+    }
+    case 'color': {
+      const { value, onChange: pick } = bind('color');
+      return (
+        <ColorField
+          {...named}
+          value={value ?? DEFAULT_ALTER_COLOR}
+          onChange={pick}
+        />
+      );
+    }
+    case 'rating': {
+      const { value, onChange: pick } = bind('rating');
+      return (
+        <View
+          role="radiogroup"
+          aria-label={field.name}
+          className="flex-row justify-center gap-1"
+        >
+          {STARS.map((star) => (
+            <IconButton
+              key={star}
+              role="radio"
+              aria-checked={value === star}
+              label={`${star} of ${MAX_RATING}`}
+              icon={(value ?? 0) >= star ? 'star' : 'star-outline'}
+              tone="accent-ink"
+              onPress={() => pick(star)}
+            />
+          ))}
+        </View>
+      );
+    }
+    case 'image':
+      return <AssetField noun="image" {...bind('image')} />;
+    case 'alter':
+      return <AlterField {...named} {...bind('alter')} />;
+    default:
+      return <TypedInput {...props} />;
+  }
+}

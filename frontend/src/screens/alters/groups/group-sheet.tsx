@@ -1,0 +1,108 @@
+import { AltersField } from '@/components/alter/alter-field';
+import { Button } from '@/components/button';
+import { ChoiceChips } from '@/components/chip';
+import { ColorField } from '@/components/color-field';
+import { FormField } from '@/components/form-field';
+import { Sheet } from '@/components/sheet';
+import { listMemberIds } from '@/db/functions/group';
+import { saveGroup } from '@/db/functions/group-edit';
+import type { Group } from '@/db/schema';
+import { DEFAULT_ALTER_COLOR } from '@/domain/color';
+import { groupSchema } from '@/domain/schemas/alter-forms';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { useTerms } from '@/stores/settings';
+import { PrivacyField } from '../privacy-field';
+import { useFreshRead } from '../use-fresh-read';
+import { writeAskingFirst } from '../write-asking-first';
+import { kindOptions } from './group-mark';
+
+type Props = { group?: Group; parentId?: string | null; onClose: () => void };
+
+function GroupForm({
+  group,
+  parentId,
+  memberIds,
+  onClose,
+}: Props & { memberIds: string[] }) {
+  const t = useTerms();
+  const { control, submit } = useDraftForm(
+    `group:${group?.id ?? 'new'}`,
+    groupSchema,
+    {
+      name: '',
+      kind: 'group',
+      color: DEFAULT_ALTER_COLOR,
+      emoji: '',
+      description: '',
+      privacyLevel: 'friends',
+      ...group,
+      memberIds,
+    },
+  );
+
+  const save = submit(async (details) => {
+    const saved = await writeAskingFirst(saveGroup, {
+      ...details,
+      id: group?.id,
+      parentId,
+    });
+    if (saved) onClose();
+    return saved;
+  });
+
+  return (
+    <Sheet
+      title={group ? 'Edit group' : 'New group'}
+      onClose={onClose}
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus={!group}
+      />
+      <FormField control={control} name="kind">
+        {(field) => (
+          <ChoiceChips label="Kind" options={kindOptions(t)} {...field} />
+        )}
+      </FormField>
+      <FormField control={control} name="memberIds">
+        {(field) => (
+          <AltersField label={t.Alters} noneLabel="Nobody yet" {...field} />
+        )}
+      </FormField>
+      <FormField
+        control={control}
+        name="description"
+        label="Description"
+        multiline
+      />
+      <FormField control={control} name="privacyLevel">
+        {(field) => (
+          <PrivacyField
+            {...field}
+            hint="Nobody in this group, or in a group inside it, is shown more widely than this. It never loosens their own level."
+          />
+        )}
+      </FormField>
+      <FormField control={control} name="color">
+        {(field) => <ColorField label="Colour" {...field} />}
+      </FormField>
+      <FormField
+        control={control}
+        name="emoji"
+        label="Emoji"
+        autoCorrect={false}
+      />
+    </Sheet>
+  );
+}
+
+/** Edits a group, or makes a new one inside `parentId`. */
+export function GroupSheet(props: Props) {
+  const { data: memberIds } = useFreshRead(listMemberIds, {
+    groupId: props.group?.id ?? '',
+  });
+  return memberIds ? <GroupForm {...props} memberIds={memberIds} /> : null;
+}

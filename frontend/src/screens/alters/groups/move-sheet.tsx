@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import { List } from '@/components/list';
+import { Row } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import type { Group } from '@/db/schema';
+import { treeRows, withSubgroups } from '@/domain/group-tree';
+import { GroupMark, indentOf } from './group-mark';
+
+type Props = {
+  group: Group;
+  groups: Group[];
+  onMove: (parentId: string | null) => unknown;
+  onClose: () => void;
+};
+
+/** Every place that a group can go. */
+export function MoveSheet({ group, groups, onMove, onClose }: Props) {
+  const rows = useMemo(() => {
+    const carried = withSubgroups(groups, group.id);
+    return treeRows(groups.filter(({ id }) => !carried.has(id)));
+  }, [groups, group.id]);
+
+  const place = (parentId: string | null) => ({
+    card: true,
+    subtitle: parentId === group.parentId ? 'It is here now' : undefined,
+    onPress() {
+      onClose();
+      return parentId !== group.parentId && onMove(parentId);
+    },
+  });
+
+  return (
+    <Sheet fill title={`Move ${group.name} to`} onClose={onClose}>
+      <List
+        items={rows}
+        header={
+          <Row
+            {...place(null)}
+            icon="planet-outline"
+            title="The top level"
+            className="mb-2"
+          />
+        }
+        renderItem={(row) => (
+          <Row
+            {...place(row.id)}
+            className={indentOf(row.depth)}
+            leading={<GroupMark group={row.group} />}
+            title={row.group.name}
+          />
+        )}
+        empty={{
+          icon: 'git-network-outline',
+          title: 'No other group can hold this one',
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { Button } from '@/components/button';
+import { FormField } from '@/components/form-field';
+import { Sheet } from '@/components/sheet';
+import { systemSchema } from '@/domain/schemas/alter-forms';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { changeSettings } from '@/hooks/write';
+import { useSetting, useTerms } from '@/stores/settings';
+
+export function SystemSheet({ onClose }: { onClose: () => void }) {
+  const t = useTerms();
+  const { control, submit } = useDraftForm('system', systemSchema, {
+    systemName: useSetting('systemName'),
+    systemDescription: useSetting('systemDescription'),
+  });
+  const save = submit(async (details) => {
+    const saved = await changeSettings(details);
+    if (saved) onClose();
+    return saved;
+  });
+  return (
+    <Sheet
+      title={`Our ${t.system}`}
+      onClose={onClose}
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <FormField control={control} name="systemName" label="Name" />
+      <FormField
+        control={control}
+        name="systemDescription"
+        label="Description"
+        multiline
+      />
+    </Sheet>
+  );
+}

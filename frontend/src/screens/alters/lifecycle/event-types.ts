@@ -1,0 +1,45 @@
+import type { IconName } from '@/components/icon';
+import type { LifecycleType } from '@/domain/lifecycle';
+
+type EventWords = {
+  label: string;
+  icon: IconName;
+  /** What to call the related alters. */
+  related: string;
+  /** What saving does to anyone's status. */
+  effect?: string;
+};
+
+export const EVENT_TYPES: Record<LifecycleType, EventWords> = {
+  new_presence: {
+    label: 'New presence',
+    icon: 'sparkles-outline',
+    related: 'Along with',
+  },
+  emergence: {
+    label: 'Emergence',
+    icon: 'sunny-outline',
+    related: 'Along with',
+  },
+  split: { label: 'Split', icon: 'git-branch-outline', related: 'Split from' },
+  fusion: {
+    label: 'Fusion',
+    icon: 'git-merge-outline',
+    related: 'Formed from',
+    effect:
+      'Those chosen under “Formed from” will be marked as fused. Nothing of theirs is deleted.',
+  },
+  dormancy: {
+    label: 'Dormancy',
+    icon: 'moon-outline',
+    related: 'Along with',
+    effect:
+      'This profile will be marked as dormant, until a later reactivation.',
+  },
+  reactivation: {
+    label: 'Reactivation',
+    icon: 'refresh-outline',
+    related: 'Along with',
+    effect: 'This profile will be marked as active again.',
+  },
+};

@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { Button } from '@/components/button';
+import { Icon } from '@/components/icon';
+import { List } from '@/components/list';
+import { Row } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import { countMembers, listGroups } from '@/db/functions/group';
+import { addToGroups, removeFromGroups } from '@/db/functions/group-edit';
+import { treeRows } from '@/domain/group-tree';
+import { useRead } from '@/hooks/use-read';
+import { go } from '@/navigation/navigate';
+import { GroupMark, indentOf } from '../groups/group-mark';
+import { writeAskingFirst } from '../write-asking-first';
+
+type Props = { title: string; alterIds: string[]; onClose: () => void };
+
+/** Every group with a box that puts all these alters in it, or takes them all out. */
+export function AssignGroupsSheet({ title, alterIds, onClose }: Props) {
+  const { data: groups, error } = useRead(listGroups);
+  const { data: counts } = useRead(countMembers, { alterIds });
+  const rows = useMemo(() => groups && treeRows(groups), [groups]);
+
+  return (
+    <Sheet
+      fill
+      title={title}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
+      <List
+        items={counts && rows}
+        error={error}
+        renderItem={({ id, group, depth }) => {
+          const count = counts?.[id] ?? 0;
+          const hasAll = count === alterIds.length;
+          const hasSome = count > 0 && !hasAll;
+          return (
+            <Row
+              card
+              role="checkbox"
+              aria-checked={hasSome ? 'mixed' : hasAll}
+              className={indentOf(depth)}
+              leading={<GroupMark group={group} />}
+              title={group.name}
+              subtitle={
+                hasSome ? `${count} of ${alterIds.length} are in it` : undefined
+              }
+              detail={
+                <Icon
+                  name={
+                    hasAll
+                      ? 'checkbox'
+                      : hasSome
+                        ? 'remove-circle'
+                        : 'square-outline'
+                  }
+                  size={24}
+                  tone={count > 0 ? 'accent-ink' : 'muted'}
+                />
+              }
+              onPress={() =>
+                writeAskingFirst(hasAll ? removeFromGroups : addToGroups, {
+                  groupIds: [id],
+                  alterIds,
+                })
+              }
+            />
+          );
+        }}
+        empty={{
+          icon: 'git-network-outline',
+          title: 'No groups yet',
+          action: {
+            label: 'Make a group',
+            onPress() {
+              onClose();
+              go('Groups');
+            },
+          },
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,102 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { List } from '@/components/list';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { removeAlterForGood } from '@/db/functions/alter-deletion';
+import { daysLeft, isRestorable, RESTORE_DAYS } from '@/domain/alter-deletion';
+import { now } from '@/domain/clock';
+import { countOf } from '@/domain/text';
+import { formatMoment } from '@/domain/time';
+import { write } from '@/hooks/write';
+import { altersStore, type ListedAlter } from '@/stores/alters';
+import { confirm } from '@/stores/overlays';
+import { useTerms } from '@/stores/settings';
+import { restore } from '../alter-menu';
+import { discardDraftsOf } from './discard-drafts';
+
+async function askToRemove({ id, name, deletion }: ListedAlter) {
+  const isSure = await confirm({
+    title: `Remove ${name} for good?`,
+    message: `${
+      deletion === 'historyKept'
+        ? 'Their profile will be erased. Their history stays, as “Former member”.'
+        : 'Their profile and their history will be erased.'
+    } This cannot be undone.`,
+    action: 'Remove for good',
+    destructive: true,
+  });
+  if (
+    isSure &&
+    (await write(removeAlterForGood, { id }, { done: 'Removed for good' }))
+  ) {
+    discardDraftsOf(id);
+  }
+}
+
+/** The one place where a deleted alter's name is still shown. */
+function DeletedAlter({ alter }: { alter: ListedAlter }) {
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <View
+          className="w-1.5 self-stretch rounded-full"
+          style={{ backgroundColor: alter.color }}
+        />
+        <View className="flex-1">
+          <Text variant="heading">{alter.name}</Text>
+          <Text variant="caption" tone="muted">
+            {formatMoment(alter.deletedAt ?? now())} ·{' '}
+            {alter.deletion === 'historyKept'
+              ? 'History kept'
+              : 'History deleted too'}{' '}
+            · {countOf(daysLeft(alter, now()), 'day')} left
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="tonal"
+          label="Restore"
+          aria-label={`Restore ${alter.name}`}
+          className="grow"
+          onPress={() => restore(alter)}
+        />
+        <Button
+          variant="danger"
+          label="Remove for good"
+          aria-label={`Remove for good: ${alter.name}`}
+          className="max-w-full grow"
+          onPress={() => askToRemove(alter)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export function DeletedAltersScreen() {
+  const t = useTerms();
+  const byId = altersStore((state) => state.byId);
+  const deleted = useMemo(
+    () =>
+      [...byId.values()]
+        .filter(isRestorable)
+        .sort((a, b) => (b.deletedAt ?? 0) - (a.deletedAt ?? 0)),
+    [byId],
+  );
+  return (
+    <Screen fill title="Recently deleted">
+      <List
+        items={deleted}
+        renderItem={(alter) => <DeletedAlter alter={alter} />}
+        empty={{
+          icon: 'trash-outline',
+          title: 'Nobody is here',
+          message: `A deleted ${t.alter} stays here for ${RESTORE_DAYS} days, and anyone can restore them.`,
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AlterField } from '@/components/alter/alter-field';
+import { AlterRow } from '@/components/alter/alter-row';
+import { Button } from '@/components/button';
+import { Card, Section } from '@/components/card';
+import { Icon, type IconName } from '@/components/icon';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { mergeAlters } from '@/db/functions/alter-merge';
+import { go } from '@/navigation/navigate';
+import { alterNameOf } from '@/stores/alters';
+import { confirm } from '@/stores/overlays';
+import { useTerms } from '@/stores/settings';
+import { describeHistory } from '../alter-menu';
+import { writeAskingFirst } from '../write-asking-first';
+
+const EFFECTS: [IconName, string][] = [
+  [
+    'time-outline',
+    'All history, mentions, groups and places on maps move over.',
+  ],
+  [
+    'reader-outline',
+    'Descriptions are joined. Where both filled in a field, both answers are kept.',
+  ],
+  [
+    'color-palette-outline',
+    'The one you keep holds on to their name, colour, profile page and votes.',
+  ],
+  ['lock-closed-outline', 'The stricter privacy of the two applies.'],
+];
+
+export function MergeScreen({ id }: { id: string }) {
+  const t = useTerms();
+  const [keptId, setKeptId] = useState<string | null>(null);
+
+  async function merge() {
+    if (!keptId) return;
+    const [duplicate, kept] = [alterNameOf(id), alterNameOf(keptId)];
+    const history = await describeHistory(id);
+    const isSure = await confirm({
+      title: `Merge ${duplicate} into ${kept}?`,
+      message: `${history ? `This moves ${history}. ` : ''}The two cannot be told apart later.`,
+      action: 'Merge',
+    });
+    const merged =
+      isSure &&
+      (await writeAskingFirst(
+        mergeAlters,
+        { duplicateId: id, keptId },
+        { done: `Merged ${duplicate} into ${kept}`, undoable: true },
+      ));
+    if (merged) go('Alters');
+  }
+
+  return (
+    <Screen
+      title="Merge a duplicate"
+      footer={<Button label="Continue" disabled={!keptId} onPress={merge} />}
+    >
+      <Text tone="muted">
+        For when two profiles turn out to be the same {t.alter}. This is not a
+        fusion, which is an event on a profile.
+      </Text>
+      <Section title="The duplicate">
+        <AlterRow card alterId={id} />
+      </Section>
+      <AlterField
+        label="The one to keep"
+        noneLabel="Nobody chosen"
+        excludeIds={[id]}
+        value={keptId}
+        onChange={setKeptId}
+      />
+      <Card>
+        {EFFECTS.map(([icon, effect]) => (
+          <View key={icon} className="flex-row gap-3">
+            <Icon name={icon} size={20} tone="muted" />
+            <Text variant="label" className="flex-1">
+              {effect}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { List } from '@/components/list';
+import { Row } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { SearchField } from '@/components/text-field';
+import { listPeople } from '@/db/functions/person';
+import type { ExternalPerson } from '@/db/schema';
+import { initialOf } from '@/domain/text';
+import { usePages } from '@/hooks/use-read';
+import { useTerms } from '@/stores/settings';
+import { PersonSheet } from './person-sheet';
+
+export function RelationshipsScreen() {
+  const t = useTerms();
+  const [query, setQuery] = useState('');
+  const [editing, setEditing] = useState<{ person?: ExternalPerson } | null>(
+    null,
+  );
+  const people = usePages(listPeople, { query }, { keepPrevious: true });
+  const add = { label: 'Add a person', onPress: () => setEditing({}) };
+
+  return (
+    <Screen
+      fill
+      title="Relationships"
+      fab={add}
+      top={
+        <SearchField label="Search people" value={query} onChange={setQuery} />
+      }
+    >
+      <List
+        {...people}
+        renderItem={(person) => (
+          <Row
+            card
+            leading={
+              <View
+                aria-hidden
+                className="h-10 w-10 items-center justify-center rounded-full bg-accent-soft"
+              >
+                <Text bold tone="accent-ink">
+                  {initialOf(person.name)}
+                </Text>
+              </View>
+            }
+            title={<Text bold>{person.name}</Text>}
+            subtitle={[person.relation, person.notes]
+              .filter(Boolean)
+              .join('\n')}
+            onPress={() => setEditing({ person })}
+          />
+        )}
+        empty={{
+          icon: 'person-circle-outline',
+          title: query ? 'Nobody by that name' : 'Nobody here yet',
+          message: query
+            ? undefined
+            : `Note the people in your life, so that whoever is ${t.fronting} knows who they are and what they know.`,
+          action: add,
+        }}
+      />
+      {editing && (
+        <PersonSheet person={editing.person} onClose={() => setEditing(null)} />
+      )}
+    </Screen>
+  );
+}
