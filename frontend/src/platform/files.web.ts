@@ -3,23 +3,17 @@ import type {
   FileLabel,
   FileWriter,
   PickedFile,
-  ReadableFile,
 } from './file-types';
+import { readableBlob } from './readable-blob';
 
 /** The browser goes on reading a download after the click. */
 const DOWNLOAD_GRACE_MS = 60_000;
-
-const readable = (blob: Blob): ReadableFile => ({
-  size: blob.size,
-  read: async (offset, length) =>
-    new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-});
 
 export async function pickFile(): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
   if (!asset?.file) return null;
   return {
-    ...readable(asset.file),
+    ...readableBlob(asset.file),
     name: asset.name,
     discard: () => URL.revokeObjectURL(asset.uri),
   };
@@ -40,7 +34,7 @@ export function createFile({ name, mime }: FileLabel): FileWriter {
     append: async (text) => void pieces.push(new Blob([text])),
     finish() {
       const blob = new Blob(pieces, { type: mime });
-      return { ...readable(blob), offer: async () => download(blob, name) };
+      return { ...readableBlob(blob), offer: async () => download(blob, name) };
     },
     discard: () => void pieces.splice(0),
   };

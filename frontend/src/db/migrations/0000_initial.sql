@@ -466,3 +466,9 @@ CREATE TABLE `tracker_items` (
 	`distressing` integer DEFAULT false NOT NULL,
 	`archived` integer DEFAULT false NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `import_baselines` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`fingerprints` text NOT NULL
+);

@@ -1,4 +1,5 @@
 import type { Feature } from '@/navigation/feature';
+import { ImportScreen } from './import-screen';
 
 export type TransferRoutes = {
   Import: undefined;
@@ -6,5 +7,5 @@ export type TransferRoutes = {
 };
 
 export const transferFeature: Feature<TransferRoutes> = {
-  screens: {},
+  screens: { Import: () => ImportScreen },
 };

@@ -1,0 +1,135 @@
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import type { PreparedImage } from '@/domain/assets/image';
+import type { ImportedSystem } from '@/transfer/imported-system';
+import type { Db } from '../connection';
+import * as tables from '../schema';
+import { addAsset } from './asset';
+import { readDeletedKeys, readOpenFronts } from './import-review';
+import { ImportWriter, inIds, NEVER_EDITED, type ImportTally } from './import-writer';
+import { journalSearchText } from './journal';
+import { readSettings, saveSettings } from './setting';
+import { breakLoops } from './tree';
+
+const { alters, assets, frontSessions, groups } = tables;
+
+/** The answers to the preview's questions. */
+export type ImportChoices = {
+  keepPrivacy?: boolean;
+  bringBackDeleted?: boolean;
+  /** Ends the file's open sessions. Without it they stay open, unless someone is in front here. */
+  openFrontsEndAt?: number;
+};
+
+export type ImportInput = ImportChoices & {
+  system: ImportedSystem;
+  /** The file's images that could be opened, by id. */
+  images?: Map<string, PreparedImage>;
+  /** From 0 to 1. */
+  onProgress?: (done: number) => void;
+};
+
+async function createWriter(db: Db, { system, bringBackDeleted, onProgress }: ImportInput) {
+  const total = system.sessions.length + system.switches.length + system.chat.length + system.journal.length + 1;
+  let written = 0;
+  return new ImportWriter(db, bringBackDeleted ? new Map() : await readDeletedKeys(db, { system }), (count) =>
+    onProgress?.(Math.min(1, (written += count) / total)),
+  );
+}
+
+/** Returns the ids of the file's images that are now in the library. */
+async function writeImages(db: Db, writer: ImportWriter, { system, images }: ImportInput) {
+  if (system.images.length === 0) return new Set<string>();
+  const stored = await db.select({ id: assets.id }).from(assets).where(inIds(assets.id, system.images.map(({ id }) => id)));
+  const ids = new Set(stored.map(({ id }) => id));
+  for (const { id, name } of writer.surviving(assets, system.images)) {
+    const image = images?.get(id);
+    if (!image || ids.has(id)) continue;
+    ids.add(await addAsset(db, { ...image, id, name }));
+    writer.tally.added++;
+  }
+  return ids;
+}
+
+async function writePeople(db: Db, writer: ImportWriter, input: ImportInput, imageIds: Set<string>) {
+  const { system, keepPrivacy, bringBackDeleted } = input;
+  const people = system.alters.map((alter) => ({
+    ...alter,
+    privacyLevel: keepPrivacy ? alter.privacyLevel : ('private' as const),
+    avatarAssetId: imageIds.has(alter.avatarAssetId ?? '') ? alter.avatarAssetId : null,
+  }));
+  if (bringBackDeleted) {
+    const former = await db.select({ id: alters.id }).from(alters).where(isNotNull(alters.deletedAt));
+    const formerIds = new Set(former.map(({ id }) => id));
+    for (const alter of people.filter(({ id }) => formerIds.has(id))) {
+      await db.update(alters).set({ ...alter, deletedAt: null }).where(eq(alters.id, alter.id));
+      writer.tally.added++;
+    }
+  }
+  const leave = keepPrivacy ? [] : ['privacyLevel'];
+  await writer.writeRecords(alters, people, leave);
+  await writer.writeRecords(tables.frontStates, system.states);
+
+  // An update can name a parent that is added after it.
+  await db.run(sql`PRAGMA defer_foreign_keys = ON`);
+  const mapped = keepPrivacy ? system.groups : system.groups.map((group) => ({ ...group, privacyLevel: 'friends' }));
+  await writer.writeRecords(groups, mapped, leave);
+  await breakLoops(db, { table: groups, column: 'parentId' });
+  await writer.writeRows(tables.groupMembers, system.memberships);
+}
+
+async function writeHistory(db: Db, writer: ImportWriter, { system, openFrontsEndAt }: ImportInput) {
+  const { arriving, localSince } = await readOpenFronts(db, { system });
+  await writer.writeRows(frontSessions, system.sessions.filter(({ endAt }) => endAt !== null));
+
+  const end = openFrontsEndAt ?? localSince;
+  if (end === null && arriving.some(({ isPrimary }) => isPrimary)) {
+    await db
+      .update(frontSessions)
+      .set({ isPrimary: false, updatedAt: NEVER_EDITED })
+      .where(and(isNull(frontSessions.endAt), eq(frontSessions.isPrimary, true)));
+  }
+  // An open session never overwrites one that is here, so an older file reopens nothing.
+  await writer.writeRows(
+    frontSessions,
+    arriving.map((session) => ({ ...session, endAt: end === null ? null : Math.max(end, session.startAt) })),
+  );
+  await writer.writeRows(tables.switchLogs, system.switches);
+}
+
+async function writeSystemName(db: Db, { name, description }: ImportedSystem) {
+  const { systemName, systemDescription } = await readSettings(db);
+  await saveSettings(db, {
+    ...(name && !systemName && { systemName: name }),
+    ...(description && !systemDescription && { systemDescription: description }),
+  });
+}
+
+/** The part of an import that decides who can be seen by friends, for trying it out. */
+export async function importPeople(db: Db, input: ImportInput): Promise<void> {
+  await writePeople(db, await createWriter(db, input), input, new Set());
+}
+
+/** The one writer for every app's export. Importing again updates, and keeps what was changed here. */
+export async function importSystem(db: Db, input: ImportInput): Promise<ImportTally> {
+  const { system } = input;
+  const writer = await createWriter(db, input);
+  const imageIds = await writeImages(db, writer, input);
+  await writePeople(db, writer, input, imageIds);
+  await writer.writeRows(tables.customFields, system.fields);
+  await writer.writeRows(
+    tables.fieldValues,
+    system.fieldValues.filter(({ value }) => value.type !== 'image' || imageIds.has(value.value)),
+  );
+  await writeHistory(db, writer, input);
+  await writer.writeRows(
+    tables.journalEntries,
+    system.journal.map((entry) => ({ ...entry, searchText: journalSearchText(entry) })),
+  );
+  await writer.writeRows(tables.posts, system.posts);
+  await writer.writeRows(tables.polls, system.polls);
+  await writer.writeRows(tables.pollVotes, system.votes);
+  await writer.writeRows(tables.channels, system.channels);
+  await writer.writeRows(tables.chatMessages, system.chat);
+  await writeSystemName(db, system);
+  return writer.tally;
+}

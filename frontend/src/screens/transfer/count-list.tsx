@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { Card } from '@/components/card';
+import { Text } from '@/components/text';
+import type { Count } from '@/transfer/import-report';
+
+export function CountList({ counts }: { counts: Count[] }) {
+  return (
+    <Card role="list">
+      {counts.map(({ label, count }) => (
+        <View key={label} role="listitem" className="flex-row justify-between gap-3">
+          <Text className="shrink">{label}</Text>
+          <Text bold>{count.toLocaleString()}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}

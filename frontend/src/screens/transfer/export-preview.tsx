@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card, Section } from '@/components/card';
+import { DateField } from '@/components/date-field';
+import { CheckRow } from '@/components/row';
+import { Segmented } from '@/components/segmented';
+import { Text } from '@/components/text';
+import type { ImportReview } from '@/db/functions/import-review';
+import { importPeople } from '@/db/functions/import-system';
+import { now } from '@/domain/clock';
+import { fillTerms } from '@/domain/terms';
+import { countOf } from '@/domain/text';
+import { formatMoment } from '@/domain/time';
+import { confirmExposure } from '@/screens/friends/confirm-exposure';
+import { listNames } from '@/screens/friends/wording';
+import { useTerms } from '@/stores/settings';
+import { countsOf, type ImportReport } from '@/transfer/import-report';
+import { APP_NAMES, type ImportedSystem } from '@/transfer/imported-system';
+import { runImport } from '@/transfer/run-import';
+import { CountList } from './count-list';
+import { JobScreen } from './job-screen';
+import { useJob } from './use-job';
+
+type Props = {
+  system: ImportedSystem;
+  review: ImportReview;
+  onBack: () => void;
+  onDone: (report: ImportReport) => void;
+};
+
+export function ExportPreview({ system, review, onBack, onDone }: Props) {
+  const t = useTerms();
+  const job = useJob();
+  const { openFronts, knownAlters, knownImageIds, hasDeletions } = review;
+  const [keepPrivacy, setKeepPrivacy] = useState(false);
+  const [bringBackDeleted, setBringBackDeleted] = useState(false);
+  const [hasEnded, setEnded] = useState(openFronts?.isLocalFront ?? false);
+  const [endAt, setEndAt] = useState(openFronts?.suggestedEnd ?? 0);
+  const endError = hasEnded && endAt > now() ? 'Choose a time that has passed.' : undefined;
+  const hasLevels =
+    system.alters.some(({ privacyLevel }) => privacyLevel !== 'private') ||
+    system.groups.some(({ privacyLevel }) => privacyLevel !== 'friends');
+  const lostRows = system.skipped.length + system.leftOut.length;
+
+  const start = () =>
+    job.run('Nothing was imported.', async (onProgress) => {
+      const choices = { keepPrivacy, bringBackDeleted, openFrontsEndAt: hasEnded ? endAt : undefined };
+      const mayExpose = keepPrivacy || knownAlters > 0;
+      if (mayExpose && !(await confirmExposure(importPeople, { ...choices, system }))) return;
+      onProgress({ label: 'Importing', done: 0 });
+      onDone(await runImport(system, { ...choices, knownImageIds }, onProgress));
+    });
+
+  return (
+    <JobScreen
+      job={job}
+      title="Preview"
+      onBack={onBack}
+      footer={<Button label="Import" disabled={Boolean(endError)} onPress={start} />}
+    >
+      <Section title={`From ${APP_NAMES[system.format]}`}>
+        <CountList counts={countsOf(system, t)} />
+      </Section>
+      {knownAlters > 0 && (
+        <Banner
+          icon="sync-outline"
+          message={`You have imported ${countOf(knownAlters, t.alter, t.alters)} of these before. They are updated, not doubled, and what you changed here stays.`}
+        />
+      )}
+      {openFronts && (
+        <Section title={`When did this ${t.front} end?`}>
+          <Card>
+            <Text variant="label">
+              {`The file has ${listNames(openFronts.names)} ${t.fronting} since ${formatMoment(openFronts.since)}.`}
+              {openFronts.isLocalFront && ` The ${t.front} that you logged here goes on.`}
+            </Text>
+            {!openFronts.isLocalFront && (
+              <Segmented
+                label="Has it ended?"
+                options={[
+                  { value: false, label: 'It has not' },
+                  { value: true, label: 'It ended' },
+                ]}
+                value={hasEnded}
+                onChange={setEnded}
+              />
+            )}
+            {hasEnded && <DateField label="Ended" mode="datetime" value={endAt} onChange={setEndAt} error={endError} />}
+          </Card>
+        </Section>
+      )}
+      {(hasLevels || hasDeletions) && (
+        <Card flush>
+          {hasLevels && (
+            <CheckRow
+              title="Keep privacy levels"
+              subtitle={`Otherwise every ${t.alter} arrives private.`}
+              value={keepPrivacy}
+              onChange={setKeepPrivacy}
+            />
+          )}
+          {hasDeletions && (
+            <CheckRow
+              title="Bring back what was deleted here"
+              subtitle="Otherwise it stays deleted."
+              value={bringBackDeleted}
+              onChange={setBringBackDeleted}
+            />
+          )}
+        </Card>
+      )}
+      {lostRows > 0 && (
+        <Banner message={`${countOf(lostRows, 'row')} cannot come in whole. The report will list each with its reason.`} />
+      )}
+      {system.notes.map((note) => (
+        <Text key={note} variant="label" tone="muted" className="px-1">
+          {fillTerms(note, t)}
+        </Text>
+      ))}
+    </JobScreen>
+  );
+}

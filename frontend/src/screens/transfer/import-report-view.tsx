@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card, Section } from '@/components/card';
+import { Row } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { go } from '@/navigation/navigate';
+import { saveTextFile } from '@/platform/save-text-file';
+import { withoutAutoLock } from '@/stores/session';
+import { reportText, type ImportReport } from '@/transfer/import-report';
+import type { SkippedRow } from '@/transfer/imported-system';
+import { CountList } from './count-list';
+
+const ROWS_AT_A_TIME = 30;
+
+function SkippedRows({ title, rows }: { title: string; rows: SkippedRow[] }) {
+  const [limit, setLimit] = useState(ROWS_AT_A_TIME);
+  if (rows.length === 0) return null;
+  return (
+    <Section title={`${title} (${rows.length.toLocaleString()})`}>
+      <Card flush>
+        {rows.slice(0, limit).map(({ row, reason }, index) => (
+          <Row key={index} title={<Text variant="label">{reason}</Text>} subtitle={row} />
+        ))}
+        {rows.length > limit && <Button variant="plain" label="Show more" onPress={() => setLimit(limit + ROWS_AT_A_TIME)} />}
+      </Card>
+    </Section>
+  );
+}
+
+export function ImportReportView({ report }: { report: ImportReport }) {
+  const save = () =>
+    withoutAutoLock(() => saveTextFile({ name: 'import-report.txt', mime: 'text/plain', text: reportText(report) }));
+  return (
+    <Screen title="Import finished" footer={<Button label="Done" onPress={() => go('Home')} />}>
+      <Banner icon="checkmark-circle-outline" message={report.summary} />
+      <Section title={`From ${report.appName}`}>
+        <CountList counts={report.counts} />
+      </Section>
+      {[...(report.skipped.length > 0 ? [] : ['No rows were skipped.']), ...report.notes].map((note) => (
+        <Text key={note} variant="label" tone="muted" className="px-1">
+          {note}
+        </Text>
+      ))}
+      <SkippedRows title="Skipped rows" rows={report.skipped} />
+      <SkippedRows title="Also left out" rows={report.leftOut} />
+      <Button variant="tonal" icon="download-outline" label="Save report" onPress={save} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ComponentProps } from 'react';
+import { Banner } from '@/components/banner';
+import { Screen } from '@/components/screen';
+import { ProgressView } from './progress-view';
+import type { Job } from './use-job';
+
+const stay = () => undefined;
+
+/** A screen that gives way to its job's progress, and shows the job's failure above the main action. */
+export function JobScreen({ job, footer, ...screen }: ComponentProps<typeof Screen> & { job: Job }) {
+  if (job.progress) {
+    return (
+      <Screen title={screen.title} onBack={stay}>
+        <ProgressView {...job.progress} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen key={job.error} {...screen} footer={footer}>
+      {job.error && <Banner isError message={job.error} />}
+      {screen.children}
+    </Screen>
+  );
+}

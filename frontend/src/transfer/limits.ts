@@ -1,0 +1,23 @@
+import { Refusal } from '@/domain/refusal';
+
+const MEGABYTE = 1024 * 1024;
+
+/** For another app's file, and for what a ZIP unpacks to. Real archives reach 40 MB. */
+export const MAX_EXPORT_BYTES = 250 * MEGABYTE;
+export const MAX_NESTING = 64;
+
+export function checkExportSize(bytes: number): void {
+  if (bytes <= MAX_EXPORT_BYTES) return;
+  throw new Refusal(
+    `This file holds ${Math.ceil(bytes / MEGABYTE)} MB, and an export can be ${MAX_EXPORT_BYTES / MEGABYTE} MB at most.`,
+  );
+}
+
+export function checkNesting(value: object, depth = 1): void {
+  if (depth > MAX_NESTING) {
+    throw new Refusal(`This file is nested more than ${MAX_NESTING} levels deep, which no export is.`);
+  }
+  for (const child of Array.isArray(value) ? value : Object.values(value)) {
+    if (typeof child === 'object' && child !== null) checkNesting(child, depth + 1);
+  }
+}

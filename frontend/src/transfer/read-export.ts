@@ -1,0 +1,55 @@
+import { Refusal } from '@/domain/refusal';
+import type { ReadableFile } from '@/platform/file-types';
+import type { ImportedSystem } from './imported-system';
+import { readAmpersand } from './importers/ampersand';
+import { readOctocon } from './importers/octocon';
+import { readPluralKit } from './importers/pluralkit';
+import { readPluralPort } from './importers/pluralport';
+import { readPluralPortZip } from './importers/pluralport-zip';
+import { readSimplyPlural } from './importers/simplyplural';
+import { readTupperbox } from './importers/tupperbox';
+import { isRow, rowOf, rowsOf, type Row } from './importers/values';
+import { checkExportSize } from './limits';
+import { notAnExport, parseJsonFile } from './parse-json-file';
+
+const ZIP = 'PK\x03\x04';
+const AMPERSAND_BINARY = ['AMPAR', 'AMPDB', '\x1f\x8b'];
+const OTHER_FILES = {
+  '%PDF': 'a PDF',
+  '\x89PNG': 'an image',
+  '\xff\xd8\xff': 'an image',
+  GIF8: 'an image',
+  'SQLite format': 'a database',
+};
+
+function readJsonExport(file: Row): ImportedSystem {
+  const has = (...keys: string[]) => keys.every((key) => key in file);
+  if (has('pluralport_version') || has('openplural_version')) return readPluralPort(file);
+  if ('members' in rowOf(file.database)) return readAmpersand(file);
+  if (has('tuppers')) return readTupperbox(file);
+  if (has('alters', 'fronts')) return readOctocon(file);
+  if (has('members', 'switches')) return readPluralKit(file);
+  if (has('frontHistory') || has('frontStatuses') || rowsOf(file.members).some((row) => '_id' in row)) {
+    return readSimplyPlural(file);
+  }
+  if (has('schemaVersion')) {
+    throw new Refusal('This looks like a backup that another program has saved again. Choose the file as this app wrote it.');
+  }
+  throw notAnExport('JSON from some other program');
+}
+
+/** Reads another app's export, known by its content. Any other file gets a Refusal that says what it looks like. */
+export async function readExport(file: ReadableFile): Promise<ImportedSystem> {
+  checkExportSize(file.size);
+  const bytes = await file.read(0, file.size);
+  const head = String.fromCharCode(...bytes.subarray(0, 16));
+  if (head.startsWith(ZIP)) return readPluralPortZip(bytes);
+  if (AMPERSAND_BINARY.some((start) => head.startsWith(start))) {
+    throw new Refusal('This looks like Ampersand’s own backup, which cannot be read. In Ampersand, export to JSON instead.');
+  }
+  for (const [start, kind] of Object.entries(OTHER_FILES)) if (head.startsWith(start)) throw notAnExport(kind);
+
+  const value = parseJsonFile(bytes);
+  if (!isRow(value)) throw notAnExport(Array.isArray(value) ? 'a JSON list' : 'a single JSON value');
+  return readJsonExport(value);
+}
