@@ -2,5 +2,12 @@ import { z } from 'zod';
 import { setting } from './define';
 
 export const frontSettings = {
-  offerHiddenAlters: setting('device', () => z.boolean(), false),
+  /** For each alter in front who has put "While you were away" aside, the arrival that it was about. */
+  caughtUpArrivals: setting(
+    'device',
+    () => z.record(z.string(), z.number()),
+    {},
+  ),
+  /** "Still here?" has been answered for every stay that began by this instant. */
+  stillHereUpTo: setting('device', () => z.number(), 0),
 };

@@ -1,0 +1,35 @@
+import { DAY, MINUTE } from '../clock';
+
+/** An alter in front: when they came, and when they had last left, if ever. */
+export type Return = {
+  alterId: string;
+  arrivedAt: number;
+  leftAt: number | null;
+};
+type Note = {
+  toAlterId: string | null;
+  frontAlterIds: string[];
+  createdAt: number;
+};
+
+const SHORTEST_ABSENCE = 5 * MINUTE;
+
+/** A note for whoever is next waits for someone who was not in front as it was written, or who has come back since. */
+export const notesFor = <Item extends Note>(
+  { alterId, arrivedAt }: Return,
+  notes: Item[],
+): Item[] =>
+  notes.filter(({ toAlterId, frontAlterIds, createdAt }) =>
+    toAlterId
+      ? toAlterId === alterId
+      : !frontAlterIds.includes(alterId) || arrivedAt > createdAt,
+  );
+
+/** Whether an absence is long enough, and its end recent enough, to offer a catch-up for. */
+export const isWorthCatchingUp = (
+  { arrivedAt, leftAt }: Return,
+  currentTime: number,
+): boolean =>
+  leftAt !== null &&
+  arrivedAt - leftAt >= SHORTEST_ABSENCE &&
+  currentTime - arrivedAt < DAY;

@@ -1,0 +1,223 @@
+import { useState } from 'react';
+import { AltersField } from '@/components/alter/alter-field';
+import { Button } from '@/components/button';
+import { Card, Section } from '@/components/card';
+import { DateField } from '@/components/date-field';
+import { FormField } from '@/components/form-field';
+import { LinkRow, Row, ToggleRow } from '@/components/row';
+import { Segmented } from '@/components/segmented';
+import { Sheet } from '@/components/sheet';
+import { UNSURE_STATE_ID } from '@/content/front-states';
+import {
+  addStay,
+  deleteStay,
+  readStay,
+  updateStay,
+  type StoredStay,
+} from '@/db/functions/front-stay';
+import { now } from '@/domain/clock';
+import { fronterOf, type Fronter, type Interval } from '@/domain/front/spans';
+import { stayFormSchema } from '@/domain/schemas/front';
+import { formatMoment } from '@/domain/time';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { useRead } from '@/hooks/use-read';
+import { writeFront } from '@/stores/front-undo';
+import { useTerms } from '@/stores/settings';
+import { FronterField, NO_FRONTER } from './fronter-field';
+import { RecordSheet } from './record-sheet';
+import { SplitSheet } from './split-sheet';
+import { SwitchSheet } from './switch-sheet';
+import { joinFacts, levelOptions, remarksOf, roleOf } from './words';
+
+const MAX_CHANGES = 20;
+
+type Closable = { onClose: () => void };
+
+/** The changes within a stay, and what can be done to it as a whole. */
+function StayActions({ stay, onClose }: Closable & { stay: StoredStay }) {
+  const t = useTerms();
+  const [switchAt, setSwitchAt] = useState<number>();
+  const [isSplitting, setSplitting] = useState(false);
+  const { spans, endAt } = stay;
+
+  async function remove() {
+    if (
+      await writeFront(deleteStay, { sessionId: spans[0].id }, 'Stay deleted')
+    )
+      onClose();
+  }
+
+  return (
+    <>
+      <Section title={`${t.Switches}: move both sides, or add a note`}>
+        <Card flush>
+          {[spans[0], ...spans.slice(1).slice(-MAX_CHANGES)].map(
+            (span, index) => (
+              <LinkRow
+                key={span.id}
+                icon={index === 0 ? 'log-in-outline' : 'ellipse-outline'}
+                title={`${index === 0 ? 'Began' : 'Changed'} ${formatMoment(span.startAt)}`}
+                subtitle={joinFacts(roleOf(span), ...remarksOf(span))}
+                onPress={() => setSwitchAt(span.startAt)}
+              />
+            ),
+          )}
+          {endAt !== null && (
+            <LinkRow
+              icon="log-out-outline"
+              title={`Ended ${formatMoment(endAt)}`}
+              onPress={() => setSwitchAt(endAt)}
+            />
+          )}
+        </Card>
+      </Section>
+      <Card flush>
+        <Row
+          icon="cut-outline"
+          title="Split this stay"
+          onPress={() => setSplitting(true)}
+        />
+        <Row
+          icon="trash-outline"
+          tone="danger"
+          title="Delete this stay"
+          onPress={remove}
+        />
+      </Card>
+      {switchAt !== undefined && (
+        <SwitchSheet
+          at={switchAt}
+          onSaved={onClose}
+          onClose={() => setSwitchAt(undefined)}
+        />
+      )}
+      {isSplitting && (
+        <SplitSheet
+          stay={stay}
+          onSaved={onClose}
+          onClose={() => setSplitting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+type FormProps = Closable &
+  Interval & { draftKey: string; who: Fronter; stay?: StoredStay };
+
+function StayForm({ draftKey, who, startAt, endAt, stay, onClose }: FormProps) {
+  const t = useTerms();
+  const latest = stay?.spans.at(-1);
+  const stored = {
+    level: latest?.level ?? 'front',
+    customStatus: latest?.customStatus ?? '',
+    maybeAlterIds: latest?.maybeAlterIds ?? [],
+  };
+  const { control, submit, watch } = useDraftForm(draftKey, stayFormSchema, {
+    who,
+    startAt,
+    endAt,
+    ...stored,
+  });
+  const { alterId, stateId } = watch('who');
+
+  const save = submit(
+    async ({ level, customStatus, maybeAlterIds, ...values }) => {
+      // What was left alone keeps its own history within the stay.
+      const details = {
+        ...(level !== stored.level && { level }),
+        ...(customStatus !== stored.customStatus.trim() && { customStatus }),
+        ...(String(maybeAlterIds) !== String(stored.maybeAlterIds) && {
+          maybeAlterIds,
+        }),
+      };
+      const saved = stay
+        ? await writeFront(
+            updateStay,
+            { ...values, details, sessionId: stay.spans[0].id },
+            'Stay changed',
+          )
+        : await writeFront(addStay, { ...values, details }, 'Stay added');
+      if (saved) onClose();
+      return saved;
+    },
+  );
+
+  return (
+    <Sheet
+      title={stay ? 'Edit stay' : 'Add a past stay'}
+      onClose={onClose}
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <FormField control={control} name="who">
+        {(field) => <FronterField label="Who" {...field} />}
+      </FormField>
+      {stateId === UNSURE_STATE_ID && (
+        <FormField control={control} name="maybeAlterIds">
+          {(field) => (
+            <AltersField label="It might be" noneLabel="No guess" {...field} />
+          )}
+        </FormField>
+      )}
+      <FormField control={control} name="startAt">
+        {(field) => <DateField label="From" mode="datetime" {...field} />}
+      </FormField>
+      <FormField control={control} name="endAt">
+        {({ value, onChange }) => (
+          <>
+            {value !== null && (
+              <DateField
+                label="Until"
+                mode="datetime"
+                value={value}
+                onChange={onChange}
+              />
+            )}
+            <ToggleRow
+              card
+              title="Still going"
+              value={value === null}
+              onChange={(isOpen) => onChange(isOpen ? null : (endAt ?? now()))}
+            />
+          </>
+        )}
+      </FormField>
+      {alterId && (
+        <FormField control={control} name="level">
+          {(field) => (
+            <Segmented label="Level" options={levelOptions(t)} {...field} />
+          )}
+        </FormField>
+      )}
+      <FormField control={control} name="customStatus" label="Status" />
+      {stay && <StayActions stay={stay} onClose={onClose} />}
+    </Sheet>
+  );
+}
+
+/** Edits the whole stay that a session is part of. */
+export function StaySheet({
+  sessionId,
+  onClose,
+}: Closable & { sessionId: string }) {
+  return (
+    <RecordSheet query={useRead(readStay, { sessionId })} onClose={onClose}>
+      {(stay) => (
+        <StayForm
+          {...stay}
+          draftKey={`stay:${stay.spans[0].id}`}
+          who={fronterOf(stay)}
+          stay={stay}
+          onClose={onClose}
+        />
+      )}
+    </RecordSheet>
+  );
+}
+
+export type NewStay = Interval & { who?: Fronter; draftKey: string };
+
+export const NewStaySheet = ({
+  who = NO_FRONTER,
+  ...form
+}: NewStay & Closable) => <StayForm who={who} {...form} />;

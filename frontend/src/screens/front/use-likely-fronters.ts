@@ -1,0 +1,36 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { listLikelyFronters } from '@/db/functions/front-habits';
+import type { Fronter } from '@/domain/front/spans';
+import { readOnce } from '@/hooks/use-read';
+import { showError } from '@/stores/overlays';
+
+const likelyStore = create<{ ranked?: Fronter[] }>(() => ({}));
+
+export const forgetLikelyFronters = (): void => likelyStore.setState({}, true);
+
+function rankAgain() {
+  readOnce(listLikelyFronters, undefined).then(
+    (ranked) =>
+      likelyStore.setState((current) => replaceEqualDeep(current, { ranked })),
+    showError,
+  );
+}
+
+/** Likeliest first. The order is settled as a screen comes into view, so that nothing moves under a finger. */
+export function useLikelyFronters(): Fronter[] | undefined {
+  useFocusEffect(
+    useCallback(() => {
+      rankAgain();
+      const subscription = AppState.addEventListener(
+        'change',
+        (state) => state === 'active' && rankAgain(),
+      );
+      return () => subscription.remove();
+    }, []),
+  );
+  return likelyStore(({ ranked }) => ranked);
+}

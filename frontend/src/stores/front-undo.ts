@@ -1,0 +1,56 @@
+import { create } from 'zustand';
+import type { RowChange } from '@/db/change-recorder';
+import type { Db } from '@/db/connection';
+import { undoFrontChange } from '@/db/functions/front';
+import { write } from '@/hooks/write';
+import { navigationRef } from '@/navigation/navigate';
+import { hideToast, showToast } from './overlays';
+
+const MAX_STEPS = 30;
+
+export type FrontStep = { label: string; changes: RowChange[] };
+
+/** Changes to the front and its history that can still be undone, oldest first. A lock forgets them. */
+export const frontUndoStore = create<{ steps: FrontStep[] }>(() => ({
+  steps: [],
+}));
+
+export const useLastFrontStep = (): FrontStep | undefined =>
+  frontUndoStore(({ steps }) => steps.at(-1));
+
+export const forgetFrontSteps = (): void =>
+  frontUndoStore.setState({ steps: [] });
+
+/** The panel has its own line for this, and a toast there would land under the finger. */
+function announce(...toast: Parameters<typeof showToast>) {
+  if (navigationRef.getCurrentRoute()?.name === 'FrontPanel') hideToast();
+  else showToast(...toast);
+}
+
+export async function undoFrontStep(): Promise<void> {
+  const { steps } = frontUndoStore.getState();
+  const step = steps.at(-1);
+  if (!step) return;
+  frontUndoStore.setState({ steps: steps.slice(0, -1) });
+  if (await write(undoFrontChange, step, { undoable: true }))
+    announce(`Undone: ${step.label}`);
+  // The steps before it were made on what is no longer there.
+  else forgetFrontSteps();
+}
+
+/** As `write`, for anything that changes sessions or switch logs: it becomes the next step to undo. */
+export async function writeFront<Result, Input>(
+  change: (db: Db, input: Input) => Promise<Result>,
+  input: NoInfer<Input>,
+  label: string,
+): Promise<{ result: Result } | null> {
+  const recorded = await write(change, input, { undoable: true });
+  if (recorded?.changes.length) {
+    const step = { label, changes: recorded.changes };
+    frontUndoStore.setState(({ steps }) => ({
+      steps: [...steps, step].slice(-MAX_STEPS),
+    }));
+    announce(label, { label: 'Undo', onPress: undoFrontStep });
+  }
+  return recorded;
+}
