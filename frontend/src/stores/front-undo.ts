@@ -3,7 +3,6 @@ import type { RowChange } from '@/db/change-recorder';
 import type { Db } from '@/db/connection';
 import { undoFrontChange } from '@/db/functions/front';
 import { write } from '@/hooks/write';
-import { navigationRef } from '@/navigation/navigate';
 import { hideToast, showToast } from './overlays';
 
 const MAX_STEPS = 30;
@@ -21,9 +20,18 @@ export const useLastFrontStep = (): FrontStep | undefined =>
 export const forgetFrontSteps = (): void =>
   frontUndoStore.setState({ steps: [] });
 
-/** The panel has its own line for this, and a toast there would land under the finger. */
+let isSilenced = false;
+
+/** Holds back these toasts until the result is called, for a screen that shows the last step itself. */
+export function silenceFrontToasts(): () => void {
+  isSilenced = true;
+  return () => {
+    isSilenced = false;
+  };
+}
+
 function announce(...toast: Parameters<typeof showToast>) {
-  if (navigationRef.getCurrentRoute()?.name === 'FrontPanel') hideToast();
+  if (isSilenced) hideToast();
   else showToast(...toast);
 }
 
