@@ -24,14 +24,14 @@ const within = ({ createdAt }: Written, { from, to }: Partial<TimeRange>) =>
     to === undefined ? undefined : lt(createdAt, to),
   );
 
-/** The posts, chat messages and journal entries that mention an alter, newest first. */
+/** The posts, chat messages and journal entries that mention an alter (or, given null, anyone), newest first. */
 export async function listMentions(
   db: Db,
   {
     alterId,
     cursor,
     ...range
-  }: { alterId: string; cursor?: Cursor } & Partial<TimeRange>,
+  }: { alterId: string | null; cursor?: Cursor } & Partial<TimeRange>,
 ): Promise<Page<Mention>> {
   const found: Mention[] = [];
   const sources = [
@@ -48,7 +48,8 @@ export async function listMentions(
       .where(
         and(
           // Spelled as in the partial index, which holds only rows that mention someone.
-          sql`${mentions} <> '[]' and instr(${mentions}, ${JSON.stringify(alterId)})`,
+          sql`${mentions} <> '[]'`,
+ alterId ? sql`instr(${mentions}, ${JSON.stringify(alterId)})` : undefined,
           within(table, range),
           page.where,
         ),

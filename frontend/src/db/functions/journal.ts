@@ -121,13 +121,13 @@ export async function deleteJournalEntry(
 
 export const JOURNAL_DRAFT_PREFIX = 'journal:';
 
-/** Entries and answers that were left unsaved, the latest first. */
+/** Entries that were left unsaved, the latest first. */
 export async function listJournalDrafts(
   db: Db,
-): Promise<{ key: string; updatedAt: number; title: string }[]> {
+): Promise<{ id: string; updatedAt: number; title: string }[]> {
   return db
     .select({
-      key: drafts.key,
+      id: sql<string>`${drafts.value} ->> 'id'`,
       updatedAt: drafts.updatedAt,
       title: sql<string>`${drafts.value} ->> 'title'`,
     })

@@ -1,10 +1,33 @@
 import type { Feature } from '@/navigation/feature';
+import { BoardsScreen } from './boards-screen';
+import { ChannelScreen } from './chat/channel-screen';
+import { LatestPostsCard } from './latest-posts-card';
+import { MeetingScreen } from './meetings/meeting-screen';
+import { MeetingsScreen } from './meetings/meetings-screen';
+import { MentionNotice } from './mentions/mention-notice';
+import { MentionsScreen } from './mentions/mentions-screen';
+import { startMentionAlerts } from './mentions/start-alerts';
+import { PostScreen } from './post-screen';
 
 export type BoardsRoutes = {
   Boards: { groupId?: string } | undefined;
+  Post: { id: string };
+  Channel: { id: string };
+  Mentions: { alterId?: string } | undefined;
   Meetings: undefined;
+  Meeting: { id: string };
 };
 
 export const boardsFeature: Feature<BoardsRoutes> = {
-  screens: {},
+  screens: {
+    Boards: () => BoardsScreen,
+    Post: () => PostScreen,
+    Channel: () => ChannelScreen,
+    Mentions: () => MentionsScreen,
+    Meetings: () => MeetingsScreen,
+    Meeting: () => MeetingScreen,
+  },
+  homeCards: { posts: () => LatestPostsCard },
+  homeNotice: () => MentionNotice,
+  start: () => startMentionAlerts(),
 };

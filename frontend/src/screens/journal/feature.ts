@@ -1,12 +1,23 @@
 import type { Feature } from '@/navigation/feature';
+import { EditEntryScreen } from './edit-entry-screen';
+import { EntryScreen } from './entry-screen';
+import { JournalScreen } from './journal-screen';
+import { PromptsScreen } from './prompts-screen';
 
 export type JournalRoutes = {
   Journal: undefined;
-  JournalEntry:
-    { id?: string; title?: string; authorAlterId?: string } | undefined;
+  /** Shows an entry or, with no id, starts one. */
+  JournalEntry: { id?: string; title?: string; authorAlterId?: string } | undefined;
+  /** Changes an entry, or goes on with a draft. */
+  EditJournalEntry: { id: string };
   Prompts: undefined;
 };
 
 export const journalFeature: Feature<JournalRoutes> = {
-  screens: {},
+  screens: {
+    Journal: () => JournalScreen,
+    JournalEntry: () => EntryScreen,
+    EditJournalEntry: () => EditEntryScreen,
+    Prompts: () => PromptsScreen,
+  },
 };

@@ -1,0 +1,11 @@
+import { foldText } from './text';
+
+/** Typed tags, each once, and spelled as a known tag is if they differ only in case or accents. */
+export function readTags(typed: string, known: string[]): string[] {
+  const tags = typed
+    .split(/[,，、]/)
+    .map((tag) => tag.trim().replace(/^#+\s*/, ''))
+    .filter(Boolean);
+  const spellings = new Map([...known, ...tags].reverse().map((tag) => [foldText(tag), tag]));
+  return [...new Set(tags.map((tag) => spellings.get(foldText(tag)) ?? tag))];
+}

@@ -1,0 +1,67 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/button';
+import { List } from '@/components/list';
+import type { MessageInput } from '@/db/functions/message';
+import { listPosts, savePost, type BoardPost } from '@/db/functions/post';
+import { usePages } from '@/hooks/use-read';
+import { write } from '@/hooks/write';
+import { useTerms } from '@/stores/settings';
+import { Composer, type ComposerHandle } from './composer';
+import { PollSheet } from './polls/poll-sheet';
+import { EditPostSheet, PostCard } from './post-card';
+
+/** One board's posts, with the composer under them. Remount it to change the board. */
+export function Board({ groupId }: { groupId: string | null }) {
+  const t = useTerms();
+  const posts = usePages(listPosts, { groupId });
+  const list = useRef<FlashListRef<BoardPost>>(null);
+  const composer = useRef<ComposerHandle>(null);
+  const [editing, setEditing] = useState<BoardPost>();
+  const [isAsking, setAsking] = useState(false);
+  const showNewest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+
+  async function post(message: MessageInput) {
+    const saved = await write(savePost, { ...message, groupId });
+    showNewest();
+    return saved;
+  }
+
+  return (
+    <>
+      <List
+        {...posts}
+        {...{ ref: list }}
+        getItemType={({ poll }) => (poll ? 'poll' : 'text')}
+        renderItem={(item) => <PostCard post={item} onEdit={() => setEditing(item)} />}
+        empty={{
+          icon: 'chatbubbles-outline',
+          title: 'No posts yet',
+          message: `Type @ to mention ${t.anAlter}. To sign, put a dash and your name on a line of their own.`,
+          action: { label: 'Write the first post', onPress: () => composer.current?.focus() },
+        }}
+      />
+      <View className="px-3 py-2">
+        <Composer
+          ref={composer}
+          draftKey={`board:${groupId ?? ''}`}
+          label="Write a post"
+          sendLabel="Post"
+          onSend={post}
+          idleAction={
+            <IconButton
+              icon="stats-chart"
+              tone="accent-ink"
+              label="New poll"
+              onPress={() => setAsking(true)}
+              className="bg-accent-soft"
+            />
+          }
+        />
+      </View>
+      {editing && <EditPostSheet post={editing} onClose={() => setEditing(undefined)} />}
+      {isAsking && <PollSheet groupId={groupId} onSaved={showNewest} onClose={() => setAsking(false)} />}
+    </>
+  );
+}

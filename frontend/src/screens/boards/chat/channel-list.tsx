@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Fab } from '@/components/button';
+import { List } from '@/components/list';
+import { plainMessage } from '@/components/message-text';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { listChannels, type ListedChannel } from '@/db/functions/chat';
+import { formatDay } from '@/domain/time';
+import { usePages } from '@/hooks/use-read';
+import { go } from '@/navigation/navigate';
+import { ChannelSheet } from './channel-sheet';
+
+function ChannelRow({ id, name, description, last }: ListedChannel) {
+  return (
+    <Row
+      card
+      icon="chatbubble-outline"
+      onPress={() => go('Channel', { id })}
+      title={
+        <>
+          <Text bold numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {last ? `${formatDay(last.createdAt)} · ${plainMessage(last.body)}` : description || 'No messages yet'}
+          </Text>
+        </>
+      }
+    />
+  );
+}
+
+export function ChannelList() {
+  const [isAdding, setAdding] = useState(false);
+  const add = () => setAdding(true);
+  return (
+    <>
+      <List
+        {...usePages(listChannels, {})}
+        renderItem={(channel) => <ChannelRow {...channel} />}
+        empty={{
+          icon: 'chatbubble-ellipses-outline',
+          title: 'No channels yet',
+          message: 'A channel is a running conversation between you.',
+          action: { label: 'Make a channel', onPress: add },
+        }}
+      />
+      <Fab label="New channel" onPress={add} />
+      {isAdding && <ChannelSheet onClose={() => setAdding(false)} />}
+    </>
+  );
+}

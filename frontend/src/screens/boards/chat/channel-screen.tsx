@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { Loaded } from '@/components/loaded';
+import { Screen } from '@/components/screen';
+import { deleteChannel, readChannel } from '@/db/functions/chat';
+import { useRead } from '@/hooks/use-read';
+import { write } from '@/hooks/write';
+import { goBack } from '@/navigation/navigate';
+import { confirm } from '@/stores/overlays';
+import { ChannelSheet } from './channel-sheet';
+import { Conversation } from './conversation';
+
+export function ChannelScreen({ id }: { id: string }) {
+  const query = useRead(readChannel, { id });
+  const channel = query.data;
+  const [isEditing, setEditing] = useState(false);
+
+  async function remove() {
+    const isSure = await confirm({
+      title: 'Delete this channel?',
+      message: 'Every message in it is deleted too, whoever wrote it.',
+      action: 'Delete',
+      destructive: true,
+    });
+    if (isSure && (await write(deleteChannel, { id }, { done: 'Channel deleted', undoable: true }))) goBack();
+  }
+
+  return (
+    <Screen
+      fill
+      title={channel?.name ?? 'Chat'}
+      menu={
+        channel
+          ? [
+              { label: 'Edit channel', icon: 'create-outline', onPress: () => setEditing(true) },
+              { label: 'Delete channel', icon: 'trash-outline', destructive: true, onPress: remove },
+            ]
+          : undefined
+      }
+    >
+      {channel || query.isPending ? (
+        <Conversation channelId={id} description={channel?.description} />
+      ) : (
+        <Loaded query={query}>{() => null}</Loaded>
+      )}
+      {isEditing && channel && <ChannelSheet channel={channel} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}

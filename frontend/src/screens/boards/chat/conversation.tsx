@@ -1,0 +1,54 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { List } from '@/components/list';
+import { listChatMessages, saveChatMessage } from '@/db/functions/chat';
+import type { MessageInput } from '@/db/functions/message';
+import type { ChatMessage } from '@/db/schema';
+import { usePages } from '@/hooks/use-read';
+import { write } from '@/hooks/write';
+import { Composer, type ComposerHandle } from '../composer';
+import { EditMessageSheet } from '../message-actions';
+import { ChatRow } from './chat-row';
+
+const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
+const PADDING = { paddingHorizontal: 12, paddingTop: 4 };
+
+/** A channel's messages, oldest at the top, with the composer under them. */
+export function Conversation({ channelId, description }: { channelId: string; description?: string }) {
+  const { items, error, loadMore } = usePages(listChatMessages, { channelId });
+  const oldestFirst = useMemo(() => items && [...items].reverse(), [items]);
+  const list = useRef<FlashListRef<ChatMessage>>(null);
+  const composer = useRef<ComposerHandle>(null);
+  const [editing, setEditing] = useState<ChatMessage>();
+  const save = (message: MessageInput) => write(saveChatMessage, { ...message, channelId });
+
+  const newestId = items?.[0]?.id;
+  useEffect(() => void list.current?.scrollToEnd({ animated: false }), [newestId]);
+
+  return (
+    <>
+      <List
+        // The list decides where to start at its first render with rows.
+        key={String(Boolean(newestId))}
+        {...{ ref: list }}
+        items={oldestFirst}
+        error={error}
+        onStartReached={loadMore}
+        maintainVisibleContentPosition={newestId ? FROM_THE_BOTTOM : undefined}
+        contentContainerStyle={PADDING}
+        renderItem={(message) => <ChatRow message={message} onEdit={() => setEditing(message)} />}
+        empty={{
+          icon: 'chatbubble-ellipses-outline',
+          title: 'No messages yet',
+          message: description,
+          action: { label: 'Say something', onPress: () => composer.current?.focus() },
+        }}
+      />
+      <View className="px-3 py-2">
+        <Composer ref={composer} draftKey={`chat:${channelId}`} label="Message" sendLabel="Send" onSend={save} />
+      </View>
+      {editing && <EditMessageSheet noun="message" message={editing} onSave={save} onClose={() => setEditing(undefined)} />}
+    </>
+  );
+}

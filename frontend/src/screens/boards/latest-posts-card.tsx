@@ -1,0 +1,37 @@
+import { Card, Section } from '@/components/card';
+import { Loaded } from '@/components/loaded';
+import { LinkRow } from '@/components/row';
+import { listLatestPosts } from '@/db/functions/post';
+import { useRead } from '@/hooks/use-read';
+import { go } from '@/navigation/navigate';
+import { MessagePreview } from './message-preview';
+
+export function LatestPostsCard() {
+  const query = useRead(listLatestPosts);
+  if (query.isPending) return null;
+  return (
+    <Section title="Latest posts">
+      <Card flush>
+        <Loaded query={query}>
+          {(posts) => (
+            <>
+              {posts.map((post) => (
+                <MessagePreview
+                  key={post.id}
+                  message={post}
+                  place={post.groupName}
+                  onPress={() => go('Post', { id: post.id })}
+                />
+              ))}
+              <LinkRow
+                icon="chatbubbles-outline"
+                title={posts.length > 0 ? 'All posts' : 'Write the first post'}
+                onPress={() => go('Boards')}
+              />
+            </>
+          )}
+        </Loaded>
+      </Card>
+    </Section>
+  );
+}

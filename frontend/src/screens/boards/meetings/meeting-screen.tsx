@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { AlterChips } from '@/components/alter/alter-chip';
+import { Card } from '@/components/card';
+import { Loaded } from '@/components/loaded';
+import type { MenuItem } from '@/components/menu';
+import { RichTextView } from '@/components/rich-text/rich-text-view';
+import { Screen } from '@/components/screen';
+import { deleteMeeting, readMeeting } from '@/db/functions/meeting';
+import { useRead } from '@/hooks/use-read';
+import { write } from '@/hooks/write';
+import { goBack } from '@/navigation/navigate';
+import { discardDraft, draftOf } from '@/stores/drafts';
+import { MeetingGuide } from './meeting-guide';
+
+/** The guide while a meeting is under way or being changed, and otherwise its minutes. */
+export function MeetingScreen({ id }: { id: string }) {
+  const query = useRead(readMeeting, { id });
+  const meeting = query.data;
+  const draftKey = `meeting:${id}`;
+  const [isEditing, setEditing] = useState(() => draftOf(draftKey) !== undefined);
+
+  const remove: MenuItem = {
+    label: 'Delete meeting',
+    icon: 'trash-outline',
+    destructive: true,
+    async onPress() {
+      if (!(await write(deleteMeeting, { id }, { done: 'Meeting deleted', undoable: true }))) return;
+      discardDraft(draftKey);
+      goBack();
+    },
+  };
+
+  if (meeting && (isEditing || !meeting.minutes)) {
+    return <MeetingGuide meeting={meeting} draftKey={draftKey} remove={remove} onDone={() => setEditing(false)} />;
+  }
+  return (
+    <Screen
+      title="Minutes"
+      menu={meeting ? [{ label: 'Edit', icon: 'create-outline', onPress: () => setEditing(true) }, remove] : undefined}
+    >
+      <Loaded query={query}>
+        {({ attendeeIds, minutes }) => (
+          <>
+            {attendeeIds.length > 0 && <AlterChips alterIds={attendeeIds} max={12} />}
+            <Card>
+              <RichTextView value={minutes} />
+            </Card>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

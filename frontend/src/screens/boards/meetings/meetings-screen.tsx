@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { AlterChips } from '@/components/alter/alter-chip';
+import { List } from '@/components/list';
+import { LinkRow } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { listMeetings, startMeeting, type MeetingSummary } from '@/db/functions/meeting';
+import { isBlankTopic, topicTitle } from '@/domain/minutes';
+import { formatMoment } from '@/domain/time';
+import { usePages } from '@/hooks/use-read';
+import { write } from '@/hooks/write';
+import { go } from '@/navigation/navigate';
+import { alterIdsInFront } from '@/stores/front';
+
+function MeetingRow({ id, date, agenda, attendeeIds, isFinished }: MeetingSummary) {
+  const topics = agenda.topics.filter((topic) => !isBlankTopic(topic)).map(topicTitle);
+  return (
+    <LinkRow
+      card
+      onPress={() => go('Meeting', { id })}
+      title={
+        <View className="gap-1 py-1">
+          {!isFinished && (
+            <Text variant="caption" tone="accent-ink" bold>
+              In progress
+            </Text>
+          )}
+          <Text bold>{formatMoment(date)}</Text>
+          <Text variant="label" tone="muted" numberOfLines={2}>
+            {topics.join(' · ') || 'No topics'}
+          </Text>
+          {attendeeIds.length > 0 && <AlterChips alterIds={attendeeIds} />}
+        </View>
+      }
+    />
+  );
+}
+
+async function start() {
+  const started = await write(startMeeting, { attendeeIds: alterIdsInFront() });
+  if (started) go('Meeting', { id: started.result });
+}
+
+export function MeetingsScreen() {
+  return (
+    <Screen fill title="Meetings" fab={{ label: 'New meeting', onPress: start }}>
+      <List
+        {...usePages(listMeetings, {})}
+        renderItem={(meeting) => <MeetingRow {...meeting} />}
+        empty={{
+          icon: 'easel-outline',
+          title: 'No meetings yet',
+          message: 'Go through who is here, what to talk about and what you decide. The minutes go on the board.',
+          action: { label: 'Start a meeting', onPress: start },
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { AlterField } from '@/components/alter/alter-field';
+import { Card } from '@/components/card';
+import { List } from '@/components/list';
+import { Screen } from '@/components/screen';
+import { listMentions } from '@/db/functions/away';
+import { usePages } from '@/hooks/use-read';
+import { go } from '@/navigation/navigate';
+import { primaryAlterId } from '@/stores/front';
+import { useTerms } from '@/stores/settings';
+import { MentionRow } from './mention-row';
+
+export function MentionsScreen({ alterId: firstId }: { alterId?: string }) {
+  const t = useTerms();
+  const [alterId, setAlterId] = useState(firstId ?? primaryAlterId());
+  return (
+    <Screen
+      fill
+      title="Mentions"
+      top={<AlterField hideLabel label="Mentions of" noneLabel="Anyone" value={alterId} onChange={setAlterId} />}
+    >
+      <List
+        {...usePages(listMentions, { alterId })}
+        renderItem={(mention) => (
+          <Card flush>
+            <MentionRow mention={mention} />
+          </Card>
+        )}
+        empty={{
+          icon: 'at',
+          title: 'No mentions yet',
+          message: `Type @ and a name in a post, a chat or the journal. That ${t.alter} is told when they next ${t.frontVerb}.`,
+          action: { label: 'Write a post', onPress: () => go('Boards') },
+        }}
+      />
+    </Screen>
+  );
+}

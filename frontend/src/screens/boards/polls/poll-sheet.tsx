@@ -1,0 +1,116 @@
+import { View } from 'react-native';
+import type { z } from 'zod';
+import { AlterField } from '@/components/alter/alter-field';
+import { Button, IconButton } from '@/components/button';
+import { UNSIGNED } from '@/components/byline';
+import { DateField } from '@/components/date-field';
+import { Field } from '@/components/field';
+import { FormField } from '@/components/form-field';
+import { MentionField } from '@/components/mention-field';
+import { ToggleRow } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import { TextField } from '@/components/text-field';
+import { savePoll } from '@/db/functions/poll';
+import type { BoardPost } from '@/db/functions/post';
+import { DAY, now } from '@/domain/clock';
+import { parseMessage, toEditable } from '@/domain/mentions/parse';
+import { POLL_OPTIONS } from '@/domain/polls';
+import { pollFormSchema } from '@/domain/schemas/board';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { write } from '@/hooks/write';
+import { primaryAlterId } from '@/stores/front';
+import { mentionDirectory } from '@/stores/mention-directory';
+
+type Options = z.infer<typeof pollFormSchema>['options'];
+
+const NEW_OPTION = { label: '', from: null };
+
+type OptionsProps = { value: Options; onChange: (value: Options) => void; error?: string };
+
+function OptionsField({ value, onChange, error }: OptionsProps) {
+  const isEditing = value.some(({ from }) => from !== null);
+  return (
+    <Field label="Options" error={error} hint={isEditing ? 'Removing an option removes its votes.' : undefined}>
+      {value.map((option, index) => (
+        <View key={index} className="flex-row items-center">
+          <View className="flex-1">
+            <TextField
+              hideLabel
+              label={`Option ${index + 1}`}
+              placeholder={`Option ${index + 1}`}
+              value={option.label}
+              onChange={(label) => onChange(value.map((other) => (other === option ? { ...option, label } : other)))}
+            />
+          </View>
+          {value.length > POLL_OPTIONS.min && (
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={`Remove option ${index + 1}`}
+              onPress={() => onChange(value.filter((other) => other !== option))}
+            />
+          )}
+        </View>
+      ))}
+      {value.length < POLL_OPTIONS.max && (
+        <Button variant="plain" icon="add" label="Add an option" onPress={() => onChange([...value, { ...NEW_OPTION }])} />
+      )}
+    </Field>
+  );
+}
+
+type Props = { groupId: string | null; post?: BoardPost; onSaved?: () => void; onClose: () => void };
+
+export function PollSheet({ groupId, post, onSaved, onClose }: Props) {
+  const { control, submit } = useDraftForm(`poll:${post?.id ?? groupId ?? ''}`, pollFormSchema, {
+    question: post ? toEditable(post.body, mentionDirectory()) : '',
+    authorAlterId: post ? post.authorAlterId : primaryAlterId(),
+    options: post?.poll?.options.map((label, from) => ({ label, from })) ?? [{ ...NEW_OPTION }, { ...NEW_OPTION }],
+    closesAt: post?.poll?.closesAt ?? null,
+  });
+
+  const save = submit(async ({ question, authorAlterId, ...poll }) => {
+    const { body, signedBy } = parseMessage(question, mentionDirectory());
+    const saved = await write(
+      savePoll,
+      { ...poll, id: post?.id, groupId, body, authorAlterId: signedBy ?? authorAlterId },
+      post && { done: 'Poll changed', undoable: true },
+    );
+    if (saved) {
+      onSaved?.();
+      onClose();
+    }
+    return saved;
+  });
+
+  return (
+    <Sheet
+      title={post ? 'Edit poll' : 'New poll'}
+      onClose={onClose}
+      footer={<Button label={post ? 'Save' : 'Post the poll'} onPress={save} />}
+    >
+      <FormField control={control} name="question">
+        {(field) => <MentionField label="Question" numberOfLines={2} {...field} />}
+      </FormField>
+      <FormField control={control} name="options">
+        {(field) => <OptionsField {...field} />}
+      </FormField>
+      <FormField control={control} name="authorAlterId">
+        {(field) => <AlterField label="Asked by" noneLabel={UNSIGNED} {...field} />}
+      </FormField>
+      <FormField control={control} name="closesAt">
+        {({ value, onChange }) => (
+          <>
+            <ToggleRow
+              card
+              title="Close at a set time"
+              value={value !== null}
+              onChange={(isOn) => onChange(isOn ? now() + 7 * DAY : null)}
+            />
+            {value !== null && <DateField label="Closes" mode="datetime" value={value} onChange={onChange} />}
+          </>
+        )}
+      </FormField>
+    </Sheet>
+  );
+}
