@@ -1,0 +1,63 @@
+import { addAlter } from '@/db/functions/alter';
+import { posts } from '@/db/schema/board';
+import { DAY } from '@/domain/clock';
+import { withDatabase } from './support/database';
+import { button, expect, openScreen, shown, tap, test } from './support/test';
+
+const seed = (page) =>
+  withDatabase(page, async (db) => {
+    const id = await addAlter(db, { name: 'Ash' });
+    const other = await addAlter(db, { name: 'Bee' });
+    await db
+      .insert(posts)
+      .values(['Hello', 'Tea?'].map((body) => ({ body, authorAlterId: id })));
+    return [id, other];
+  });
+
+async function openMenu(page, id: string, item: string) {
+  await openScreen(page, 'AlterEdit', { id });
+  await tap(page, /^Options for/);
+  await tap(page, item);
+}
+
+test('a deleted alter comes back with their history, until 30 days have passed', async ({
+  page,
+}) => {
+  const [id] = await seed(page);
+  await openMenu(page, id, 'Delete');
+  await expect(page.getByRole('dialog').getByRole('button').first()).toHaveText(
+    'Archive instead',
+  );
+  await tap(page, 'Delete with history');
+  await expect(shown(page, /^1 alter$/)).toBeVisible();
+
+  await tap(page, 'Options for Alters');
+  await tap(page, 'Recently deleted');
+  await expect(shown(page, /History deleted too · 30 days left/)).toBeVisible();
+  await tap(page, 'Restore Ash');
+  await expect(shown(page, 'Restored Ash')).toBeVisible();
+
+  await openMenu(page, id, 'Delete');
+  await expect(shown(page, /Their history holds 2 posts/)).toBeVisible();
+  await tap(page, 'Delete, keep history');
+  await expect(shown(page, 'Deleted Ash')).toBeVisible();
+  await page.clock.install({ time: Date.now() + 31 * DAY });
+  await openScreen(page, 'DeletedAlters');
+  await expect(shown(page, 'Nobody is here')).toBeVisible();
+});
+
+test('a duplicate is merged into another alter, history and all', async ({
+  page,
+}) => {
+  const [id, keptId] = await seed(page);
+  await openMenu(page, id, 'Merge into another alter');
+  await tap(page, /^The one to keep/);
+  await tap(page, 'Bee');
+  await tap(page, 'Continue');
+  await tap(page, 'Merge');
+  await expect(shown(page, 'Merged Ash into Bee')).toBeVisible();
+  await expect(button(page, 'Ash')).toBeHidden();
+
+  await openMenu(page, keptId, 'Delete');
+  await expect(shown(page, /Their history holds 2 posts/)).toBeVisible();
+});
