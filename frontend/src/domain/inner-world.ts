@@ -1,10 +1,10 @@
+import type { Point } from './canvas/camera';
+
 /** Where the map opens. Its id is the same on every device, so a merge makes one top layer of two. */
 export const TOP_LAYER = {
   id: '00000000-0000-4000-8000-000000000001',
   name: 'Inner world',
 };
-
-type Point = { x: number; y: number };
 
 /** The layers walked through once `layerId` is opened. A loop leads back, so the trail never repeats. */
 export function extendTrail(trail: string[], layerId: string): string[] {

@@ -5,6 +5,7 @@ import { BEFORE_ANY_RECORD } from '@/domain/insights/period';
 import type { TimeRange } from '@/domain/time';
 import { readColumns } from '../columnar';
 import type { Db } from '../connection';
+import { overlapsRange } from './front-range';
 
 const KIND = sql.raw(`case when alterId is null then ${SPAN.state}
   when level = 'coconscious' then ${SPAN.coconscious} else isPrimary end`);
@@ -14,10 +15,11 @@ export async function readFrontSpans(
   db: Db,
   { from, to }: TimeRange,
 ): Promise<Spans & { readAt: number }> {
+  // Over all time, one pass in order is quicker than finding the rows first.
   const overlaps =
     from === BEFORE_ANY_RECORD
       ? sql`startAt < ${to}`
-      : sql`(endAt > ${from} or endAt is null) and +startAt < ${to}`;
+      : overlapsRange({ from, to });
   const spans = await readColumns<Spans>(
     db,
     ['who', 'kinds', 'starts', 'ends'],

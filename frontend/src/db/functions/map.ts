@@ -1,5 +1,6 @@
 import { count, eq, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
+import type { Point } from '@/domain/canvas/camera';
 import { newId } from '@/domain/id';
 import { freeSpot, TOP_LAYER } from '@/domain/inner-world';
 import { Refusal } from '@/domain/refusal';
@@ -74,12 +75,14 @@ export type NodeDetails = Partial<
   newLayerName?: string;
 };
 
+/** The node's own columns, once every layer that they name has a row. */
 async function withLink(
   db: Db,
   layerId: string,
   { newLayerName, ...details }: NodeDetails,
 ) {
-  if (details.linkedLayerId === TOP_LAYER.id) await storeTopLayer(db);
+  if ([layerId, details.linkedLayerId].includes(TOP_LAYER.id))
+    await storeTopLayer(db);
   if (!newLayerName) return details;
   const linkedLayerId = newId();
   await db
@@ -88,29 +91,27 @@ async function withLink(
   return { ...details, linkedLayerId };
 }
 
-type NewNode = NodeDetails & {
+export type NewNode = NodeDetails & {
   layerId: string;
   kind: MapNode['kind'];
-  near?: { x: number; y: number };
+  near?: Point;
 };
 
 export async function addNode(
   db: Db,
   { layerId, kind, near = { x: 0, y: 0 }, ...details }: NewNode,
-): Promise<string> {
-  if (layerId === TOP_LAYER.id) await storeTopLayer(db);
+): Promise<Id & Point> {
   const { nodes } = await readLayer(db, { id: layerId });
-  const id = newId();
+  const placed = { id: newId(), ...freeSpot(near, nodes) };
   await db
     .insert(mapNodes)
     .values({
-      id,
+      ...placed,
       layerId,
       kind,
-      ...freeSpot(near, nodes),
       ...(await withLink(db, layerId, details)),
     });
-  return id;
+  return placed;
 }
 
 export async function updateNode(

@@ -16,11 +16,15 @@ export const PRESETS = {
 
 export type Preset = keyof typeof PRESETS;
 
-/** A preset, which follows the calendar, or two instants that stand for whole local days. */
+/** A preset, which follows the calendar, or two instants in either order that stand for whole local days. */
 export type Period = Preset | { first: number; last: number };
 
 export function rangeOf(period: Period, today: number): TimeRange {
-  if (typeof period !== 'string') return wholeDays(period.first, period.last);
+  if (typeof period !== 'string')
+    return wholeDays(
+      Math.min(period.first, period.last),
+      Math.max(period.first, period.last),
+    );
   if (period === 'all')
     return { from: BEFORE_ANY_RECORD, to: wholeDays(today).to };
   return wholeDays(addDays(today, 1 - PRESETS[period].days).getTime(), today);
@@ -35,7 +39,7 @@ export function formatRange({ from, to }: TimeRange): string {
 export const describePeriod = (period: Period): string =>
   typeof period === 'string'
     ? PRESETS[period].label
-    : formatRange(wholeDays(period.first, period.last));
+    : formatRange(rangeOf(period, period.last));
 
 /** The same number of days, just before or just after. Null where there is nowhere to go. */
 export function stepPeriod(

@@ -10,6 +10,7 @@ import { useTerms } from '@/stores/settings';
 import { Bar } from './parts/bar';
 import { AlterBarRow, faded, useChartColor } from './parts/bar-row';
 import { FigureGrid } from './parts/figure-grid';
+import { Headline } from './parts/headline';
 
 const PARTNERS_SHOWN = 5;
 
@@ -31,13 +32,10 @@ export function AlterBreakdown({
   if (!time) return <Text tone="muted">No {t.front} time in this range.</Text>;
   return (
     <View className="gap-4">
-      <View>
-        <Text variant="display">{formatDuration(time.front)}</Text>
-        <Text variant="label" tone="muted">
-          {formatShare(time.front, figures.length)} of the time, in{' '}
-          {countOf(time.stays, 'stay')}
-        </Text>
-      </View>
+      <Headline
+        figure={formatDuration(time.front)}
+        caption={`${formatShare(time.front, figures.length)} of the time, in ${countOf(time.stays, 'stay')}`}
+      />
       {time.front > 0 && (
         <Bar
           height={14}

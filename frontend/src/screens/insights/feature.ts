@@ -1,4 +1,7 @@
 import type { Feature } from '@/navigation/feature';
+import { AnalyticsScreen } from './analytics-screen';
+import { ReportScreen } from './report/report-screen';
+import { TimelineScreen } from './timeline/timeline-screen';
 
 export type InsightsRoutes = {
   Analytics: undefined;
@@ -7,5 +10,9 @@ export type InsightsRoutes = {
 };
 
 export const insightsFeature: Feature<InsightsRoutes> = {
-  screens: {},
+  screens: {
+    Analytics: () => AnalyticsScreen,
+    Timeline: () => TimelineScreen,
+    Report: () => ReportScreen,
+  },
 };

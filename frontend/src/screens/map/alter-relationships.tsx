@@ -7,7 +7,7 @@ import { listAlterRelationships } from '@/db/functions/map';
 import { useRead } from '@/hooks/use-read';
 import { go } from '@/navigation/navigate';
 import { useAlters } from '@/stores/alters';
-import { nodeName, NodePicture } from './node-face';
+import { nodeName, NodePicture, relationshipText } from './node-face';
 
 /** The relationships drawn on the inner-world map, for an alter's profile. */
 export function AlterRelationships({ alterId }: { alterId: string }) {
@@ -36,7 +36,7 @@ export function AlterRelationships({ alterId }: { alterId: string }) {
                   key={id}
                   leading={<NodePicture node={other} />}
                   title={nodeName(other)}
-                  subtitle={`${nodeName(from)} · ${label} · ${nodeName(to)}`}
+                  subtitle={relationshipText(from, label, to)}
                   onPress={() => go('InnerWorld', { layerId })}
                 />
               );

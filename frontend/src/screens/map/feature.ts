@@ -1,9 +1,10 @@
 import type { Feature } from '@/navigation/feature';
+import { MapScreen } from './map-screen';
 
 export type MapRoutes = {
   InnerWorld: { layerId?: string } | undefined;
 };
 
 export const mapFeature: Feature<MapRoutes> = {
-  screens: {},
+  screens: { InnerWorld: () => MapScreen },
 };

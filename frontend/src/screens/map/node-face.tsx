@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 import { Avatar } from '@/components/alter/avatar';
+import { AssetImage } from '@/components/asset/asset-image';
 import { Icon } from '@/components/icon';
 import type { NodeFace } from '@/db/functions/map';
+import { foldText } from '@/domain/text';
 import { alterNameOf } from '@/stores/alters';
 import { useColors } from '@/styles/theme';
 
@@ -19,6 +21,14 @@ export function NodePicture({
 }) {
   const colors = useColors();
   if (node.alterId) return <Avatar alterId={node.alterId} size={size} />;
+  if (node.assetId)
+    return (
+      <AssetImage
+        small
+        assetId={node.assetId}
+        style={{ width: size, height: size, borderRadius: size / 4 }}
+      />
+    );
   return (
     <View
       aria-hidden
@@ -40,3 +50,15 @@ export function NodePicture({
     </View>
   );
 }
+
+export const relationshipText = (
+  from: NodeFace,
+  label: string,
+  to: NodeFace,
+): string => `${nodeName(from)} · ${label} · ${nodeName(to)}`;
+
+export const byName = <Node extends NodeFace>(nodes: Node[]): Node[] =>
+  nodes
+    .map((node) => ({ node, key: foldText(nodeName(node)) }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ node }) => node);

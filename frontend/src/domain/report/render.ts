@@ -1,0 +1,96 @@
+import type { Report, ReportRow } from './compose';
+
+function rowAsText({ when, title, figure, detail, note }: ReportRow): string {
+  const head = `- ${when ? `${when}: ` : ''}${title}${figure ? `, ${figure}` : ''}`;
+  return [head, detail, note].filter(Boolean).join('\n').replace(/\n/g, '\n  ');
+}
+
+export function reportAsText({
+  title,
+  lines,
+  sections,
+  disclaimer,
+}: Report): string {
+  const blocks = sections.map((section) =>
+    [
+      section.title,
+      '-'.repeat(section.title.length),
+      section.summary,
+      ...section.rows.map(rowAsText),
+    ]
+      .filter(Boolean)
+      .join('\n'),
+  );
+  return `${[[title, ...lines].join('\n'), ...blocks, disclaimer].join('\n\n')}\n`;
+}
+
+const escape = (text: string) =>
+  text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+
+/** The only way that text gets into the page, so whatever was typed prints as text. */
+const element = (tag: string, className: string, text?: string) =>
+  text
+    ? `<${tag} class="${className}" dir="auto">${escape(text)}</${tag}>`
+    : '';
+
+const STYLE = `
+@page { margin: 18mm 16mm; }
+* { margin: 0; box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+body { font: 10pt/1.45 -apple-system, system-ui, Roboto, 'Segoe UI', Arial, sans-serif; color: #1b1c1f; overflow-wrap: anywhere; }
+h1 { font-size: 22pt; line-height: 1.2; margin-bottom: 4pt; }
+h2 { font-size: 13pt; margin-top: 22pt; padding-bottom: 4pt; border-bottom: 1pt solid #1b1c1f; break-after: avoid; }
+.quiet, .when, .summary, footer { color: #585c66; }
+.summary { padding: 5pt 0; break-after: avoid; }
+.row { display: flex; gap: 12pt; padding: 5pt 0; border-bottom: 0.5pt solid #d3d6de; break-inside: avoid; }
+.when { flex: 0 0 112pt; }
+.what { flex: 1; min-width: 0; }
+.title { font-weight: 600; }
+.note { white-space: pre-wrap; }
+.figure { flex: 0 0 92pt; text-align: right; }
+.track { flex: 0 0 90pt; height: 6pt; margin-top: 4.5pt; border-radius: 3pt; background: #e6e8ee; }
+.bar { height: 100%; border-radius: 3pt; background: #3a72d4; }
+footer { margin-top: 24pt; font-size: 9pt; break-inside: avoid; }`;
+
+function rowAsHtml({
+  when,
+  title,
+  figure,
+  share,
+  detail,
+  note,
+}: ReportRow): string {
+  const bar =
+    share === undefined
+      ? ''
+      : `<div class="track"><div class="bar" style="width:${(100 * share).toFixed(1)}%"></div></div>`;
+  const what =
+    element('p', 'title', title) +
+    element('p', 'quiet', detail) +
+    element('p', 'note', note);
+  return `<div class="row">${element('p', 'when', when)}<div class="what">${what}</div>${bar}${element('p', 'figure', figure)}</div>`;
+}
+
+/** A page that can load nothing and run nothing. Its title, which becomes the file's name, gives nothing away. */
+export function reportAsHtml({
+  title,
+  lines,
+  sections,
+  disclaimer,
+}: Report): string {
+  return [
+    '<!doctype html><html lang="en"><head><meta charset="utf-8">',
+    `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">`,
+    '<meta name="viewport" content="width=device-width, initial-scale=1">',
+    `<title>Report</title><style>${STYLE}</style></head><body>`,
+    element('h1', '', title),
+    ...lines.map((line) => element('p', 'quiet', line)),
+    ...sections.map(
+      (section) =>
+        element('h2', '', section.title) +
+        element('p', 'summary', section.summary) +
+        section.rows.map(rowAsHtml).join(''),
+    ),
+    element('footer', '', disclaimer),
+    '</body></html>',
+  ].join('');
+}

@@ -1,0 +1,139 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/alter/avatar';
+import { Button } from '@/components/button';
+import { Canvas } from '@/components/canvas/canvas';
+import { CanvasLabel } from '@/components/canvas/drawing';
+import { Text } from '@/components/text';
+import type { CanvasLink, CanvasNode } from '@/domain/canvas/shapes';
+import { layOutGraph } from '@/domain/insights/graph-layout';
+import type { Pair } from '@/domain/insights/pairs';
+import { countOf } from '@/domain/text';
+import { formatDuration } from '@/domain/time';
+import { altersStore, displayName, useAlter } from '@/stores/alters';
+import { useTerms } from '@/stores/settings';
+import { useColors } from '@/styles/theme';
+import { chartColor } from './parts/bar-row';
+
+/** How many of the strongest pairs are drawn at each step. The list holds them all. */
+const STEPS = [20, 40, 80, 160, 320, 640, 1280];
+/** Up to this many lines, each has room for its figure. */
+const LABELLED_LINKS = 6;
+
+function AlterNode({ id, radius }: CanvasNode) {
+  return (
+    <>
+      <Avatar alterId={id} size={2 * radius} />
+      <CanvasLabel>{displayName(useAlter(id))}</CanvasLabel>
+    </>
+  );
+}
+const renderNode = (node: CanvasNode) => <AlterNode {...node} />;
+
+type Props = {
+  pairs: Pair[];
+  onOpen: (what: { alterId?: string; pairId?: string }) => void;
+};
+
+/** A circle's size is an alter's front time, and a line's weight is the time that two shared. */
+export function CoFrontGraph({ pairs, onOpen }: Props) {
+  const t = useTerms();
+  const { surface } = useColors();
+  const alters = altersStore(({ byId }) => byId);
+  const [step, setStep] = useState(0);
+  const [focusId, setFocusId] = useState<string>();
+  const shown = useMemo(() => pairs.slice(0, STEPS[step]), [pairs, step]);
+
+  // Keyed by who is joined, so that a passing minute does not lay the graph out again.
+  const joined = JSON.stringify(
+    shown.map(({ first, second }) => [first.id, second.id]),
+  );
+  const places = useMemo(() => layOutGraph(JSON.parse(joined)), [joined]);
+
+  const nodes = useMemo(() => {
+    const times = [
+      ...new Set(shown.flatMap(({ first, second }) => [first, second])),
+    ];
+    const longest = Math.max(...times.map(({ front }) => front));
+    return times.map(({ id, front }): CanvasNode => ({
+      id,
+      ...places.get(id)!,
+      radius: Math.round(13 + 19 * Math.sqrt(front / longest)),
+      color: chartColor(alters.get(id)?.color, surface),
+    }));
+  }, [shown, places, alters, surface]);
+
+  const links = useMemo(() => {
+    const colors = new Map(nodes.map(({ id, color }) => [id, color]));
+    const isInFocus = ({ id, first, second }: Pair) =>
+      [id, first.id, second.id].includes(focusId!);
+    const hasFocus = shown.some(isInFocus);
+    const drawn = shown.map((pair): CanvasLink => {
+      const weight = pair.time / shown[0]!.time;
+      return {
+        id: pair.id,
+        fromId: pair.first.id,
+        toId: pair.second.id,
+        color: colors.get(
+          (pair.first.front < pair.second.front ? pair.first : pair.second).id,
+        )!,
+        width: 2 + 10 * weight,
+        opacity: hasFocus ? (isInFocus(pair) ? 0.9 : 0.1) : 0.45 + 0.3 * weight,
+        label:
+          shown.length <= LABELLED_LINKS || pair.id === focusId
+            ? formatDuration(pair.time)
+            : undefined,
+      };
+    });
+    // The strongest are drawn last, on top.
+    return drawn.reverse();
+  }, [shown, nodes, focusId]);
+
+  const hasMore = shown.length < pairs.length;
+  const count = countOf(pairs.length, 'pair');
+  return (
+    <View className="flex-1 gap-1 px-4 pb-1">
+      <Canvas
+        label={`Co-${t.front} graph of ${countOf(nodes.length, t.alter, t.alters)}. The list has the same figures.`}
+        {...{ nodes, links, renderNode }}
+        onPressNode={({ id }) => {
+          setFocusId(id);
+          onOpen({ alterId: id });
+        }}
+        onPressLink={(id) => {
+          setFocusId(id);
+          onOpen({ pairId: id });
+        }}
+        onPressBlank={() => setFocusId(undefined)}
+      />
+      <View className="min-h-12 flex-row items-center pl-1">
+        <Text
+          variant="caption"
+          tone="muted"
+          numberOfLines={2}
+          className="flex-1"
+        >
+          {hasMore
+            ? `Strongest ${shown.length.toLocaleString()} of ${count}`
+            : `${count}. Tap a circle or a line.`}
+        </Text>
+        {step > 0 && pairs.length > STEPS[0]! && (
+          <Button
+            variant="plain"
+            label="Fewer"
+            aria-label="Show fewer pairs"
+            onPress={() => setStep(step - 1)}
+          />
+        )}
+        {hasMore && step < STEPS.length - 1 && (
+          <Button
+            variant="plain"
+            label="More"
+            aria-label="Show more pairs"
+            onPress={() => setStep(step + 1)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

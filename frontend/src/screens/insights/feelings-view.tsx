@@ -1,0 +1,44 @@
+import { EmptyState } from '@/components/empty-state';
+import { Loaded } from '@/components/loaded';
+import { Text } from '@/components/text';
+import { readFeelings } from '@/db/functions/tracker-figures';
+import { bucketsOf } from '@/domain/insights/buckets';
+import type { TimeRange } from '@/domain/time';
+import { useRead } from '@/hooks/use-read';
+import { go } from '@/navigation/navigate';
+import { MoodCard } from './mood-card';
+import { TrackerCards } from './tracker-cards';
+
+/** Mood and trackers over time. */
+export function FeelingsView({ range }: { range: TimeRange }) {
+  return (
+    <Loaded query={useRead(readFeelings, range)}>
+      {({ moods, logged }) => {
+        const first = Math.min(
+          moods[0]?.at ?? Infinity,
+          logged[0]?.at ?? Infinity,
+        );
+        if (first === Infinity) {
+          return (
+            <EmptyState
+              icon="pulse-outline"
+              title="Nothing logged in this range"
+              message="Moods from check-ins, emotions and symptoms are charted here."
+              action={{ label: 'Log something', onPress: () => go('Trackers') }}
+            />
+          );
+        }
+        const buckets = bucketsOf(range, first);
+        return (
+          <>
+            <MoodCard moods={moods} buckets={buckets} />
+            <TrackerCards logged={logged} buckets={buckets} />
+            <Text variant="caption" tone="muted" className="text-center">
+              These are counts of what was logged, not an assessment.
+            </Text>
+          </>
+        );
+      }}
+    </Loaded>
+  );
+}

@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { Card } from '@/components/card';
+import { FronterAvatar } from '@/components/fronter-chip';
+import { asState } from '@/domain/front/spans';
+import type { FrontTime } from '@/domain/insights/front-time';
+import { formatShare } from '@/domain/insights/tally';
+import { countOf } from '@/domain/text';
+import { formatDuration } from '@/domain/time';
+import { useFronters } from '@/hooks/use-fronters';
+import { useTerms } from '@/stores/settings';
+import { useColors } from '@/styles/theme';
+import { AlterSheet } from './alter-sheet';
+import { Bar } from './parts/bar';
+import { AlterBarRow, BarRow, faded } from './parts/bar-row';
+import { FigureGrid } from './parts/figure-grid';
+import { Headline } from './parts/headline';
+import { Ranking } from './parts/ranking';
+
+/** Where the time went: overall, for each alter, and in states. */
+export function FrontTimeView({ figures }: { figures: FrontTime }) {
+  const t = useTerms();
+  const colors = useColors();
+  const { lookOf } = useFronters();
+  const [openId, setOpenId] = useState<string>();
+  const withShare = (time: number) =>
+    `${formatDuration(time)} · ${formatShare(time, figures.length)}`;
+
+  const inFront = figures.alters.filter(({ front }) => front > 0);
+  const nearby = figures.alters
+    .filter(({ coconscious }) => coconscious > 0)
+    .sort((a, b) => b.coconscious - a.coconscious);
+  const parts = [
+    { label: 'Alone', value: figures.alone, color: colors.accent },
+    { label: 'Shared', value: figures.shared, color: faded(colors.accent) },
+    ...(figures.statesOnly > 0
+      ? [
+          {
+            label: 'In a state',
+            value: figures.statesOnly,
+            color: colors.muted,
+          },
+        ]
+      : []),
+    { label: 'Nobody', value: figures.nobody, color: colors.line },
+  ];
+  return (
+    <>
+      <Card>
+        <Headline
+          figure={formatDuration(figures.alone + figures.shared)}
+          caption={`in ${t.front}, among ${countOf(inFront.length, t.alter, t.alters)}`}
+        />
+        <Bar height={20} whole={figures.length} segments={parts} />
+        <FigureGrid
+          figures={parts.map(({ label, value, color }) => ({
+            label,
+            value: withShare(value),
+            swatch: color,
+          }))}
+        />
+      </Card>
+      <Ranking
+        title={`${t.Front} time`}
+        note="Solid is time alone, and faded is time shared."
+        empty={`No ${t.alter} was in ${t.front} in this range.`}
+        items={inFront}
+        renderItem={({ id, front, alone, shared }) => (
+          <AlterBarRow
+            key={id}
+            alterId={id}
+            value={alone}
+            fadedValue={shared}
+            whole={inFront[0]!.front}
+            figure={withShare(front)}
+            onPress={() => setOpenId(id)}
+          />
+        )}
+      />
+      {nearby.length > 0 && (
+        <Ranking
+          title="Co-conscious"
+          note={`This is not counted as ${t.front} time.`}
+          items={nearby}
+          renderItem={({ id, coconscious }) => (
+            <AlterBarRow
+              key={id}
+              alterId={id}
+              value={coconscious}
+              whole={nearby[0]!.coconscious}
+              figure={formatDuration(coconscious)}
+              onPress={() => setOpenId(id)}
+            />
+          )}
+        />
+      )}
+      {figures.states.length > 0 && (
+        <Ranking
+          title="States"
+          items={figures.states}
+          renderItem={({ id, time }) => (
+            <BarRow
+              key={id}
+              leading={<FronterAvatar fronter={asState(id)} size={36} />}
+              title={lookOf(asState(id)).name}
+              figure={withShare(time)}
+              whole={figures.states[0]!.time}
+              segments={[{ value: time, color: lookOf(asState(id)).color }]}
+            />
+          )}
+        />
+      )}
+      {openId && (
+        <AlterSheet
+          alterId={openId}
+          figures={figures}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
+    </>
+  );
+}

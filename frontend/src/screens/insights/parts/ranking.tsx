@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/button';
+import { Card, Section } from '@/components/card';
+import { Text } from '@/components/text';
+
+type Props<Item> = {
+  title: string;
+  /** Says how to read the figures. */
+  note?: string;
+  empty?: string;
+  items: Item[];
+  /** Must give the row a key. */
+  renderItem: (item: Item) => ReactNode;
+};
+
+const FIRST_ROWS = 5;
+const MORE_ROWS = 25;
+
+/** A titled card with the top of a ranking, and a button for more of it. */
+export function Ranking<Item>({
+  title,
+  note,
+  empty,
+  items,
+  renderItem,
+}: Props<Item>) {
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  // A button that hid a single row would take as much room as the row.
+  const shown = items.length === limit + 1 ? items : items.slice(0, limit);
+  return (
+    <Section title={title}>
+      <Card>
+        {items.length === 0 ? (
+          <Text tone="muted">{empty}</Text>
+        ) : (
+          note && (
+            <Text variant="caption" tone="muted">
+              {note}
+            </Text>
+          )
+        )}
+        {shown.map((item) => renderItem(item))}
+        {shown.length < items.length && (
+          <Button
+            variant="plain"
+            label={`Show more (${(items.length - limit).toLocaleString()})`}
+            className="-mb-2"
+            onPress={() => setLimit(limit + MORE_ROWS)}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

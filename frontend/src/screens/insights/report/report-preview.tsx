@@ -1,0 +1,138 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { List } from '@/components/list';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import type { Report, ReportRow, ReportSection } from '@/domain/report/compose';
+import { reportAsHtml, reportAsText } from '@/domain/report/render';
+import { offerAsPdf } from '@/platform/print';
+import { saveTextFile } from '@/platform/save-text-file';
+import { withoutAutoLock } from '@/stores/session';
+import { useColors } from '@/styles/theme';
+import { Bar } from '../parts/bar';
+
+type Block = { id: string } & ({ section: ReportSection } | { row: ReportRow });
+
+function PreviewRow({ when, title, figure, share, detail, note }: ReportRow) {
+  const color = useColors().accent;
+  return (
+    <View className="gap-0.5 border-b border-raised pb-2">
+      {when && (
+        <Text variant="caption" tone="muted">
+          {when}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="label" bold className="shrink">
+          {title}
+        </Text>
+        {figure && <Text variant="label">{figure}</Text>}
+      </View>
+      {share !== undefined && (
+        <Bar height={5} whole={1} segments={[{ value: share, color }]} />
+      )}
+      {detail ? (
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      ) : null}
+      {note ? <Text variant="label">{note}</Text> : null}
+    </View>
+  );
+}
+
+/** Exactly what will be shared. */
+export function ReportPreview({
+  report,
+  onClose,
+}: {
+  report: Report;
+  onClose: () => void;
+}) {
+  const blocks = useMemo(
+    () =>
+      report.sections.flatMap((section, at): Block[] => [
+        { id: `${at}`, section },
+        ...section.rows.map((row, line) => ({ id: `${at}.${line}`, row })),
+      ]),
+    [report],
+  );
+  return (
+    <Sheet
+      fill
+      title="Preview"
+      onClose={onClose}
+      footer={
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            variant="tonal"
+            label="Export text"
+            className="grow"
+            onPress={() =>
+              withoutAutoLock(() =>
+                saveTextFile({
+                  name: 'report.txt',
+                  mime: 'text/plain',
+                  text: reportAsText(report),
+                }),
+              )
+            }
+          />
+          <Button
+            label="Export PDF"
+            className="grow"
+            onPress={() =>
+              withoutAutoLock(() => offerAsPdf(reportAsHtml(report)))
+            }
+          />
+        </View>
+      }
+    >
+      <List
+        tabIndex={0}
+        items={blocks}
+        getItemType={(block) => ('row' in block ? 'row' : 'section')}
+        empty={{
+          icon: 'document-text-outline',
+          title: 'No sections are ticked',
+        }}
+        header={
+          <View>
+            <Text variant="caption" className="mb-4 rounded-xl bg-surface p-3">
+              An exported file is not locked or encrypted. Anyone who has it can
+              read it.
+            </Text>
+            <Text variant="display">{report.title}</Text>
+            {report.lines.map((line) => (
+              <Text key={line} variant="label" tone="muted">
+                {line}
+              </Text>
+            ))}
+          </View>
+        }
+        ListFooterComponent={
+          <Text variant="caption" tone="muted" className="pt-4">
+            {report.disclaimer}
+          </Text>
+        }
+        renderItem={(block) =>
+          'row' in block ? (
+            <PreviewRow {...block.row} />
+          ) : (
+            <View className="pt-5">
+              <Text role="heading" aria-level={2} variant="heading">
+                {block.section.title}
+              </Text>
+              {block.section.summary ? (
+                <Text variant="caption" tone="muted">
+                  {block.section.summary}
+                </Text>
+              ) : null}
+            </View>
+          )
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,134 @@
+import { StyleSheet, View } from 'react-native';
+import { AlterChips } from '@/components/alter/alter-chip';
+import { FronterAvatar } from '@/components/fronter-chip';
+import { Icon, type IconName } from '@/components/icon';
+import { MessageText } from '@/components/message-text';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import type { TimelineEntry } from '@/db/functions/timeline';
+import {
+  describeRecord,
+  type DatedRecord,
+  type Names,
+} from '@/domain/insights/records';
+import { excerptOf } from '@/domain/rich-text/summary';
+import {
+  formatDuration,
+  formatMoment,
+  formatTime,
+  wholeDays,
+} from '@/domain/time';
+import { moodIcon } from '../../trackers/mood-picker';
+
+const ICONS = {
+  switch: 'swap-horizontal',
+  tracker: 'pulse',
+  journal: 'book-outline',
+} as const;
+
+function iconOf(record: Exclude<DatedRecord, { kind: 'stay' }>): IconName {
+  if (record.kind === 'checkIn') return moodIcon(record.mood);
+  return record.kind === 'switch' && record.triggered
+    ? 'flash'
+    : ICONS[record.kind];
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: 2 },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  front: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 4 },
+  shrink: { flexShrink: 1 },
+});
+
+function lengthOf(
+  { at, endAt }: DatedRecord & { kind: 'stay' },
+  time: number,
+): string {
+  if (endAt === null) return `${formatDuration(time - at)} so far`;
+  return `${formatDuration(endAt - at)}, until ${endAt < wholeDays(at).to ? formatTime(endAt) : formatMoment(endAt)}`;
+}
+
+type Props = {
+  entry: TimelineEntry;
+  names: Names;
+  time: number;
+  onPress: () => unknown;
+};
+
+export function TimelineRow({
+  entry: { record, inFront },
+  names,
+  time,
+  onPress,
+}: Props) {
+  const { title, detail, note } = describeRecord(record, names);
+  const isStay = record.kind === 'stay';
+  const line = isStay ? lengthOf(record, time) : detail;
+  const others = isStay
+    ? inFront.filter((id) => id !== record.alterId)
+    : inFront;
+  const { front } = names.terms;
+  return (
+    <Touchable
+      onPress={onPress}
+      className="flex-row gap-3 rounded-2xl bg-surface p-3"
+    >
+      {isStay ? (
+        <FronterAvatar fronter={record} size={36} />
+      ) : (
+        <View className="h-9 w-9 items-center justify-center rounded-xl bg-accent-soft">
+          <Icon name={iconOf(record)} size={18} tone="accent-ink" />
+        </View>
+      )}
+      <View style={styles.body}>
+        <View style={styles.head}>
+          <Text bold numberOfLines={2} style={styles.shrink}>
+            {title}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {formatTime(record.at)}
+          </Text>
+        </View>
+        {line ? (
+          <Text variant="caption" tone="muted" numberOfLines={3}>
+            {line}
+          </Text>
+        ) : null}
+        {note ? (
+          <Text variant="label" numberOfLines={3}>
+            {note}
+          </Text>
+        ) : null}
+        {record.kind === 'journal' && (
+          <MessageText
+            variant="label"
+            numberOfLines={2}
+            body={excerptOf(record.body)}
+          />
+        )}
+        {others.length > 0 ? (
+          <View style={styles.front}>
+            <Text variant="caption" tone="muted">
+              {isStay ? 'With' : `In ${front}`}
+            </Text>
+            <View style={styles.body}>
+              <AlterChips alterIds={others} max={3} />
+            </View>
+          </View>
+        ) : (
+          !isStay && (
+            <Text variant="caption" tone="muted">
+              Nobody in {front}
+            </Text>
+          )
+        )}
+      </View>
+    </Touchable>
+  );
+}

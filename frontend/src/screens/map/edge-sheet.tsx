@@ -1,0 +1,114 @@
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/button';
+import { Chip, ChipRow } from '@/components/chip';
+import { FormField } from '@/components/form-field';
+import { Row } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import {
+  deleteEdge,
+  saveEdge,
+  type MapEdge,
+  type MapNode,
+} from '@/db/functions/map';
+import { edgeFormSchema } from '@/domain/schemas/map';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { write } from '@/hooks/write';
+import { nodeName, NodePicture } from './node-face';
+
+const SUGGESTIONS = [
+  'looks after',
+  'friend of',
+  'sibling of',
+  'partner of',
+  'lives in',
+  'leads to',
+];
+
+type Props = {
+  edge: Omit<MapEdge, 'id'> & { id?: string };
+  layerId: string;
+  nodes: MapNode[];
+  onClose: () => void;
+};
+
+export function EdgeSheet({
+  edge: { id, ...edge },
+  layerId,
+  nodes,
+  onClose,
+}: Props) {
+  const { control, submit, watch, setValue } = useDraftForm(
+    `map-edge:${id ?? edge.fromNodeId + edge.toNodeId}`,
+    edgeFormSchema,
+    edge,
+  );
+  const { fromNodeId, toNodeId } = watch();
+  const closeIf = (isDone: unknown) => {
+    if (isDone) onClose();
+    return isDone;
+  };
+  const save = submit((values) =>
+    write(saveEdge, { id, layerId, ...values }).then(closeIf),
+  );
+  function reverse() {
+    setValue('fromNodeId', toNodeId);
+    setValue('toNodeId', fromNodeId);
+  }
+  const end = (nodeId: string) => {
+    const node = nodes.find((each) => each.id === nodeId);
+    return (
+      node && (
+        <Row leading={<NodePicture node={node} />} title={nodeName(node)} />
+      )
+    );
+  };
+  return (
+    <Sheet
+      title={id ? 'Edit relationship' : 'New relationship'}
+      onClose={onClose}
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <View className="flex-row items-center rounded-2xl bg-surface pr-2">
+        <View className="flex-1">
+          {end(fromNodeId)}
+          {end(toNodeId)}
+        </View>
+        <IconButton
+          icon="swap-vertical"
+          label="Reverse the direction"
+          onPress={reverse}
+        />
+      </View>
+      <FormField
+        control={control}
+        name="label"
+        label="Relationship"
+        hint="It reads from the first to the second."
+        autoCapitalize="none"
+        onSubmitEditing={save}
+      />
+      <ChipRow>
+        {SUGGESTIONS.map((label) => (
+          <Chip
+            key={label}
+            label={label}
+            onPress={() => setValue('label', label, { shouldValidate: true })}
+          />
+        ))}
+      </ChipRow>
+      {id && (
+        <Button
+          variant="danger"
+          label="Delete"
+          onPress={() =>
+            write(
+              deleteEdge,
+              { id },
+              { done: 'Relationship deleted', undoable: true },
+            ).then(closeIf)
+          }
+        />
+      )}
+    </Sheet>
+  );
+}

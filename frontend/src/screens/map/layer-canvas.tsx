@@ -1,0 +1,100 @@
+import { useMemo, type Ref } from 'react';
+import { View } from 'react-native';
+import { Canvas, type CanvasHandle } from '@/components/canvas/canvas';
+import { CanvasLabel } from '@/components/canvas/drawing';
+import { Icon } from '@/components/icon';
+import { moveNode, type LayerContents, type MapNode } from '@/db/functions/map';
+import type { CanvasNode } from '@/domain/canvas/shapes';
+import { write } from '@/hooks/write';
+import { altersStore, useAlter } from '@/stores/alters';
+import { useColors } from '@/styles/theme';
+import type { MapActions } from './map-sheets';
+import { nodeName, NodePicture } from './node-face';
+
+const RADIUS = { alter: 26, location: 30, image: 42 };
+
+type PlacedNode = MapNode & CanvasNode;
+
+function MapPin({ node }: { node: PlacedNode }) {
+  useAlter(node.alterId); // The name follows a rename.
+  return (
+    <>
+      <View>
+        <NodePicture node={node} size={2 * node.radius} />
+        {node.linkedLayerId && (
+          <View className="absolute -right-2 -top-2 h-6 w-6 items-center justify-center rounded-full bg-accent">
+            <Icon name="arrow-forward" size={14} tone="on-accent" />
+          </View>
+        )}
+      </View>
+      {(node.label || node.kind !== 'image') && (
+        <CanvasLabel>{nodeName(node)}</CanvasLabel>
+      )}
+    </>
+  );
+}
+const renderNode = (node: PlacedNode) => <MapPin node={node} />;
+
+type Props = MapActions & {
+  name: string;
+  contents: LayerContents;
+  ref: Ref<CanvasHandle>;
+};
+
+export function LayerCanvas({
+  name,
+  contents,
+  onOpenLayer,
+  onSheet,
+  ref,
+}: Props) {
+  const { accent, muted } = useColors();
+  const alters = altersStore(({ byId }) => byId);
+  const nodes = useMemo(
+    () =>
+      contents.nodes.map((node) => ({
+        ...node,
+        radius: RADIUS[node.kind],
+        color: alters.get(node.alterId ?? '')?.color ?? accent,
+      })),
+    [contents.nodes, alters, accent],
+  );
+  const links = useMemo(
+    () =>
+      contents.edges.map(({ id, label, fromNodeId, toNodeId }) => ({
+        id,
+        label,
+        fromId: fromNodeId,
+        toId: toNodeId,
+        color: muted,
+        width: 2,
+        opacity: 0.7,
+        hasArrow: true,
+      })),
+    [contents.edges, muted],
+  );
+  const showOptions = (node: MapNode) => onSheet({ name: 'options', node });
+  return (
+    <View className="flex-1 px-2 pb-2">
+      <Canvas
+        {...{ ref, nodes, links, renderNode }}
+        label={`Map of ${name}. The list has everything that is on it.`}
+        onPressNode={(node) =>
+          node.linkedLayerId
+            ? onOpenLayer(node.linkedLayerId)
+            : showOptions(node)
+        }
+        onHoldNode={showOptions}
+        onPressLink={(id) =>
+          onSheet({
+            name: 'edge',
+            edge: contents.edges.find((edge) => edge.id === id)!,
+          })
+        }
+        onMoveNode={(id, to) =>
+          write(moveNode, { id, ...to }, { done: 'Moved', undoable: true })
+        }
+      />
+    </View>
+  );
+}

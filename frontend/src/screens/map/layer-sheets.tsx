@@ -1,0 +1,90 @@
+import { Button } from '@/components/button';
+import { FormField } from '@/components/form-field';
+import { List } from '@/components/list';
+import { LinkRow } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import { saveLayer, type LayerSummary } from '@/db/functions/map';
+import { layerFormSchema } from '@/domain/schemas/map';
+import { countOf } from '@/domain/text';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { write } from '@/hooks/write';
+
+type ListProps = {
+  layers: LayerSummary[];
+  currentId: string;
+  onOpen: (id: string) => void;
+  onAdd: () => void;
+  onClose: () => void;
+};
+
+/** Reaches every layer, including those that no location leads to. */
+export function LayersSheet({
+  layers,
+  currentId,
+  onOpen,
+  onAdd,
+  onClose,
+}: ListProps) {
+  return (
+    <Sheet
+      fill
+      title="Layers"
+      onClose={onClose}
+      footer={<Button icon="add" label="New layer" onPress={onAdd} />}
+    >
+      <List
+        items={layers}
+        empty={{ icon: 'layers-outline', title: 'No layers yet' }}
+        renderItem={({ id, name, nodeCount }) => (
+          <LinkRow
+            card
+            icon={id === currentId ? 'layers' : 'layers-outline'}
+            title={name}
+            subtitle={`${countOf(nodeCount, 'thing')}${id === currentId ? ' · You are here' : ''}`}
+            onPress={() => {
+              onClose();
+              onOpen(id);
+            }}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+type FormProps = {
+  layer?: LayerSummary;
+  onSaved: (id: string) => void;
+  onClose: () => void;
+};
+
+export function LayerSheet({ layer, onSaved, onClose }: FormProps) {
+  const { control, submit } = useDraftForm(
+    `map-layer:${layer?.id ?? 'new'}`,
+    layerFormSchema,
+    { name: layer?.name ?? '' },
+  );
+  const save = submit(async ({ name }) => {
+    const saved = await write(saveLayer, { id: layer?.id, name });
+    if (saved) {
+      onClose();
+      onSaved(saved.result);
+    }
+    return saved;
+  });
+  return (
+    <Sheet
+      title={layer ? 'Rename layer' : 'New layer'}
+      onClose={onClose}
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus
+        onSubmitEditing={save}
+      />
+    </Sheet>
+  );
+}

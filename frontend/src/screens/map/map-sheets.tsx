@@ -1,0 +1,179 @@
+import { AlterPicker } from '@/components/alter/alter-picker';
+import { MenuSheet } from '@/components/menu';
+import {
+  deleteNode,
+  updateNode,
+  type LayerContents,
+  type LayerSummary,
+  type MapEdge,
+  type MapNode,
+  type NewNode,
+} from '@/db/functions/map';
+import { write } from '@/hooks/write';
+import { go } from '@/navigation/navigate';
+import { useTerms } from '@/stores/settings';
+import { EdgeSheet } from './edge-sheet';
+import { LayerSheet, LayersSheet } from './layer-sheets';
+import { nodeName } from './node-face';
+import { NodePicker } from './node-picker';
+import { NodeSheet } from './node-sheet';
+
+export type MapSheet =
+  | { name: 'add' | 'pickAlter' | 'layers' }
+  | { name: 'layer'; layer?: LayerSummary }
+  | { name: 'options' | 'editNode' | 'join'; node: MapNode }
+  | { name: 'newNode'; kind: MapNode['kind'] }
+  | { name: 'edge'; edge: Omit<MapEdge, 'id'> & { id?: string } };
+
+export type MapActions = {
+  onSheet: (sheet: MapSheet | null) => void;
+  onOpenLayer: (id: string) => void;
+};
+
+type Props = MapActions & {
+  sheet: MapSheet;
+  layer: LayerSummary;
+  layers: LayerSummary[];
+  contents: LayerContents;
+  onPlace: (node: Omit<NewNode, 'layerId'>) => Promise<unknown>;
+};
+
+/** Whichever of the map's sheets is open. */
+export function MapSheets({
+  sheet,
+  layer,
+  layers,
+  contents: { nodes },
+  onSheet,
+  onPlace,
+  onOpenLayer,
+}: Props) {
+  const t = useTerms();
+  const onClose = () => onSheet(null);
+  const layerId = layer.id;
+  switch (sheet.name) {
+    case 'add':
+      return (
+        <MenuSheet
+          title="Add to the map"
+          onClose={onClose}
+          items={[
+            {
+              label: t.Alter,
+              icon: 'person-outline',
+              onPress: () => onSheet({ name: 'pickAlter' }),
+            },
+            {
+              label: 'Location',
+              icon: 'location-outline',
+              onPress: () => onSheet({ name: 'newNode', kind: 'location' }),
+            },
+            {
+              label: 'Image',
+              icon: 'image-outline',
+              onPress: () => onSheet({ name: 'newNode', kind: 'image' }),
+            },
+          ]}
+        />
+      );
+    case 'pickAlter':
+      return (
+        <AlterPicker
+          title={`Place ${t.anAlter}`}
+          excludeIds={nodes.flatMap(({ alterId }) => alterId ?? [])}
+          onPick={(alterId) => onPlace({ kind: 'alter', alterId })}
+          onClose={onClose}
+        />
+      );
+    case 'newNode':
+      return (
+        <NodeSheet
+          {...{ layerId, layers, onClose }}
+          node={{ kind: sheet.kind }}
+          onSave={(details) => onPlace({ kind: sheet.kind, ...details })}
+        />
+      );
+    case 'editNode':
+      return (
+        <NodeSheet
+          {...{ layerId, layers, onClose }}
+          node={sheet.node}
+          onSave={(details) =>
+            write(updateNode, { id: sheet.node.id, layerId, ...details })
+          }
+        />
+      );
+    case 'options': {
+      const { node } = sheet;
+      const { id, alterId } = node;
+      return (
+        <MenuSheet
+          title={nodeName(node)}
+          onClose={onClose}
+          items={[
+            {
+              label: 'Add a relationship',
+              icon: 'git-commit-outline',
+              onPress: () => onSheet({ name: 'join', node }),
+            },
+            {
+              label: alterId ? 'Rename on this map' : 'Edit',
+              icon: 'create-outline',
+              onPress: () => onSheet({ name: 'editNode', node }),
+            },
+            !!alterId && {
+              label: 'Open profile',
+              icon: 'person-outline',
+              onPress: () => go('AlterProfile', { id: alterId }),
+            },
+            {
+              label: 'Remove from the map',
+              icon: 'trash-outline',
+              destructive: true,
+              onPress: () =>
+                write(
+                  deleteNode,
+                  { id },
+                  { done: 'Removed from the map', undoable: true },
+                ),
+            },
+          ]}
+        />
+      );
+    }
+    case 'join':
+      return (
+        <NodePicker
+          title={`Join ${nodeName(sheet.node)} to`}
+          nodes={nodes.filter(({ id }) => id !== sheet.node.id)}
+          onPick={(toNodeId) =>
+            onSheet({
+              name: 'edge',
+              edge: { fromNodeId: sheet.node.id, toNodeId, label: '' },
+            })
+          }
+          onAdd={() => onSheet({ name: 'add' })}
+          onClose={onClose}
+        />
+      );
+    case 'edge':
+      return <EdgeSheet {...{ layerId, nodes, onClose }} edge={sheet.edge} />;
+    case 'layers':
+      return (
+        <LayersSheet
+          {...{ layers, onClose }}
+          currentId={layerId}
+          onOpen={onOpenLayer}
+          onAdd={() => onSheet({ name: 'layer' })}
+        />
+      );
+    case 'layer':
+      return (
+        <LayerSheet
+          layer={sheet.layer}
+          onSaved={onOpenLayer}
+          onClose={onClose}
+        />
+      );
+  }
+}

@@ -1,0 +1,38 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import type { LayerSummary } from '@/db/functions/map';
+import { extendTrail } from '@/domain/inner-world';
+
+type Trail = {
+  layer: LayerSummary;
+  previous?: LayerSummary;
+  open: (id: string) => void;
+  back?: () => void;
+};
+
+/** The way through the layers. A deleted layer drops out of it, and comes back with Undo. */
+export function useLayerTrail(layers: LayerSummary[], firstId: string): Trail {
+  const [ids, setIds] = useState([firstId]);
+  const walked = ids.flatMap(
+    (id) => layers.find((layer) => layer.id === id) ?? [],
+  );
+  const layer = walked.at(-1) ?? layers[0]!;
+  const previous = walked.at(-2);
+  const previousId = previous?.id;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || !previousId) return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        setIds((last) => extendTrail(last, previousId));
+        return true;
+      });
+      return () => listener.remove();
+    }, [previousId]),
+  );
+
+  const open = (id: string) =>
+    setIds(extendTrail(extendTrail(ids, layer.id), id));
+  return { layer, previous, open, back: previous && (() => open(previous.id)) };
+}
