@@ -7,7 +7,10 @@ import { hideToast, showToast } from './overlays';
 
 const MAX_STEPS = 30;
 
-export type FrontStep = { label: string; changes: RowChange[] };
+/** A write may give the instant of the switch that it made. */
+type Outcome = { at: number } | void;
+
+export type FrontStep = { label: string; changes: RowChange[]; at?: number };
 
 /** Changes to the front and its history that can still be undone, oldest first. A lock forgets them. */
 export const frontUndoStore = create<{ steps: FrontStep[] }>(() => ({
@@ -47,14 +50,15 @@ export async function undoFrontStep(): Promise<void> {
 }
 
 /** As `write`, for anything that changes sessions or switch logs: it becomes the next step to undo. */
-export async function writeFront<Result, Input>(
+export async function writeFront<Result extends Outcome, Input>(
   change: (db: Db, input: Input) => Promise<Result>,
   input: NoInfer<Input>,
   label: string,
 ): Promise<{ result: Result } | null> {
   const recorded = await write(change, input, { undoable: true });
   if (recorded?.changes.length) {
-    const step = { label, changes: recorded.changes };
+    const outcome: Outcome = recorded.result;
+const step = { label, changes: recorded.changes, at: outcome ? outcome.at : undefined };
     frontUndoStore.setState(({ steps }) => ({
       steps: [...steps, step].slice(-MAX_STEPS),
     }));

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { now } from '@/domain/clock';
 import { refuseFuture } from '@/domain/front/acts';
 import { moveSwitch } from '@/domain/front/edits';
@@ -83,4 +83,12 @@ export async function deleteSwitchLog(
   { id }: { id: string },
 ): Promise<void> {
   await db.delete(switchLogs).where(eq(switchLogs.id, id));
+}
+
+/** The last instant at which anyone came, went or changed. */
+export async function readLastChangeAt(db: Db): Promise<number | undefined> {
+  const [row] = await db.values<[number | null]>(sql`
+    select max(at) from (
+      select max("startAt") as at from front_sessions union all select max("endAt") from front_sessions)`);
+  return row?.[0] ?? undefined;
 }

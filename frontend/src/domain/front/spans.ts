@@ -142,8 +142,8 @@ export function fill(spans: Span[], additions: Span[]): Span[] {
 /** Each fronter's spans, oldest first. */
 export function byFronter<Item extends Fronter & Interval>(
   spans: readonly Item[],
-): Item[][] {
-  const lanes = new Map<string, Item[]>();
+): [Item, ...Item[]][] {
+  const lanes = new Map<string, [Item, ...Item[]]>();
   for (const span of [...spans].sort((a, b) => a.startAt - b.startAt)) {
     const lane = lanes.get(fronterId(span));
     if (lane) lane.push(span);

@@ -1,10 +1,29 @@
 import type { Feature } from '@/navigation/feature';
+import { forgetFrontSteps } from '@/stores/front-undo';
+import { CatchUpScreen } from './catch-up/catch-up-screen';
+import { HistoryScreen } from './history/history-screen';
+import { FrontNotices } from './home/front-notices';
+import { NotesScreen } from './notes/notes-screen';
+import { PanelScreen } from './panel/panel-screen';
+import { forgetLikelyFronters } from './use-likely-fronters';
 
 export type FrontRoutes = {
   FrontPanel: undefined;
   FrontHistory: { alterId?: string } | undefined;
+  FrontNotes: undefined;
+  CatchUp: { alterId: string };
 };
 
 export const frontFeature: Feature<FrontRoutes> = {
-  screens: {},
+  screens: {
+    FrontPanel: () => PanelScreen,
+    FrontHistory: () => HistoryScreen,
+    FrontNotes: () => NotesScreen,
+    CatchUp: () => CatchUpScreen,
+  },
+  homeNotice: () => FrontNotices,
+  start: () => () => {
+    forgetFrontSteps();
+    forgetLikelyFronters();
+  },
 };

@@ -1,31 +1,101 @@
-import { AlterChip } from '@/components/alter/alter-chip';
-import { Card } from '@/components/card';
-import { ChipRow } from '@/components/chip';
+import { View } from 'react-native';
+import { Chip, ChipRow } from '@/components/chip';
+import { FronterAvatar, FronterChip, FronterName } from '@/components/fronter-chip';
+import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import type { OpenSession } from '@/db/functions/current-front';
+import { fronterId } from '@/domain/front/spans';
+import { formatDuration } from '@/domain/time';
+import { useNow } from '@/hooks/use-now';
 import { go } from '@/navigation/navigate';
 import { frontStore } from '@/stores/front';
 import { useTerms } from '@/stores/settings';
+import { QuickSwitch } from './home/quick-switch';
+import { useTint } from './use-tint';
+import { formatRecent, joinFacts, remarksOf, roleOf } from './words';
 
-export function FrontCard() {
-  const t = useTerms();
-  const { sessions } = frontStore();
+const MAX_CHIPS = 7;
+const AVATAR = 64;
+
+const openPanel = () => go('FrontPanel');
+
+function Lead({ session, time, isShared }: { session: OpenSession; time: number; isShared: boolean }) {
   return (
-    <Card>
-      <Text variant="heading">
-        {sessions.length > 0 ? `${t.Fronting} now` : `Nobody is ${t.fronting}`}
-      </Text>
-      <ChipRow>
-        {sessions.map(
-          ({ id, alterId }) =>
-            alterId && (
-              <AlterChip
-                key={id}
-                alterId={alterId}
-                onPress={() => go('FrontPanel')}
-              />
-            ),
-        )}
-      </ChipRow>
-    </Card>
+    <>
+      <FronterAvatar fronter={session} size={AVATAR} />
+      <View className="flex-1">
+        <FronterName fronter={session} variant="display" />
+        <Text variant="label" tone="muted">
+          {joinFacts(isShared && roleOf(session), formatDuration(time - session.since), `since ${formatRecent(session.since)}`)}
+        </Text>
+        {remarksOf(session).map((remark) => (
+          <Text key={remark} variant="label" numberOfLines={2}>
+            {remark}
+          </Text>
+        ))}
+      </View>
+    </>
   );
 }
+
+function Nobody() {
+  const t = useTerms();
+  return (
+    <>
+      <View className="items-center justify-center rounded-full border-2 border-dashed border-line" style={{ width: AVATAR, height: AVATAR }}>
+        <Icon name="person-outline" size={26} tone="muted" />
+      </View>
+      <View className="flex-1">
+        <Text variant="title">Nobody is {t.fronting}</Text>
+        <Text variant="label" tone="muted">
+          It is fine not to know.
+        </Text>
+      </View>
+    </>
+  );
+}
+
+function CurrentFront() {
+  const t = useTerms();
+  const time = useNow();
+  const sessions = frontStore((front) => front.sessions);
+  const lead = sessions[0]?.level === 'front' ? sessions[0] : undefined;
+  const others = lead ? sessions.slice(1) : sessions;
+  const unshown = others.length - MAX_CHIPS;
+  return (
+    <View role="region" aria-label={`${t.Fronting} now`} className="gap-3 rounded-3xl p-4" style={useTint(lead)}>
+      <Text role="heading" aria-level={2} variant="label" tone="muted" bold>
+        {lead ? `${t.Fronting} now` : 'Right now'}
+      </Text>
+      <Touchable onPress={openPanel} className="flex-row items-center gap-4">
+        {lead ? <Lead session={lead} time={time} isShared={others.length > 0} /> : <Nobody />}
+      </Touchable>
+      <ChipRow>
+        {others.slice(0, MAX_CHIPS).map((session) => (
+          <FronterChip
+            key={fronterId(session)}
+            fronter={session}
+            detail={joinFacts(formatDuration(time - session.since), roleOf(session), ...remarksOf(session))}
+            onPress={openPanel}
+          />
+        ))}
+        {unshown > 0 && <Chip label={`${unshown} more`} className="border-0 bg-background" onPress={openPanel} />}
+        <Chip
+          icon="add"
+          label={lead ? 'Add or change' : 'Say who is here'}
+          className="self-center border-0 bg-background"
+          onPress={openPanel}
+        />
+      </ChipRow>
+    </View>
+  );
+}
+
+/** The top of Home: who is here, and the one-tap switch. */
+export const FrontCard = () => (
+  <View className="gap-2">
+    <CurrentFront />
+    <QuickSwitch />
+  </View>
+);

@@ -1,8 +1,9 @@
+import type { StoredStay } from '@/db/functions/front-stay';
 import { now } from '@/domain/clock';
 import type { FrontAct } from '@/domain/front/acts';
 import type { Fronter, Interval, SpanDetails } from '@/domain/front/spans';
 import type { Terms } from '@/domain/terms';
-import { formatDay, formatMoment, formatTime, wholeDays } from '@/domain/time';
+import { formatDay, formatDuration, formatMoment, formatTime, wholeDays } from '@/domain/time';
 import { alterNameOf } from '@/stores/alters';
 
 export const COCONSCIOUS = 'Co-conscious';
@@ -58,6 +59,17 @@ export const roleOf = ({ isPrimary, level }: SpanDetails): string =>
 
 export const joinFacts = (...facts: (string | false | undefined)[]): string =>
   facts.filter(Boolean).join(' · ');
+
+/** Each thing that was true during a stay, marked where it was not true throughout. */
+export function stayFacts({ spans }: StoredStay): string[] {
+  const roles = spans.map(roleOf);
+  return [
+    ...[...new Set(roles)].map((role) => (!role || roles.every((other) => other === role) ? role : `Partly ${role.toLowerCase()}`)),
+    ...new Set(spans.flatMap(remarksOf)),
+  ];
+}
+
+export const stayLength = ({ startAt, endAt }: StoredStay, time: number): string => formatDuration((endAt ?? time) - startAt);
 
 export function describeAct(
   act: FrontAct,

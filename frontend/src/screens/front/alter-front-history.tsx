@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Loaded } from '@/components/loaded';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { pageHistory } from '@/db/functions/front-history';
+import { formatDay } from '@/domain/time';
+import { useNow } from '@/hooks/use-now';
+import { useRead } from '@/hooks/use-read';
+import { go } from '@/navigation/navigate';
+import { useTerms } from '@/stores/settings';
+import { StaySheet } from './stay-sheet';
+import { formatInterval, joinFacts, stayFacts, stayLength } from './words';
+
+const LATEST = 5;
+
+/** An alter's latest stays, for their profile. Content only: no card or title. */
+export function AlterFrontHistory({ alterId }: { alterId: string }) {
+  const t = useTerms();
+  const time = useNow();
+  const [sessionId, setSessionId] = useState<string>();
+  const query = useRead(pageHistory, { alterId, size: LATEST });
+  return (
+    <View className="gap-1">
+      <Loaded query={query}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <Text tone="muted">No {t.fronting} is logged yet.</Text>
+          ) : (
+            items.map(
+              (entry) =>
+                entry.kind === 'stay' && (
+                  <Touchable key={entry.id} onPress={() => setSessionId(entry.id)} className="min-h-11 justify-center py-1">
+                    <View className="flex-row flex-wrap justify-between gap-x-2">
+                      <Text bold>{formatDay(entry.at)}</Text>
+                      <Text>{stayLength(entry.stay, time)}</Text>
+                    </View>
+                    <Text variant="caption" tone="muted" numberOfLines={2}>
+                      {joinFacts(formatInterval(entry.stay), ...stayFacts(entry.stay))}
+                    </Text>
+                  </Touchable>
+                ),
+            )
+          )
+        }
+      </Loaded>
+      <Button variant="plain" label={`Open ${t.front} history`} onPress={() => go('FrontHistory', { alterId })} />
+      {sessionId && <StaySheet sessionId={sessionId} onClose={() => setSessionId(undefined)} />}
+    </View>
+  );
+}

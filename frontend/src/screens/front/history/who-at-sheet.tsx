@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { FronterAvatar, FronterName } from '@/components/fronter-chip';
+import { Loaded } from '@/components/loaded';
+import { Row } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import { listSessionsAt } from '@/db/functions/front-range';
+import { now } from '@/domain/clock';
+import { formatMoment } from '@/domain/time';
+import { useRead } from '@/hooks/use-read';
+import { useTerms } from '@/stores/settings';
+import { PastTimeField } from '../past-time-field';
+import { joinFacts, remarksOf, roleOf } from '../words';
+
+type Props = { at: number; onShowDay: (at: number) => void; onClose: () => void };
+
+export function WhoAtSheet({ at: initial, onShowDay, onClose }: Props) {
+  const t = useTerms();
+  const [at, setAt] = useState(initial);
+  const query = useRead(listSessionsAt, { at }, { keepPrevious: true });
+  function showDay() {
+    onShowDay(at);
+    onClose();
+  }
+  return (
+    <Sheet title={`Who was ${t.fronting} at…?`} onClose={onClose} footer={<Button variant="tonal" label="Show that day" onPress={showDay} />}>
+      <PastTimeField value={at} onChange={setAt} />
+      <Card flush aria-live="polite">
+        {at > now() ? (
+          <Row icon="hourglass-outline" title="That time has not happened yet" />
+        ) : (
+          <Loaded query={query}>
+            {(sessions) =>
+              sessions.length === 0 ? (
+                <Row icon="remove-circle-outline" title="Nobody is logged then" subtitle={formatMoment(at)} />
+              ) : (
+                sessions.map((session) => (
+                  <Row
+                    key={session.id}
+                    leading={<FronterAvatar fronter={session} />}
+                    title={<FronterName fronter={session} />}
+                    subtitle={joinFacts(roleOf(session), ...remarksOf(session))}
+                  />
+                ))
+              )
+            }
+          </Loaded>
+        )}
+      </Card>
+    </Sheet>
+  );
+}

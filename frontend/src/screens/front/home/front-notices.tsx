@@ -1,0 +1,108 @@
+import { View } from 'react-native';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { readUnusualLength } from '@/db/functions/front-habits';
+import { listUnreadNotes } from '@/db/functions/front-note';
+import { finishCatchUp, listReturns } from '@/db/functions/front-return';
+import { MINUTE } from '@/domain/clock';
+import { isWorthCatchingUp, notesFor } from '@/domain/front/catch-up';
+import { LONG_STAY } from '@/domain/front/habits';
+import { countOf } from '@/domain/text';
+import { formatDuration } from '@/domain/time';
+import { useFronters } from '@/hooks/use-fronters';
+import { useNow } from '@/hooks/use-now';
+import { useRead } from '@/hooks/use-read';
+import { changeSettings, write } from '@/hooks/write';
+import { go } from '@/navigation/navigate';
+import { alterNameOf } from '@/stores/alters';
+import { frontStore } from '@/stores/front';
+import { useSetting, useTerms } from '@/stores/settings';
+import { NoteQuote } from '../notes/note-quote';
+import { formatRecent, listNames } from '../words';
+
+const NOTES_ON_HOME = 2;
+
+function WhileYouWereAway({ time }: { time: number }) {
+  const caughtUp = useSetting('caughtUpArrivals');
+  const { data: returns } = useRead(listReturns);
+  const { data: unread = [] } = useRead(listUnreadNotes);
+  const back = returns?.find(
+    (candidate) =>
+      notesFor(candidate, unread).length > 0 ||
+      (isWorthCatchingUp(candidate, time) && caughtUp[candidate.alterId] !== candidate.arrivedAt),
+  );
+  if (!back) return null;
+
+  const { alterId, arrivedAt, leftAt } = back;
+  const notes = notesFor(back, unread);
+  const shown = notes.slice(0, NOTES_ON_HOME);
+  const summary = [
+    `Hello, ${alterNameOf(alterId)}.`,
+    leftAt !== null && arrivedAt - leftAt >= MINUTE && `You were away for ${formatDuration(arrivedAt - leftAt)}.`,
+    notes.length > 0 && `${countOf(notes.length, 'note is', 'notes are')} waiting.`,
+  ];
+  return (
+    <Card role="region" aria-label="While you were away">
+      <View className="flex-row gap-3">
+        <Icon name="partly-sunny-outline" tone="accent-ink" />
+        <View className="flex-1 gap-0.5">
+          <Text bold>While you were away</Text>
+          <Text variant="label">{summary.filter(Boolean).join(' ')}</Text>
+        </View>
+      </View>
+      {shown.map((note) => (
+        <NoteQuote key={note.id} note={note} />
+      ))}
+      <View className="flex-row flex-wrap justify-end gap-2">
+        <Button variant="plain" label="Got it" onPress={() => write(finishCatchUp, { alterId, noteIds: shown.map(({ id }) => id) })} />
+        <Button variant="tonal" label="Catch up" onPress={() => go('CatchUp', { alterId })} />
+      </View>
+    </Card>
+  );
+}
+
+/** Asks once about a stay that has gone on for much longer than this system's stays do. */
+function StillHere({ time }: { time: number }) {
+  const t = useTerms();
+  const { lookOf } = useFronters();
+  const answeredUpTo = useSetting('stillHereUpTo');
+  const unasked = frontStore(({ sessions }) => sessions).filter(
+    ({ since, level }) => level === 'front' && since > answeredUpTo && time - since > LONG_STAY,
+  );
+  const { data: unusual = Infinity } = useRead(readUnusualLength, undefined, { enabled: unasked.length > 0 });
+  const long = unasked.filter(({ since }) => time - since > unusual);
+  if (long.length === 0) return null;
+
+  const since = Math.max(...long.map((session) => session.since));
+  const answer = () => changeSettings({ stillHereUpTo: since });
+  return (
+    <Banner
+      icon="hourglass-outline"
+      title="Still here?"
+      message={`The log has had ${listNames(long.map((session) => lookOf(session).name))} ${t.fronting} since ${formatRecent(since)}.`}
+    >
+      <Button
+        variant="plain"
+        label="Change it"
+        onPress={() => {
+          go('FrontPanel');
+          return answer();
+        }}
+      />
+      <Button variant="plain" label="Yes, still here" onPress={answer} />
+    </Banner>
+  );
+}
+
+export function FrontNotices() {
+  const time = useNow();
+  return (
+    <>
+      <WhileYouWereAway time={time} />
+      <StillHere time={time} />
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AltersField } from '@/components/alter/alter-field';
+import { AlterPicker } from '@/components/alter/alter-picker';
+import { Card } from '@/components/card';
+import { LinkRow } from '@/components/row';
+import { Segmented } from '@/components/segmented';
+import { Sheet } from '@/components/sheet';
+import { TextField } from '@/components/text-field';
+import { UNSURE_STATE_ID } from '@/content/front-states';
+import type { OpenSession } from '@/db/functions/current-front';
+import { changeFront } from '@/db/functions/front';
+import { listRecentStatuses } from '@/db/functions/front-habits';
+import { updateStay } from '@/db/functions/front-stay';
+import { asAlter, fronterId, sameFronter, type Fronter } from '@/domain/front/spans';
+import { MAX_LINE_LENGTH } from '@/domain/schemas/common';
+import { useDraft } from '@/hooks/use-draft';
+import { useFronters } from '@/hooks/use-fronters';
+import { useRead } from '@/hooks/use-read';
+import { go } from '@/navigation/navigate';
+import { alterNameOf } from '@/stores/alters';
+import { frontStore } from '@/stores/front';
+import { writeFront } from '@/stores/front-undo';
+import { useTerms } from '@/stores/settings';
+import { Suggestions } from '../suggestions';
+import type { Act } from '../use-act';
+import { formatRecent, levelOptions } from '../words';
+import type { PanelSheet } from './panel-sheets';
+
+type Props = { who: Fronter; act: Act; onOpen: (sheet: PanelSheet) => void; onClose: () => void };
+
+function Details({ session, who, act, onOpen, onClose }: Props & { session: OpenSession }) {
+  const t = useTerms();
+  const { id: sessionId, alterId, since } = session;
+  const { data: statuses } = useRead(listRecentStatuses);
+  const [status, setStatus, clearStatus] = useDraft(`front-status:${fronterId(who)}:${since}`, session.customStatus);
+  const [picking, setPicking] = useState<'successor' | 'identity'>();
+  const isUnsure = who.stateId === UNSURE_STATE_ID;
+
+  async function applyStatus(text = status) {
+    const customStatus = text.trim();
+    const isStored = customStatus === session.customStatus || (await act({ type: 'describe', who, details: { customStatus } }));
+    if (isStored) clearStatus();
+  }
+
+  /** There is no Save: a typed status is applied by whatever leaves the sheet. */
+  const leaveBy = (next: () => unknown) => async () => {
+    await applyStatus();
+    return next();
+  };
+
+  // A guess is about the whole stretch, not about the time from now on.
+  const guess = (maybeAlterIds: string[]) =>
+    writeFront(changeFront, { act: { type: 'describe', who, details: { maybeAlterIds } }, at: since }, 'Guess changed');
+
+  function pick(id: string | null) {
+    if (!id) return;
+    onClose();
+    return picking === 'successor'
+      ? act({ type: 'handOver', who, to: asAlter(id) })
+      : writeFront(updateStay, { sessionId, who: asAlter(id), startAt: since, endAt: null, details: {} }, `It was ${alterNameOf(id)}`);
+  }
+
+  return (
+    <Sheet title={useFronters().lookOf(who).name} onClose={leaveBy(onClose)}>
+      <View className="gap-2">
+        <TextField
+          label="Status"
+          placeholder="At work, tired, just watching"
+          returnKeyType="done"
+          maxLength={MAX_LINE_LENGTH}
+          value={status}
+          onChange={setStatus}
+          onSubmitEditing={() => void applyStatus()}
+        />
+        <Suggestions texts={statuses} onPick={applyStatus} />
+      </View>
+      {alterId && (
+        <Segmented label="Level" options={levelOptions(t)} value={session.level} onChange={(level) => act({ type: 'describe', who, details: { level } })} />
+      )}
+      {isUnsure && <AltersField label="It might be" noneLabel="No guess" value={session.maybeAlterIds ?? []} onChange={guess} />}
+      <Card flush>
+        {isUnsure && <LinkRow icon="bulb-outline" title="Now we know who it is" subtitle="Gives them this whole stretch" onPress={leaveBy(() => setPicking('identity'))} />}
+        {alterId && <LinkRow icon="pulse-outline" title="Log a feeling, symptom or trigger" onPress={leaveBy(() => onOpen({ type: 'trackers', alterId }))} />}
+        <LinkRow icon="swap-horizontal" title="Hand over to someone" subtitle="Everyone else stays" onPress={leaveBy(() => setPicking('successor'))} />
+        <LinkRow icon="time-outline" title="Edit this stay" subtitle={`Here since ${formatRecent(since)}`} onPress={leaveBy(() => onOpen({ type: 'stay', sessionId }))} />
+        {alterId && (
+          <LinkRow
+            icon="person-outline"
+            title="Open profile"
+            onPress={leaveBy(() => {
+              onClose();
+              go('AlterProfile', { id: alterId });
+            })}
+          />
+        )}
+      </Card>
+      {picking && (
+        <AlterPicker
+          title={picking === 'successor' ? 'Hand over to' : 'Who is it?'}
+          excludeIds={[fronterId(who)]}
+          onPick={pick}
+          onClose={() => setPicking(undefined)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+/** Everything about one alter or state that is here now. */
+export function FronterSheet(props: Props) {
+  const session = frontStore(({ sessions }) => sessions.find(sameFronter(props.who)));
+  return session ? <Details {...props} session={session} /> : null;
+}

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { readLastChangeAt } from '@/db/functions/switch-log';
+import { useRead } from '@/hooks/use-read';
+import { useLastFrontStep } from '@/stores/front-undo';
+import { useTerms } from '@/stores/settings';
+import { UndoButton } from '../undo-button';
+import { formatRecent } from '../words';
+
+/** The panel's bottom line: what just happened, a way to say more about it, and Undo. */
+export function LastStep({ onOpen }: { onOpen: (at: number) => void }) {
+  const t = useTerms();
+  const step = useLastFrontStep();
+  const { data: lastChangeAt } = useRead(readLastChangeAt);
+  const at = step?.at ?? lastChangeAt ?? undefined;
+  const summary = step?.label ?? (at === undefined ? 'Changes apply at once' : `Last ${t.switch}: ${formatRecent(at)}`);
+  return (
+    <View className="flex-row items-center border-t border-line py-1.5 pl-5 pr-2">
+      <Touchable disabled={at === undefined} onPress={() => at !== undefined && onOpen(at)} className="min-h-11 flex-1 justify-center">
+        <Text aria-live="polite" variant="label" bold numberOfLines={1}>
+          {summary}
+        </Text>
+        <Text variant="caption" tone="accent-ink" numberOfLines={1}>
+          Add a trigger or note
+        </Text>
+      </Touchable>
+      <UndoButton />
+    </View>
+  );
+}

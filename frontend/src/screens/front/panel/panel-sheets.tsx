@@ -1,0 +1,63 @@
+import type { FrontState } from '@/content/front-states';
+import type { LineUp } from '@/db/schema';
+import type { Fronter } from '@/domain/front/spans';
+import { TrackerLogSheet } from '@/screens/trackers/log-sheet';
+import { primaryAlterId } from '@/stores/front';
+import { NoteSheet } from '../notes/note-sheet';
+import { StaySheet } from '../stay-sheet';
+import { SwitchSheet } from '../switch-sheet';
+import type { Act } from '../use-act';
+import { AlterOptions } from './alter-options';
+import { FronterSheet } from './fronter-sheet';
+import { LineUpSheet } from './line-up-sheet';
+import { PresenceSheet } from './presence-sheet';
+import { StateSheet } from './state-sheet';
+import { WhenSheet } from './when-sheet';
+
+export type PanelSheet =
+  | { type: 'fronter'; who: Fronter }
+  | { type: 'alter'; alterId: string }
+  | { type: 'presence'; name: string }
+  | { type: 'state'; state?: FrontState }
+  | { type: 'lineUp'; lineUp?: LineUp }
+  | { type: 'note'; toAlterId?: string }
+  | { type: 'trackers'; alterId?: string }
+  | { type: 'switch'; at: number }
+  | { type: 'stay'; sessionId: string }
+  | { type: 'when' };
+
+type Props = {
+  sheet: PanelSheet;
+  /** The instant that the panel's changes count from, if it is not now. */
+  at: number | undefined;
+  act: Act;
+  onWhen: (at: number) => void;
+  onChange: (sheet: PanelSheet | undefined) => void;
+};
+
+/** Whichever sheet is open over the panel. */
+export function PanelSheets({ sheet, at, act, onWhen, onChange }: Props) {
+  const onClose = () => onChange(undefined);
+  switch (sheet.type) {
+    case 'fronter':
+      return <FronterSheet who={sheet.who} act={act} onOpen={onChange} onClose={onClose} />;
+    case 'alter':
+      return <AlterOptions alterId={sheet.alterId} act={act} onOpen={onChange} onClose={onClose} />;
+    case 'presence':
+      return <PresenceSheet name={sheet.name} at={at} onClose={onClose} />;
+    case 'state':
+      return <StateSheet state={sheet.state} onClose={onClose} />;
+    case 'lineUp':
+      return <LineUpSheet lineUp={sheet.lineUp} onClose={onClose} />;
+    case 'note':
+      return <NoteSheet toAlterId={sheet.toAlterId} onClose={onClose} />;
+    case 'trackers':
+      return <TrackerLogSheet alterId={sheet.alterId ?? primaryAlterId()} onClose={onClose} />;
+    case 'switch':
+      return <SwitchSheet at={sheet.at} onClose={onClose} />;
+    case 'stay':
+      return <StaySheet sessionId={sheet.sessionId} onClose={onClose} />;
+    case 'when':
+      return <WhenSheet at={at} onPick={onWhen} onClose={onClose} />;
+  }
+}

@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { Button } from '@/components/button';
+import { Sheet } from '@/components/sheet';
+import { now } from '@/domain/clock';
+import { refuseFuture } from '@/domain/front/acts';
+import { formatMoment } from '@/domain/time';
+import { PastTimeField } from '../past-time-field';
+
+type Props = { at: number | undefined; onPick: (at: number) => void; onClose: () => void };
+
+export function WhenSheet({ at, onPick, onClose }: Props) {
+  const [picked, setPicked] = useState(() => at ?? now());
+  function use() {
+    refuseFuture(picked, now());
+    onPick(picked);
+    onClose();
+  }
+  return (
+    <Sheet title="When was it?" onClose={onClose} footer={<Button label={`Use ${formatMoment(picked)}`} onPress={use} />}>
+      <PastTimeField value={picked} onChange={setPicked} />
+    </Sheet>
+  );
+}
