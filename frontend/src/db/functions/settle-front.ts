@@ -55,8 +55,8 @@ async function promoteInPlace(db: Db, leaving: Set<string>) {
 
 /**
  * Run after anything else has changed alters or sessions. Ends the front of
- * deleted, dormant, fused and archived alters, makes doubled open sessions
- * follow one another, and leaves exactly one primary.
+ * deleted, dormant, fused and archived alters, merges doubled open sessions,
+ * and leaves exactly one primary.
  */
 export async function settleFront(db: Db): Promise<void> {
   const leaving = new Set(await listAltersDueToLeave(db));

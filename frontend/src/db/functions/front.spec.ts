@@ -1,0 +1,323 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { HOUR, MINUTE, setClock } from '@/domain/clock';
+import { asAlter, asState } from '@/domain/front/spans';
+import { measureFrontTime } from '@/domain/insights/front-time';
+import { addAlters, openTestDatabase } from '../../../test/database';
+import { frontSessions, lifecycleEvents, switchLogs } from '../schema';
+import { updateAlter } from './alter';
+import { readCurrentFront } from './current-front';
+import { addNewPresence, changeFront, undoFrontChange } from './front';
+import { readFrontSpans } from './front-figures';
+import { listHistoryIn, pageHistory } from './front-history';
+import { listFrontersDuring, listReturns } from './front-return';
+import { addStay, deleteStay, updateStay } from './front-stay';
+import { settleFront } from './settle-front';
+import { saveSwitch } from './switch-log';
+
+const at = (hour: number) => Date.UTC(2027, 0, 5) + hour * HOUR;
+let connection, a, b, c;
+
+async function open(file?: string) {
+  setClock(() => at(0));
+  connection = await openTestDatabase(file);
+  [a, b, c] = (await addAlters(connection, 'A', 'B', 'C')).map(asAlter);
+}
+const run = (change, input?) => connection.write((db) => change(db, input));
+const act = (act, options = {}) => run(changeFront, { act, ...options });
+function actAt(hour: number, change, options?) {
+  setClock(() => at(hour));
+  return act(change, options);
+}
+const switchTo = (...to) => ({ type: 'switch', to });
+const joins = (...who) => ({ type: 'join', who });
+const front = () => run(readCurrentFront);
+const sessions = () =>
+  run((db) => db.select().from(frontSessions).orderBy(frontSessions.startAt));
+const logs = () =>
+  run((db) => db.select().from(switchLogs).orderBy(switchLogs.at));
+const spanOf = (who, from: number, to: number | null) => ({
+  ...who,
+  startAt: at(from),
+  endAt: to === null ? null : at(to),
+});
+
+beforeEach(() => open());
+afterEach(() => setClock());
+
+describe('changing the front', () => {
+  it('counts from the start of a stay when the primary changes', async () => {
+    await actAt(9, switchTo(a));
+    await actAt(11, joins(b));
+    await actAt(11.5, { type: 'makePrimary', who: b });
+    expect(await front()).toMatchObject([
+      { ...b, isPrimary: true, since: at(11) },
+      { ...a, isPrimary: false, since: at(9) },
+    ]);
+    expect(await logs()).toHaveLength(3);
+  });
+
+  it('ends A as B starts and leaves C untouched, on a clock that moves at every read', async () => {
+    let time = at(9);
+    setClock(() => (time += 7));
+    await act(switchTo(a));
+    await act(joins(c));
+    const [, untouched] = await front();
+    await act({ type: 'handOver', who: a, to: b });
+    const [ofA, ofC, ofB] = await sessions();
+    expect(ofB).toMatchObject({ ...b, startAt: ofA.endAt, isPrimary: true });
+    expect(untouched).toMatchObject(ofC);
+  });
+
+  it('leaves only the last primary without waiting, also after a restart', async () => {
+    const folder = mkdtempSync(join(tmpdir(), 'front-'));
+    await open(join(folder, 'app.db'));
+    setClock();
+    await act(switchTo(a, b, c));
+    await Promise.all([b, c].map((who) => act({ type: 'makePrimary', who })));
+    await connection.close();
+    connection = await openTestDatabase(join(folder, 'app.db'));
+    expect((await front()).filter(({ isPrimary }) => isPrimary)).toMatchObject([
+      c,
+    ]);
+    await connection.close();
+    rmSync(folder, { recursive: true });
+  });
+
+  it('opens one session and one log for a double tap', async () => {
+    setClock();
+    await Promise.all([act(switchTo(a)), act(switchTo(a)), act(joins(a))]);
+    expect([(await sessions()).length, (await logs()).length]).toEqual([1, 1]);
+  });
+
+  it('refuses the future, and an end before its start', async () => {
+    await actAt(9, switchTo(a));
+    await expect(act(switchTo(b), { at: at(10) })).rejects.toThrow(
+      'not happened yet',
+    );
+    await expect(act({ type: 'leave', who: a }, { at: at(8) })).rejects.toThrow(
+      'after its start',
+    );
+    await expect(
+      run(addStay, { who: b, startAt: at(5), endAt: at(4), details: {} }),
+    ).rejects.toThrow('after the start');
+    await expect(
+      run(addStay, { who: b, startAt: at(5), endAt: at(10), details: {} }),
+    ).rejects.toThrow('not happened yet');
+    expect(await sessions()).toMatchObject([spanOf(a, 9, null)]);
+  });
+
+  it('gives A a quarter of the day, and nobody the rest', async () => {
+    await actAt(6, switchTo(a));
+    await actAt(12, switchTo());
+    const day = { from: at(0), to: at(24) };
+    const { alters, nobody, length } = measureFrontTime(
+      await run(readFrontSpans, day),
+      day,
+      at(30),
+    );
+    expect([alters[0].front / length, nobody]).toEqual([0.25, 18 * HOUR]);
+  });
+
+  it('asks before a backdated switch erases a later stay, and can keep it', async () => {
+    await actAt(9, switchTo(a));
+    await actAt(11, switchTo(b));
+    expect(await actAt(12, switchTo(c), { at: at(10) })).toMatchObject({
+      laterStayAt: at(11),
+    });
+    expect(await sessions()).toHaveLength(2);
+    await act(switchTo(c), { at: at(10), later: 'keep' });
+    expect(await sessions()).toMatchObject([
+      spanOf(a, 9, 10),
+      spanOf(c, 10, 11),
+      spanOf(b, 11, null),
+    ]);
+  });
+
+  it('never makes a state or a co-conscious alter primary', async () => {
+    await actAt(9, switchTo(asState('blurry'), { ...a, level: 'coconscious' }));
+    expect((await front()).map(({ isPrimary }) => isPrimary)).toEqual([
+      false,
+      false,
+    ]);
+    await expect(
+      act({ type: 'makePrimary', who: asState('blurry') }),
+    ).rejects.toThrow('can be primary');
+  });
+
+  it('makes a new presence, and takes all of it back', async () => {
+    const recorded = await connection.record((db) =>
+      addNewPresence(db, { alter: { name: 'New' }, joins: false }),
+    );
+    const events = () => run((db) => db.select().from(lifecycleEvents));
+    expect(await events()).toMatchObject([
+      { type: 'new_presence', alterId: (await front())[0].alterId },
+    ]);
+    await connection.record((db) => undoFrontChange(db, recorded));
+    expect([await events(), await sessions()]).toEqual([[], []]);
+  });
+
+  it('holds 150 co-fronters', async () => {
+    const crowd = (
+      await addAlters(connection, ...Array.from({ length: 150 }, String))
+    ).map(asAlter);
+    await actAt(9, switchTo(...crowd));
+    await actAt(10, { type: 'makePrimary', who: crowd[149] });
+    const before = await front();
+    expect([before.length, before[0].alterId]).toEqual([
+      150,
+      crowd[149].alterId,
+    ]);
+    setClock(() => at(11));
+    const recorded = await connection.record((db) =>
+      changeFront(db, { act: switchTo(a) }),
+    );
+    expect(await front()).toMatchObject([a]);
+    await connection.record((db) => undoFrontChange(db, recorded));
+    expect(await front()).toEqual(before);
+  });
+});
+
+describe('settling the front', () => {
+  it.each([
+    { deletedAt: 1 },
+    { status: 'dormant' },
+    { status: 'fused' },
+    { status: 'archived' },
+  ])(
+    'hands the primary to whoever has been there longest after %j',
+    async (change) => {
+      await actAt(8, switchTo(c));
+      await actAt(9, joins(b, a));
+      await actAt(10, { type: 'makePrimary', who: a });
+      setClock(() => at(12));
+      await run(updateAlter, { id: a.alterId, ...change });
+      await run(settleFront);
+      expect(await front()).toMatchObject([
+        { ...c, isPrimary: true, startAt: at(12), since: at(8) },
+        b,
+      ]);
+      expect((await logs()).at(-1)).toMatchObject({
+        at: at(12),
+        toAlterIds: [c.alterId, b.alterId],
+      });
+    },
+  );
+
+  it('repairs an imported front with doubles and no primary, without adding sessions', async () => {
+    await run((db) =>
+      db
+        .insert(frontSessions)
+        .values([spanOf(a, 1, null), spanOf(b, 2, null), spanOf(b, 3, null)]),
+    );
+    setClock(() => at(5));
+    await run(settleFront);
+    expect(await sessions()).toMatchObject([
+      { ...spanOf(a, 1, null), isPrimary: true },
+      spanOf(b, 2, null),
+    ]);
+  });
+
+  it('does not let an undo bring back someone who has been deleted', async () => {
+    await actAt(9, switchTo(a));
+    setClock(() => at(10));
+    const recorded = await connection.record((db) =>
+      changeFront(db, { act: switchTo(b) }),
+    );
+    await run(updateAlter, { id: a.alterId, deletedAt: at(10) });
+    await expect(
+      connection.record((db) => undoFrontChange(db, recorded)),
+    ).rejects.toThrow('would bring back');
+    expect(await front()).toMatchObject([b]);
+  });
+});
+
+describe('history', () => {
+  beforeEach(async () => {
+    await actAt(8, switchTo(a));
+    await actAt(10, switchTo(b));
+    await actAt(12, switchTo());
+    await actAt(14, switchTo(a));
+    await actAt(15, {
+      type: 'describe',
+      who: a,
+      details: { customStatus: 'Work' },
+    });
+  });
+
+  it('moves both sides of a switch with its note, but not past a whole stay', async () => {
+    await run(saveSwitch, {
+      key: { at: at(10) },
+      to: at(9),
+      words: { note: 'Door slammed' },
+    });
+    expect((await sessions()).slice(0, 2)).toMatchObject([
+      spanOf(a, 8, 9),
+      spanOf(b, 9, 12),
+    ]);
+    expect((await logs())[1]).toMatchObject({
+      at: at(9),
+      note: 'Door slammed',
+    });
+    await expect(
+      run(saveSwitch, { key: { at: at(9) }, to: at(7), words: {} }),
+    ).rejects.toThrow('Pick a later time');
+  });
+
+  it('keeps a log with words when its stay is deleted', async () => {
+    await run(saveSwitch, {
+      key: { at: at(12) },
+      to: at(12),
+      words: { triggered: true },
+    });
+    await run(deleteStay, { sessionId: (await sessions())[1].id });
+    expect((await logs()).map((log) => log.at)).toContain(at(12));
+  });
+
+  it('leaves no sliver when a picked minute holds a recorded change', async () => {
+    await actAt(16, switchTo(b), { at: at(15.5) + 20_000 });
+    await run(updateStay, {
+      sessionId: (await sessions())[1].id,
+      who: b,
+      startAt: at(10),
+      endAt: at(15.5),
+      details: {},
+    });
+    expect((await front())[0].since).toBe(at(10));
+  });
+
+  it('gives the stays and gaps at the edges of a range their true ends', async () => {
+    expect(
+      await run(listHistoryIn, { from: at(13), to: at(14.5) }),
+    ).toMatchObject([
+      { stay: spanOf(a, 14, null) },
+      { gap: { from: at(12), to: at(14) } },
+    ]);
+    expect(
+      await run(listHistoryIn, { from: at(15.5), to: at(16) }),
+    ).toMatchObject([{ stay: spanOf(a, 14, null) }]);
+    expect(await run(listHistoryIn, { from: at(0), to: at(8) })).toEqual([]);
+  });
+
+  it.each([1, 2, 30])(
+    'lists every stay and gap once in pages of %i',
+    async (size) => {
+      const hours = [];
+      for (let page = { items: [], next: at(99) }; page.next !== undefined;) {
+        page = await run(pageHistory, { cursor: page.next, size });
+        hours.push(...page.items.map((entry) => (entry.at - at(0)) / HOUR));
+      }
+      expect(hours).toEqual([14, 12, 10, 8]);
+    },
+  );
+
+  it('tells a returning alter how long they were away, and who was there', async () => {
+    expect(await run(listReturns)).toEqual([
+      { alterId: a.alterId, leftAt: at(10), arrivedAt: at(14) },
+    ]);
+    expect(await run(listFrontersDuring, { from: at(10), to: at(14) })).toEqual(
+      [{ ...b, duration: 120 * MINUTE }],
+    );
+  });
+});

@@ -1,0 +1,98 @@
+import { View } from 'react-native';
+import { Avatar } from '@/components/alter/avatar';
+import { Button } from '@/components/button';
+import { Card, Section } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { Loaded } from '@/components/loaded';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { listUnreadNotes } from '@/db/functions/front-note';
+import { finishCatchUp, listReturns } from '@/db/functions/front-return';
+import { notesFor, type Return } from '@/domain/front/catch-up';
+import { asAlter } from '@/domain/front/spans';
+import { formatDuration, formatMoment } from '@/domain/time';
+import { useRead } from '@/hooks/use-read';
+import { write } from '@/hooks/write';
+import { goBack } from '@/navigation/navigate';
+import { alterNameOf } from '@/stores/alters';
+import { useTerms } from '@/stores/settings';
+import { NoteQuote } from '../notes/note-quote';
+import { useTint } from '../use-tint';
+import { Fronters, Mentions, Posts, Tasks } from './away-sections';
+
+function Absence({ alterId, arrivedAt, leftAt }: Return) {
+  const t = useTerms();
+  return (
+    <View
+      className="items-center gap-1 rounded-3xl p-5"
+      style={useTint(asAlter(alterId))}
+    >
+      <Avatar alterId={alterId} size={56} />
+      <Text variant="title" className="mt-1 text-center">
+        {leftAt === null
+          ? `Hello, ${alterNameOf(alterId)}`
+          : `You were away for ${formatDuration(arrivedAt - leftAt)}`}
+      </Text>
+      <Text variant="label" tone="muted" className="text-center">
+        {leftAt === null
+          ? `This is the first time the log has you ${t.fronting}.`
+          : `From ${formatMoment(leftAt)} to ${formatMoment(arrivedAt)}`}
+      </Text>
+    </View>
+  );
+}
+
+export function CatchUpScreen({ alterId }: { alterId: string }) {
+  const t = useTerms();
+  const returns = useRead(listReturns);
+  const { data: unread = [] } = useRead(listUnreadNotes);
+  const back = returns.data?.find((other) => other.alterId === alterId);
+  const notes = back ? notesFor(back, unread) : [];
+  const away = back && { from: back.leftAt ?? 0, to: back.arrivedAt };
+
+  async function finish() {
+    if (
+      await write(finishCatchUp, {
+        alterId,
+        noteIds: notes.map(({ id }) => id),
+      })
+    )
+      goBack();
+  }
+
+  return (
+    <Screen
+      title="While you were away"
+      footer={back && <Button label="I am caught up" onPress={finish} />}
+    >
+      {back && away ? (
+        <>
+          <Absence {...back} />
+          {notes.length > 0 && (
+            <Section title="Notes for you">
+              <Card>
+                {notes.map((note) => (
+                  <NoteQuote key={note.id} note={note} />
+                ))}
+              </Card>
+            </Section>
+          )}
+          {back.leftAt !== null && <Fronters {...away} />}
+          <Mentions alterId={alterId} {...away} />
+          <Posts {...away} />
+          <Tasks {...away} />
+        </>
+      ) : (
+        <Loaded query={returns}>
+          {() => (
+            <EmptyState
+              icon="partly-sunny-outline"
+              title="Nothing to catch up on"
+              message={`This is for someone who is ${t.fronting} now.`}
+            />
+          )}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}
