@@ -1,34 +1,19 @@
-import { Text, View } from 'react-native';
-import { DEFAULT_ALTER_COLOR, inkOn } from '@/domain/color';
-import { initialOf } from '@/domain/text';
+import { memo } from 'react';
+import { DEFAULT_ALTER_COLOR } from '@/domain/color';
 import { useAlter } from '@/stores/alters';
+import { AvatarFace } from './avatar-face';
 
-export function Avatar({
-  alterId,
-  size = 40,
-}: {
-  alterId: string;
-  size?: number;
-}) {
+/** An alter's image, emoji or initial, in their own colour and shape. */
+export const Avatar = memo(function Avatar({ alterId, size = 40 }: { alterId: string; size?: number }) {
   const found = useAlter(alterId);
   const alter = found?.deletedAt === null ? found : undefined;
-  const color = alter?.color ?? DEFAULT_ALTER_COLOR;
   return (
-    <View
-      aria-hidden
-      className="items-center justify-center rounded-full"
-      style={{ width: size, height: size, backgroundColor: color }}
-    >
-      <Text
-        allowFontScaling={false}
-        style={{
-          color: inkOn(color),
-          fontSize: size * 0.44,
-          fontWeight: '600',
-        }}
-      >
-        {initialOf(alter?.name ?? '')}
-      </Text>
-    </View>
+    <AvatarFace
+      name={alter?.name ?? ''}
+      color={alter?.color ?? DEFAULT_ALTER_COLOR}
+      assetId={alter?.avatarAssetId}
+      badge={alter?.badge}
+      size={size}
+    />
   );
-}
+});

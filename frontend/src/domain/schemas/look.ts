@@ -1,5 +1,69 @@
 import { z } from 'zod';
+import { MAX_ZOOM } from '../assets/crop';
+import {
+  BACKGROUNDS, BANNERS, BORDERS, COLOR_ROLES, CORNERS, DIVIDERS, FONT_IDS, HEADERS, NAME_EFFECTS, PATTERNS, RINGS, SHAPE_IDS,
+} from '../look/options';
+import { hexColorSchema } from './common';
+
+const share = z.number().min(0).max(1);
+
+const placement = {
+  id: z.string(),
+  /** The centre: a share of the page's width, and points from its top. */
+  x: share,
+  y: z.number().min(0),
+  size: z.number().positive(),
+  degrees: z.number(),
+  /** Under the cards and text. Otherwise later stickers lie over earlier ones. */
+  isBehind: z.boolean(),
+};
+
+const stickerSchema = z.discriminatedUnion('kind', [
+  z.object({ ...placement, kind: z.literal('emoji'), emoji: z.string() }),
+  z.object({ ...placement, kind: z.literal('image'), assetId: z.string() }),
+  z.object({
+    ...placement,
+    kind: z.literal('shape'),
+    shape: z.enum(SHAPE_IDS),
+    /** A role follows the palette. */
+    color: z.union([z.enum(COLOR_ROLES), hexColorSchema]),
+  }),
+]);
+export type Sticker = z.infer<typeof stickerSchema>;
+
+const signature = {
+  shape: z.enum(SHAPE_IDS),
+  ring: z.enum(RINGS),
+  nameFont: z.enum(FONT_IDS),
+  nameEffect: z.enum(NAME_EFFECTS),
+};
+
+/** How a profile is drawn. It holds nothing that the alter wrote, so it can be copied to another. */
+export const lookSchema = z.object({
+  ...signature,
+  colors: z.record(z.enum(COLOR_ROLES), hexColorSchema),
+  background: z.enum(BACKGROUNDS),
+  pattern: z.enum(PATTERNS),
+  backgroundAssetId: z.string().nullable(),
+  header: z.enum(HEADERS),
+  banner: z.enum(BANNERS),
+  bannerAssetId: z.string().nullable(),
+  bannerFocus: share,
+  bodyFont: z.enum(FONT_IDS),
+  corner: z.enum(CORNERS),
+  border: z.enum(BORDERS),
+  divider: z.enum(DIVIDERS),
+  stickers: z.array(stickerSchema),
+});
+export type Look = z.infer<typeof lookSchema>;
 
 /** The part of a look that follows an alter into chips, lists and posts. */
-export const badgeSchema = z.object({ emoji: z.string().optional() });
+export const badgeSchema = z
+  .object({
+    ...signature,
+    emoji: z.string(),
+    /** Names its image, so that another avatar starts uncropped. */
+    crop: z.object({ assetId: z.string(), x: share, y: share, zoom: z.number().min(1).max(MAX_ZOOM) }),
+  })
+  .partial();
 export type Badge = z.infer<typeof badgeSchema>;

@@ -1,0 +1,76 @@
+import { Image, Text, View } from 'react-native';
+import { CENTRED, cropBox } from '@/domain/assets/crop';
+import { GIF_MIME } from '@/domain/assets/image';
+import { inkOn } from '@/domain/color';
+import type { Badge } from '@/domain/schemas/look';
+import { initialOf } from '@/domain/text';
+import { useThumbnail } from '@/stores/thumbnails';
+import { AssetImage } from '../asset/asset-image';
+import { AvatarRing, type RingColors } from './avatar-ring';
+import { ShapeMask } from './shape-mask';
+
+export type AvatarFaceProps = {
+  name: string;
+  color: string;
+  assetId?: string | null;
+  badge?: Badge | null;
+  size: number;
+  ringColors?: RingColors;
+  /** For the initial. */
+  fontFamily?: string;
+};
+
+/** Up to this many points across, a thumbnail is sharp enough. */
+const THUMBNAIL_POINTS = 100;
+const SMALLEST_RINGED = 32;
+const SMALLEST_MOVING = 56;
+
+const CENTRE = { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } as const;
+
+function Picture({ name, color, assetId, badge, size, fontFamily, radius }: AvatarFaceProps & { radius: number }) {
+  const asset = useThumbnail(assetId);
+  const frame = { ...CENTRE, width: size, height: size, borderRadius: radius };
+  if (!asset) {
+    const type = { color: inkOn(color), fontSize: size * (badge?.emoji ? 0.5 : 0.44), fontFamily, fontWeight: fontFamily ? '400' : '600' } as const;
+    return (
+      <View aria-hidden style={{ ...frame, backgroundColor: color }}>
+        {asset === null && (
+          <Text allowFontScaling={false} style={[type, { width: size, textAlign: 'center' }]}>
+            {badge?.emoji || initialOf(name)}
+          </Text>
+        )}
+      </View>
+    );
+  }
+  const crop = badge?.crop?.assetId === asset.id ? badge.crop : CENTRED;
+  const style = { position: 'absolute', ...cropBox(asset, size, crop) } as const;
+  const needsFull = size * crop.zoom > THUMBNAIL_POINTS || (asset.mime === GIF_MIME && size >= SMALLEST_MOVING);
+  return (
+    <View aria-hidden style={frame}>
+      {needsFull ? (
+        <AssetImage assetId={asset.id} style={style} />
+      ) : (
+        <Image source={{ uri: asset.thumbnail }} fadeDuration={0} style={style} />
+      )}
+    </View>
+  );
+}
+
+/** An avatar from its parts. A plain circle costs one view, and loads no SVG. */
+export function AvatarFace(props: AvatarFaceProps) {
+  const { badge, size, color, ringColors } = props;
+  const { shape = 'circle', ring = 'none' } = badge ?? {};
+  // A cutout only parts the avatar from a banner.
+  const hasRing = ring !== 'none' && size >= SMALLEST_RINGED && (ring !== 'cutout' || ringColors);
+  const inner = hasRing ? (size * 5) / 6 : size;
+  const picture = <Picture {...props} size={inner} radius={shape === 'circle' ? inner / 2 : 0} />;
+  const shaped =
+    shape === 'circle' ? picture : <ShapeMask shape={shape} size={inner}>{picture}</ShapeMask>;
+  if (!hasRing) return shaped;
+  return (
+    <View aria-hidden style={{ ...CENTRE, width: size, height: size }}>
+      <AvatarRing ring={ring} shape={shape} size={size} color={color} colors={ringColors} />
+      {shaped}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { TextStyle } from 'react-native';
+import type { FontId, NameEffect } from '@/domain/look/options';
+import type { NamePaint } from '@/domain/look/readable';
+import { useFont } from '@/hooks/use-font';
+import { Text, useTextStyle, type TextProps } from '../text';
+import { GradientText, OutlinedText, shadowStyle } from './text-effects';
+
+type Props = TextProps & {
+  font?: FontId;
+  effect: NameEffect;
+  paint: NamePaint;
+  /** In points, for a name larger than any variant. */
+  size?: number;
+};
+
+/** Text in a look's name font and effect. */
+export function StyledName({ font: fontId, effect, paint, size, style, ...text }: Props) {
+  const font = useFont(fontId);
+  const variant = useTextStyle(text.variant);
+  const points = size ?? variant.fontSize ?? 16;
+  const fontSize = points * (font?.scale ?? 1);
+  const type: TextStyle = {
+    color: paint.from,
+    fontSize,
+    lineHeight: size ? Math.max(size, fontSize * 0.85) * 1.35 : variant.lineHeight,
+    // Each font comes in one weight, which a faked bold would smear.
+    ...(font && { fontFamily: font.family, fontWeight: '400' }),
+    ...(effect === 'glow' && shadowStyle(paint.edge, 0, points / 3)),
+    ...(effect === 'shadow' && shadowStyle(paint.edge, points / 14, 0)),
+  };
+  const props = { ...text, style: [type, style] };
+  if (effect === 'gradient') return <GradientText {...props} from={paint.from} to={paint.to} />;
+  if (effect === 'outline') return <OutlinedText {...props} edge={paint.edge} width={Math.max(1, points / 18)} />;
+  return <Text {...props} />;
+}

@@ -1,0 +1,24 @@
+import type { TextStyle } from 'react-native';
+import { around } from '@/domain/look/paths';
+import { Text } from '../text';
+import type { GradientTextProps, OutlinedTextProps } from './text-effects.native';
+
+export const shadowStyle = (color: string, offset: number, blur: number) =>
+  ({ textShadow: `${offset}px ${offset}px ${blur}px ${color}` }) as TextStyle;
+
+export function GradientText({ from, to, style, ...text }: GradientTextProps) {
+  const gradient: object = {
+    width: 'fit-content',
+    backgroundImage: `linear-gradient(90deg, ${from}, ${to})`,
+    backgroundClip: 'text',
+    WebkitTextFillColor: 'transparent',
+  };
+  return <Text {...text} style={[style, gradient]} />;
+}
+
+export function OutlinedText({ edge, width, style, ...text }: OutlinedTextProps) {
+  const textShadow = around(16, () => width, [0, 0])
+    .map(([x, y]) => `${x.toFixed(2)}px ${y.toFixed(2)}px 0 ${edge}`)
+    .join();
+  return <Text {...text} style={[style, { textShadow, paddingHorizontal: width } as TextStyle]} />;
+}

@@ -1,0 +1,3 @@
+/** Offered for stickers and avatars. Any other emoji can be typed. */
+export const EMOJI =
+  '⭐ 🌙 ☀️ 🌈 ☁️ ❄️ 🔥 🌊 🌸 🌻 🌿 🍄 🍓 🧁 ☕ 🦋 🐝 🐱 🐶 🐰 🦊 🐻 🐺 🐸 🐙 🦄 🐉 🧸 🎀 👑 💖 🖤 ✨ 🎈 🎨 🎧 🎮 📚 🔮 🛡️ 👻 💀'.split(' ');
