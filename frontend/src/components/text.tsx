@@ -23,12 +23,13 @@ export function useTextStyle(
   variant: TextVariant = 'body',
   tone: Tone = 'ink',
 ): TextStyle {
-  const { colors, textScale } = useTheme();
+  const { colors, textScale, fontFamily } = useTheme();
   const [size, lineHeight] = TYPE_SCALE[variant];
   return {
     color: colors[tone],
     fontSize: size * textScale,
     lineHeight: lineHeight * textScale,
+    ...(fontFamily && { fontFamily }),
   };
 }
 

@@ -89,6 +89,17 @@ export const SCENES: Record<Exclude<BannerArt, 'none'>, (palette: Palette) => Sc
       { d: treeLine(10, 112, 7) + box(0, 168, 400, 12), fill: background },
     ],
   }),
+  peaks: ({ accent, second, background, text }) => ({
+    sky: [mixColors(background, second, 0.7), accent],
+    layers: [
+      { d: disc(200, 66, 44), fill: mixColors(accent, '#ffffff', 0.4), opacity: 0.25 },
+      { d: disc(200, 66, 30), fill: mixColors(accent, '#fff3c4', 0.75) },
+      { d: 'M128 36q5 -5 9 1q4 -6 9 -1M256 28q4 -4 7 1q3 -5 7 -1', stroke: text, width: 1.1 },
+      { d: 'M0 84L50 50L96 78L134 54L190 94L226 72L250 82L290 48L350 88L400 62V180H0Z', fill: mixColors(second, accent, 0.4) },
+      { d: 'M0 92L40 106L104 80L170 114L214 98L262 112L316 84L400 116V180H0Z', fill: mixColors(background, second, 0.7) },
+      { d: 'M0 134L70 110L140 132L200 120L270 136L340 112L400 130V180H0Z', fill: mixColors(background, second, 0.3) },
+    ],
+  }),
   sunset: ({ accent, second, background, text }) => ({
     sky: [background, mixColors(background, accent, 0.8)],
     layers: [
@@ -103,7 +114,7 @@ export const SCENES: Record<Exclude<BannerArt, 'none'>, (palette: Palette) => Sc
   city: ({ accent, second, background }) => ({
     sky: [mixColors(background, second, 0.25), second],
     layers: [
-      { d: disc(310, 58, 16), fill: accent },
+      { d: disc(310, 62, 14), fill: accent },
       { d: towers(62, 2).map(({ x, y }) => box(x, y, 31, 120)).join(''), fill: mixColors(background, second, 0.42) },
       { d: towers(88, 1).map(({ x, y }) => box(x, y, 27, 100)).join(''), fill: background },
       {

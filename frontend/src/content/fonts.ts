@@ -18,7 +18,7 @@ const APACHE = 'Apache License 2.0';
 /** The bundled fonts, one weight each. */
 export const FONTS: Record<Exclude<FontId, 'device'>, Font> = {
   openDyslexic: {
- name: 'OpenDyslexic', file: () => require('open-dyslexic/ttf/OpenDyslexic3-Regular.ttf'), scale: 0.88,  licence: OFL, copyright: 'Copyright Abelardo Gonzalez (http://abbiecod.es)' },
+ name: 'OpenDyslexic', file: () => require('open-dyslexic/ttf/OpenDyslexic3-Regular.ttf'), scale: 0.88,  licence: OFL, copyright: 'Copyright 2012 by Abelardo Gonzalez' },
   atkinson: {
  name: 'Atkinson Hyperlegible', file: () => require('@expo-google-fonts/atkinson-hyperlegible/400Regular/AtkinsonHyperlegible_400Regular.ttf'), scale: 1.03,  licence: OFL, copyright: 'Copyright 2020 Braille Institute of America, Inc.' },
   lexend: {

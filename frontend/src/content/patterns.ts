@@ -2,7 +2,9 @@ import type { Divider, Pattern } from '@/domain/look/options';
 import { box, disc, smallHeart, twinkle } from '@/domain/look/paths';
 
 /** A drawing that repeats. It is filled, unless it has a `line` width. */
-export type Tile = { width: number; height: number; d: string; line?: number };
+export type Tile = { width: number; height: number; d: string; line?: number;
+/** Filled at half strength. */
+faint?: string };
 
 const square = (side: number, d: string, line?: number): Tile => ({ width: side, height: side, d, line });
 
@@ -11,7 +13,7 @@ export const PATTERN_TILES: Record<Pattern, Tile> = {
   grid: square(22, 'M0 11H22M11 0V22', 1),
   stripes: square(28, 'M-7 7L7 -7M0 28L28 0M21 35L35 21', 8),
   lines: square(5, box(0, 0, 5, 1)),
-  gingham: square(36, `${box(0, 0, 18, 18)}M18 0h4l-4 4ZM28 0h6L18 16v-6ZM36 4v6l-8 8h-6ZM0 18h4l-4 4ZM10 18h6L0 34v-6ZM18 22v6l-8 8h-6Z`),
+  gingham: { ...square(36, box(0, 0, 18, 18)), faint: box(18, 0, 18, 18) + box(0, 18, 18, 18) },
   diamonds: { width: 32, height: 48, d: 'M16 0L32 24L16 48L0 24Z', line: 1.4 },
   waves: { width: 40, height: 20, d: 'M-20 10q10 9 20 0t20 0t20 0t20 0', line: 2 },
   stars: square(64, twinkle(14, 16, 8) + twinkle(46, 46, 6) + disc(48, 12, 1.5) + disc(16, 50, 1.5)),

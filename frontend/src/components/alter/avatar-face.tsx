@@ -1,7 +1,7 @@
 import { Image, Text, View } from 'react-native';
 import { CENTRED, cropBox } from '@/domain/assets/crop';
 import { GIF_MIME } from '@/domain/assets/image';
-import { inkOn } from '@/domain/color';
+import { contrast, mixColors, readableOn } from '@/domain/color';
 import type { Badge } from '@/domain/schemas/look';
 import { initialOf } from '@/domain/text';
 import { useThumbnail } from '@/stores/thumbnails';
@@ -23,15 +23,29 @@ export type AvatarFaceProps = {
 /** Up to this many points across, a thumbnail is sharp enough. */
 const THUMBNAIL_POINTS = 100;
 const SMALLEST_RINGED = 32;
-const SMALLEST_MOVING = 56;
+/** From here a GIF plays, and an initial counts as large text. */
+const SMALLEST_LARGE = 56;
 
 const CENTRE = { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } as const;
+
+const letterColors = new Map<string, string>();
+
+/** White where it reads, and otherwise a deep shade of the ground, which is gentler than black. */
+function letterColor(ground: string, size: number): string {
+  const ratio = size >= SMALLEST_LARGE ? 3 : 4.5;
+  const key = ground + ratio;
+  const color =
+    letterColors.get(key) ??
+    (contrast('#ffffff', ground) >= ratio ? '#ffffff' : readableOn(mixColors(ground, '#000000', 0.72), ground));
+  letterColors.set(key, color);
+  return color;
+}
 
 function Picture({ name, color, assetId, badge, size, fontFamily, radius }: AvatarFaceProps & { radius: number }) {
   const asset = useThumbnail(assetId);
   const frame = { ...CENTRE, width: size, height: size, borderRadius: radius };
   if (!asset) {
-    const type = { color: inkOn(color), fontSize: size * (badge?.emoji ? 0.5 : 0.44), fontFamily, fontWeight: fontFamily ? '400' : '600' } as const;
+    const type = { color: letterColor(color, size), fontSize: size * (badge?.emoji ? 0.5 : 0.44), fontFamily, fontWeight: fontFamily ? '400' : '600' } as const;
     return (
       <View aria-hidden style={{ ...frame, backgroundColor: color }}>
         {asset === null && (
@@ -44,7 +58,7 @@ function Picture({ name, color, assetId, badge, size, fontFamily, radius }: Avat
   }
   const crop = badge?.crop?.assetId === asset.id ? badge.crop : CENTRED;
   const style = { position: 'absolute', ...cropBox(asset, size, crop) } as const;
-  const needsFull = size * crop.zoom > THUMBNAIL_POINTS || (asset.mime === GIF_MIME && size >= SMALLEST_MOVING);
+  const needsFull = size * crop.zoom > THUMBNAIL_POINTS || (asset.mime === GIF_MIME && size >= SMALLEST_LARGE);
   return (
     <View aria-hidden style={frame}>
       {needsFull ? (

@@ -1,8 +1,8 @@
-import MaskedView from '@react-native-masked-view/masked-view';
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import type { ShapeId } from '@/domain/look/options';
 import { SHAPES } from '@/domain/look/shapes';
+import { MaskedView } from './masked-view';
 
 export type ShapeMaskProps = { shape: ShapeId; size: number; children: ReactNode };
 

@@ -25,11 +25,12 @@ export function StyledName({ font: fontId, effect, paint, size, style, ...text }
     lineHeight: size ? Math.max(size, fontSize * 0.85) * 1.35 : variant.lineHeight,
     // Each font comes in one weight, which a faked bold would smear.
     ...(font && { fontFamily: font.family, fontWeight: '400' }),
+    ...(effect === 'outline' && { letterSpacing: points / 24 }),
     ...(effect === 'glow' && shadowStyle(paint.edge, 0, points / 3)),
     ...(effect === 'shadow' && shadowStyle(paint.edge, points / 14, 0)),
   };
   const props = { ...text, style: [type, style] };
   if (effect === 'gradient') return <GradientText {...props} from={paint.from} to={paint.to} />;
-  if (effect === 'outline') return <OutlinedText {...props} edge={paint.edge} width={Math.max(1, points / 18)} />;
+  if (effect === 'outline') return <OutlinedText {...props} edge={paint.edge} width={Math.max(1, points / 22)} />;
   return <Text {...props} />;
 }

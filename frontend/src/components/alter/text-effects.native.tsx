@@ -1,8 +1,8 @@
-import MaskedView from '@react-native-masked-view/masked-view';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import { around } from '@/domain/look/paths';
 import { GradientFill } from '../gradient-fill';
 import { Text, type TextProps } from '../text';
+import { MaskedView } from './masked-view';
 
 export type GradientTextProps = TextProps & { from: string; to: string };
 export type OutlinedTextProps = TextProps & { edge: string; width: number };

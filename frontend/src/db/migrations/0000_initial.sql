@@ -435,6 +435,30 @@ CREATE TABLE `external_people` (
 );
 --> statement-breakpoint
 CREATE INDEX `external_people_by_name` ON `external_people` (`sortKey`,`id`);--> statement-breakpoint
+CREATE TABLE `profile_blocks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`alterId` text NOT NULL,
+	`position` integer NOT NULL,
+	`block` text NOT NULL,
+	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `profile_blocks_by_alter` ON `profile_blocks` (`alterId`);--> statement-breakpoint
+CREATE TABLE `profiles` (
+	`alterId` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`look` text NOT NULL,
+	FOREIGN KEY (`alterId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `saved_looks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`name` text NOT NULL,
+	`look` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `check_ins` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

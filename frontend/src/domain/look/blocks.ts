@@ -1,6 +1,7 @@
 import { newId } from '../id';
 import { EMPTY_RICH_TEXT } from '../rich-text/document';
 import type { Block, BlockKind } from '../schemas/block';
+import { fillTerms, type Terms } from '../terms';
 
 /** These show records kept elsewhere. Every profile has one of each, shown or hidden. */
 export const LINKED_KINDS = ['about', 'fields', 'groups', 'relationships', 'lifecycle', 'frontHistory', 'figures'] as const;
@@ -78,3 +79,15 @@ export function moveItem<Item>(items: Item[], index: number, by: number): Item[]
 
 export const linesOf = (text: string): string[] =>
   text.split('\n').map((line) => line.trim()).filter(Boolean);
+
+export const titleOf = ({ title, kind }: Block, terms: Terms): string =>
+  title.trim() || fillTerms(BLOCK_TITLES[kind], terms);
+
+/** Whether a block with content of its own has none yet. */
+export function isBlank(block: Block): boolean {
+  if ('items' in block) return block.items.length === 0;
+  if (block.kind === 'text') return block.body.content.length === 0;
+  if (block.kind === 'quote') return !block.words.trim();
+  if (block.kind === 'likes') return !(block.likes + block.dislikes).trim();
+  return block.kind === 'care' && !(block.boundaries + block.help).trim();
+}

@@ -1,7 +1,7 @@
 import { clamp } from '../assets/crop';
 import { newId } from '../id';
 import type { Badge, Look, Sticker } from '../schemas/look';
-import { BANNERS, DIVIDERS, NAME_EFFECTS, PATTERNS, RINGS, type Palette, type ShapeId } from './options';
+import { BANNERS, COLOR_ROLES, DIVIDERS, NAME_EFFECTS, PATTERNS, RINGS, type Palette, type ShapeId } from './options';
 
 /** The look of someone who has not chosen one. */
 export const baseLook = (colors: Palette): Look => ({
@@ -25,6 +25,16 @@ export const baseLook = (colors: Palette): Look => ({
 });
 
 export const badgeOf = ({ shape, ring, nameFont, nameEffect }: Look): Badge => ({ shape, ring, nameFont, nameEffect });
+
+export const isSamePalette = (first: Palette, second: Palette): boolean =>
+  COLOR_ROLES.every((role) => first[role] === second[role]);
+
+/** Whether two looks make the same choices, whatever images and stickers were added. */
+export const isWearing = (current: Look, other: Look): boolean =>
+  isSamePalette(current.colors, other.colors) &&
+  Object.entries(other).every(
+    ([key, value]) => typeof value !== 'string' || value === current[key as keyof Look],
+  );
 
 /** Marks the stickers that came with a built-in look. */
 export const BUILT_IN_STICKER = 'built-in-';
@@ -87,7 +97,7 @@ export const moveSticker = (
 ): Sticker => ({
   ...sticker,
   x: clamp(sticker.x + dx / Math.max(1, page.width), 0, 1),
-  y: clamp(sticker.y + dy, 0, Math.max(sticker.y, page.height)),
+  y: clamp(sticker.y + dy, 0, page.height),
   size: clamp(sticker.size * scale, STICKER_SIZE.min, STICKER_SIZE.max),
   degrees: (sticker.degrees + turn) % 360,
 });

@@ -3,7 +3,7 @@
 export const HEADERS = ['classic', 'centred', 'poster', 'idCard', 'snapshot', 'masthead'] as const;
 export const BACKGROUNDS = ['colour', 'gradient', 'pattern', 'image'] as const;
 export const PATTERNS = ['dots', 'grid', 'stripes', 'lines', 'gingham', 'diamonds', 'waves', 'stars', 'hearts', 'confetti'] as const;
-export const BANNERS = ['none', 'wash', 'hills', 'night', 'clouds', 'sea', 'pines', 'sunset', 'city', 'rainbow', 'rays', 'checks', 'arches', 'bunting'] as const;
+export const BANNERS = ['none', 'wash', 'hills', 'night', 'clouds', 'sea', 'pines', 'peaks', 'sunset', 'city', 'rainbow', 'rays', 'checks', 'arches', 'bunting'] as const;
 export const RINGS = ['none', 'cutout', 'line', 'double', 'dashes', 'beads', 'petals', 'halo', 'blend', 'shadow', 'sparkles'] as const;
 export const NAME_EFFECTS = ['none', 'colour', 'gradient', 'outline', 'glow', 'shadow'] as const;
 export const CORNERS = ['square', 'soft', 'round', 'pillow', 'leaf'] as const;

@@ -47,7 +47,7 @@ export function scrimOver(behind: string[], scrim: string): { opacity: number; g
   const bounds = boundsOf(behind);
   const [dark = scrim, light = scrim] = bounds;
   if (dark === light || passesOn(inkOn(dark), bounds, COMFORTABLE_CONTRAST - 1)) return { opacity: 0, grounds: bounds };
-  for (const opacity of [0.7, 0.8, 0.9]) {
+  for (const opacity of [0.8, 0.9]) {
     const grounds = bounds.map((bound) => mixColors(bound, scrim, opacity));
     if (passesOn(inkOn(scrim), grounds, COMFORTABLE_CONTRAST)) return { opacity, grounds };
   }

@@ -1,5 +1,10 @@
+import { Platform } from 'react-native';
 import type { Feature } from '@/navigation/feature';
 import { keepThumbnailsFresh } from '@/stores/thumbnails';
+import { AssetsScreen } from '../assets/assets-screen';
+import { recoverImages } from '../assets/recover-images';
+import { ProfileScreen } from './profile-screen';
+import { StudioScreen } from './studio/studio-screen';
 
 export type ProfileRoutes = {
   AlterProfile: { id: string };
@@ -8,6 +13,13 @@ export type ProfileRoutes = {
 };
 
 export const profileFeature: Feature<ProfileRoutes> = {
-  screens: {},
-  start: keepThumbnailsFresh,
+  screens: {
+    AlterProfile: () => ProfileScreen,
+    Studio: () => StudioScreen,
+    Assets: () => AssetsScreen,
+  },
+  start() {
+    if (Platform.OS === 'android') void recoverImages();
+    return keepThumbnailsFresh();
+  },
 };

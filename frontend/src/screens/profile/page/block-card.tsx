@@ -1,0 +1,38 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { titleOf } from '@/domain/look/blocks';
+import type { Block } from '@/domain/schemas/block';
+import { useTerms } from '@/stores/settings';
+import type { Dress } from './dress';
+import { LookCard } from './look-card';
+
+type Props = { dress: Dress; block: Block; children: ReactNode };
+
+/** Under a content note, the content is not even rendered until it is asked for. */
+export function BlockCard({ dress, block, children }: Props) {
+  const t = useTerms();
+  const [isUnfolded, setUnfolded] = useState(false);
+  const note = block.contentNote.trim();
+  return (
+    <LookCard dress={dress} title={block.kind === 'quote' ? block.title : titleOf(block, t)}>
+      {note ? (
+        <Touchable
+          aria-expanded={isUnfolded}
+          onPress={() => setUnfolded(!isUnfolded)}
+          className="min-h-12 flex-row items-center gap-3 rounded-xl bg-raised px-3 py-2"
+        >
+          <Icon name={isUnfolded ? 'eye-outline' : 'eye-off-outline'} tone="muted" />
+          <View className="flex-1">
+            <Text variant="caption" tone="muted">Content note</Text>
+            <Text>{note}</Text>
+          </View>
+          <Text variant="label" tone="accent-ink" bold>{isUnfolded ? 'Fold' : 'Show'}</Text>
+        </Touchable>
+      ) : null}
+      {(!note || isUnfolded) && children}
+    </LookCard>
+  );
+}
