@@ -9,20 +9,30 @@ import { go } from '@/navigation/navigate';
 import { FieldsSection } from '@/screens/alters/sections/fields-section';
 import { GroupsSection } from '@/screens/alters/sections/groups-section';
 import { LifecycleSection } from '@/screens/alters/sections/lifecycle-section';
+import { AlterFrontHistory } from '@/screens/front/alter-front-history';
 import { AlterFigures } from '@/screens/insights/alter-figures';
 import { AlterRelationships } from '@/screens/map/alter-relationships';
 import { Care, Gallery, Likes, Meters, Quote, Swatches } from './own-blocks';
 
 type Props = { alterId: string; description: RichText | null; block: Block };
 
-export const BlockContent = memo(function BlockContent({ alterId, description, block }: Props) {
+export const BlockContent = memo(function BlockContent({
+  alterId,
+  description,
+  block,
+}: Props) {
   if (isBlank(block)) return <Text tone="muted">Nothing here yet.</Text>;
   switch (block.kind) {
     case 'about':
       return description?.content.length ? (
         <RichTextView value={description} />
       ) : (
-        <Button variant="tonal" icon="pencil-outline" label="Write a description" onPress={() => go('AlterEdit', { id: alterId })} />
+        <Button
+          variant="tonal"
+          icon="pencil-outline"
+          label="Write a description"
+          onPress={() => go('AlterEdit', { id: alterId })}
+        />
       );
     case 'fields':
       return <FieldsSection alterId={alterId} />;
@@ -33,7 +43,7 @@ export const BlockContent = memo(function BlockContent({ alterId, description, b
     case 'lifecycle':
       return <LifecycleSection alterId={alterId} />;
     case 'frontHistory':
-      return null;
+      return <AlterFrontHistory alterId={alterId} />;
     case 'figures':
       return <AlterFigures alterId={alterId} />;
     case 'text':
