@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { appDatabase } from '@/db/app-database';
 import { planReminders, REMINDER_PREFIX } from '@/db/functions/reminder';
-import { HOUR } from '@/domain/clock';
+import { HOUR, now } from '@/domain/clock';
 import { exactTiming, notifier, type Permission } from '@/platform/notifier';
 import { createScheduleKeeper } from '@/platform/notifier/schedule-keeper';
 import { showError } from './overlays';
@@ -43,7 +43,7 @@ export function startReminders(): () => void {
     remindersStore.setState({
       permission,
       isExact,
-      hasUpcoming: plan.length > 0,
+      hasUpcoming: plan.some(({ at }) => at > now()),
     });
     await keepTo(plan, [
       permission,

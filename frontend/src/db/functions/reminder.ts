@@ -1,5 +1,5 @@
 import { and, eq, gt } from 'drizzle-orm';
-import { now } from '@/domain/clock';
+import { HOUR, now } from '@/domain/clock';
 import { nextAskings } from '@/domain/who-is-here';
 import type { Notice } from '@/platform/notifier/types';
 import type { Db } from '../connection';
@@ -7,9 +7,11 @@ import { tasks } from '../schema';
 import { readSettings } from './setting';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MAX_SCHEDULED = 60;
+const MAX_SCHEDULED = 60;
 /** A share of its own, so that a frequent "who's here?" and a long task list cannot crowd each other out. */
 const MAX_ASKINGS = 24;
+/** Android may deliver this late, and a rebuild in between must not cancel it. */
+const LONGEST_DELAY = HOUR;
 
 export const REMINDER_PREFIX = 'reminder:';
 
@@ -44,7 +46,7 @@ export async function dismissReminder(
 
 /** Everything that should be scheduled on the device right now. */
 export async function planReminders(db: Db): Promise<Notice[]> {
-  const after = now();
+  const after = now() - LONGEST_DELAY;
   const { whoIsHereTimes } = await readSettings(db);
   const askings = nextAskings(whoIsHereTimes, after, MAX_ASKINGS);
   const upcoming = await listTaskReminders(db, {

@@ -1,3 +1,4 @@
+import { now } from '@/domain/clock';
 import type { Notice, Notifier } from './types';
 
 /**
@@ -27,7 +28,10 @@ export function createScheduleKeeper(notifier: Notifier, prefix: string) {
       const isInPlace =
         pending.has(notice.id) &&
         previous.get(notice.id) === wanted.get(notice.id);
-      if (!isInPlace) await notifier.schedule(notice);
+      if (isInPlace) continue;
+      // One whose time has passed is in the plan only so that a late delivery is left alone.
+      if (notice.at > now()) await notifier.schedule(notice);
+      else if (pending.has(notice.id)) await notifier.cancel(notice.id);
     }
     scheduled = wanted;
   };

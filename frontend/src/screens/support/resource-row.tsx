@@ -15,7 +15,7 @@ export function ResourceRow({
       detail={<Icon name="open-outline" size={18} tone="muted" />}
       onPress={() =>
         openBrowserAsync(url, {
-          windowFeatures: { noopener: true, noreferrer: true },
+          windowFeatures: 'noopener,noreferrer',
         })
       }
       {...row}

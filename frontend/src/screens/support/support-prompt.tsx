@@ -1,5 +1,4 @@
 import type { ComponentProps } from 'react';
-import { Button } from '@/components/button';
 import type { Sheet } from '@/components/sheet';
 import { SupportOffer } from './support-offer';
 
@@ -11,7 +10,7 @@ export const supportPrompt = (
   onClose: () => void,
 ): ComponentProps<typeof Sheet> => ({
   title: 'Quick Support',
+  fill: true,
   onClose,
-  footer: <Button variant="tonal" label="Not now" onPress={onClose} />,
-  children: <SupportOffer />,
+  children: <SupportOffer onClose={onClose} />,
 });

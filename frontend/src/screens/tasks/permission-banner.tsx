@@ -7,8 +7,7 @@ const MESSAGES = {
   unasked: 'Notifications are off, so reminders show only inside this app.',
   denied:
     'Notifications are off, so reminders show only inside this app. To turn them on, open the device’s settings and allow Notifications.',
-  unavailable:
-    'In a browser, reminders show only while this page is open. For notifications, use the phone app.',
+  unavailable: 'In a browser, reminders show only while this page is open.',
 };
 
 /** Explains why reminders cannot leave the app, and renders nothing when they can. */

@@ -6,7 +6,7 @@ import { listTrackerItems } from '@/db/functions/tracker';
 import type { TrackerItem, TrackerKind } from '@/domain/tracker';
 import { useRead } from '@/hooks/use-read';
 import { ItemSheet } from './item-sheet';
-import { KindChips } from './kind-chips';
+import { KindTabs } from './kind-tabs';
 
 const describe = ({ builtIn, distressing, archived }: TrackerItem) =>
   [!builtIn && 'Your own', distressing && 'Distressing', archived && 'Hidden']
@@ -22,7 +22,7 @@ export function CatalogScreen() {
     <Screen
       fill
       title="What you track"
-      top={<KindChips value={kind} onChange={setKind} />}
+      top={<KindTabs value={kind} onChange={setKind} />}
       fab={add}
     >
       <List

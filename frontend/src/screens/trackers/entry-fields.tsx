@@ -17,7 +17,7 @@ import {
   type TrackerKind,
 } from '@/domain/tracker';
 import { useRead } from '@/hooks/use-read';
-import { KindChips } from './kind-chips';
+import { KindTabs } from './kind-tabs';
 import { WhenField } from './when-field';
 
 const INTENSITIES = Array.from(
@@ -76,8 +76,7 @@ function ItemsField({ items, value, onChange, error }: ItemsProps) {
   const elsewhere = chosen.filter((item) => item.kind !== kind);
   return (
     <View className="gap-3">
-      <KindChips value={kind} onChange={setKind} />
-      <View className="h-px bg-line" />
+      <KindTabs value={kind} onChange={setKind} />
       <ToggleChips
         hideLabel
         label="What to log"

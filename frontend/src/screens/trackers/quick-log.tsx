@@ -12,9 +12,10 @@ import { write } from '@/hooks/write';
 import { supportPrompt } from '@/screens/support/support-prompt';
 import { displayName, useAlter } from '@/stores/alters';
 import { usePrimaryAlterId } from '@/stores/front';
+import { hideToast } from '@/stores/overlays';
 import { useTheme } from '@/styles/theme';
 import { ItemSheet } from './item-sheet';
-import { KindChips } from './kind-chips';
+import { KindTabs } from './kind-tabs';
 
 /** A grid in which one tap logs an item, now, for the primary fronter. */
 export function QuickLog() {
@@ -34,13 +35,16 @@ export function QuickLog() {
       { itemIds: [id], alterId },
       { done: `Logged: ${name}`, undoable: true },
     );
-    if (saved?.result.offerSupport) setSheet('support');
+    if (!saved?.result.offerSupport) return;
+    // The prompt says that it is saved, and the toast would cover its Close button.
+    hideToast();
+    setSheet('support');
   }
 
   return (
     <>
       <View className="px-4 pb-2">
-        <KindChips value={kind} onChange={setKind} />
+        <KindTabs value={kind} onChange={setKind} />
       </View>
       <ScrollView contentContainerClassName="gap-3 px-4 pb-24 pt-1">
         <Text variant="caption" tone="muted" className="px-1">

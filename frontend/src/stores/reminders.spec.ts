@@ -1,0 +1,159 @@
+import { openTestDatabase } from '../../test/database';
+import { setAppDatabase } from '@/db/app-database';
+import { readSettings, saveSettings } from '@/db/functions/setting';
+import { completeTask } from '@/db/functions/task-change';
+import { tasks } from '@/db/schema';
+import { HOUR, now } from '@/domain/clock';
+import { notifier } from '@/platform/notifier';
+import { deviceNotifier as device } from '../platform/notifier/device';
+import { overlaysStore } from './overlays';
+import {
+  askToNotify,
+  clearReminders,
+  remindersStore,
+  startReminders,
+} from './reminders';
+import { sessionStore } from './session';
+import { settingsStore } from './settings';
+
+jest.mock('react-native', () => ({
+  AppState: { addEventListener: () => ({ remove() {} }) },
+}));
+jest.mock('./session', () => ({
+  sessionStore: jest.requireActual('zustand').create(() => ({ phase: 'open' })),
+  withoutAutoLock: (work) => work(),
+}));
+jest.mock(
+  '../platform/notifier/device',
+  () => ({
+    deviceNotifier: jest
+      .requireActual('../../test/notifier-stand-in')
+      .createNotifierStandIn(),
+    exactTiming: { isAllowed: async () => true },
+  }),
+  { virtual: true },
+);
+
+let connection;
+let stop;
+const settled = () => jest.advanceTimersByTimeAsync(0);
+const pending = () => [...device.pending.values()];
+const toast = () => overlaysStore.getState().toast;
+
+async function change(work) {
+  await connection.write(work);
+  await settled();
+}
+const addTasks = (count = 1) =>
+  change((db) =>
+    db
+      .insert(tasks)
+      .values(
+        Array.from({ length: count }, (_, index) => ({
+          id: `t${index}`,
+          title: 'Therapy',
+          reminderAt: now() + (index + 1) * HOUR,
+        })),
+      ),
+  );
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  connection = await openTestDatabase();
+  setAppDatabase(connection);
+  connection.onChange(async () =>
+    settingsStore.setState(await connection.read(readSettings)),
+  );
+  settingsStore.setState(settingsStore.getInitialState());
+  overlaysStore.setState({ toast: null });
+  sessionStore.setState({ phase: 'open' });
+  device.setPermission('granted');
+  await notifier.cancelAll();
+  stop = startReminders();
+  await settled();
+});
+afterEach(() => stop());
+
+it('lets no private word out until the user allows it, and takes them back after', async () => {
+  await addTasks();
+  expect(pending()).toHaveLength(1);
+  expect(JSON.stringify(device.calls)).not.toContain('Therapy');
+  await change((db) => saveSettings(db, { notificationDetails: true }));
+  expect(pending()).toMatchObject([{ body: 'Therapy' }]);
+  await change((db) => saveSettings(db, { notificationDetails: false }));
+  expect(pending()).toMatchObject([
+    { title: 'Daybook', body: 'You have a reminder.' },
+  ]);
+});
+
+it('keeps the soonest 60, and a change touches only what differs', async () => {
+  await addTasks(100);
+  expect(pending()).toHaveLength(60);
+  device.calls.length = 0;
+  await change((db) => completeTask(db, { id: 't0' }));
+  expect(device.calls).toMatchObject([
+    ['cancel', 'reminder:t0'],
+    ['schedule', { id: 'reminder:t60' }],
+  ]);
+});
+
+it('shares the limit with “who’s here?”, which opens the Front panel', async () => {
+  await addTasks(100);
+  await change((db) =>
+    saveSettings(db, { whoIsHereTimes: [540, 720, 720, 1080] }),
+  );
+  expect(pending()).toHaveLength(60);
+  const opened = jest.fn();
+  const stopOpening = notifier.onOpen(opened);
+  device.tap(device.fire(now() + 24 * HOUR).find(({ opens }) => !opens.params));
+  expect(opened).toHaveBeenCalledWith({ screen: 'FrontPanel' });
+  stopOpening();
+});
+
+it('outlives the lock, and drops what is stale at the next start', async () => {
+  await addTasks(2);
+  await notifier.schedule({
+    id: 'other',
+    title: '',
+    body: '',
+    at: now() + HOUR,
+  });
+  stop();
+  await change((db) => completeTask(db, { id: 't0' }));
+  expect(pending()).toHaveLength(3);
+  stop = startReminders();
+  await settled();
+  expect(await notifier.pendingIds()).toEqual(['reminder:t1', 'other']);
+});
+
+it('clears everything for a restore, and rebuilds from what is restored', async () => {
+  await addTasks(3);
+  await clearReminders();
+  expect(pending()).toEqual([]);
+  await change((db) => db.delete(tasks));
+  await addTasks(2);
+  expect(pending()).toHaveLength(2);
+});
+
+it('shows reminders in the app when permission is denied, but not their words over the lock', async () => {
+  device.setPermission('denied');
+  await addTasks(2);
+  expect(remindersStore.getState().permission).toBe('denied');
+  await jest.advanceTimersByTimeAsync(HOUR);
+  expect(toast().text).toContain('Therapy');
+
+  stop();
+  sessionStore.setState({ phase: 'locked' });
+  await jest.advanceTimersByTimeAsync(HOUR);
+  expect(toast()).toEqual({ text: 'You have a reminder.' });
+});
+
+it('hands reminders to the device once permission is given', async () => {
+  device.setPermission('unasked');
+  await addTasks();
+  await askToNotify();
+  await settled();
+  expect(pending()).toHaveLength(1);
+  await jest.advanceTimersByTimeAsync(HOUR);
+  expect(toast()).toBeNull();
+});
