@@ -38,19 +38,19 @@ test('groups are made, given alters, and nested by dragging', async ({
   await tap(page, 'Done');
   await tap(page, 'Save');
   await expect(
-    button(page, 'Attic, level 1, Subsystem · 2 alters'),
+    button(page, 'Attic Subsystem · 2 alters, level 1'),
   ).toBeVisible();
   await tap(page, 'Add a group');
   await field(page, 'Name').fill('House');
   await tap(page, 'Save');
 
   await drag(page, 'Attic', button(page, /^House/));
-  await expect(button(page, /^Attic, level 2/)).toBeVisible();
+  await expect(button(page, /^Attic .* level 2/)).toBeVisible();
   // A group cannot be dropped into one that it holds.
   await drag(page, 'House', button(page, /^Attic/));
   await drag(page, 'Attic', shown(page, 'The Lighthouse'));
-  await expect(button(page, /^Attic, level 1/)).toBeVisible();
-  await expect(button(page, /^House, level 1/)).toBeVisible();
+  await expect(button(page, /^Attic .* level 1/)).toBeVisible();
+  await expect(button(page, /^House .* level 1/)).toBeVisible();
 });
 
 test('moving or deleting a group asks first if a friend would see more', async ({
@@ -71,13 +71,13 @@ test('moving or deleting a group asks first if a friend would see more', async (
   await tap(page, 'The top level');
   await expect(shown(page, /Sam could then see Ash/)).toBeVisible();
   await tap(page, 'Cancel');
-  await expect(button(page, /^Littles, level 2/)).toBeVisible();
+  await expect(button(page, /^Littles .* level 2/)).toBeVisible();
 
   await tap(page, /^Vault/);
   await tap(page, 'Delete');
   await tap(page, 'Delete group');
   await tap(page, 'Change anyway');
-  await expect(button(page, /^Littles, level 1/)).toBeVisible();
+  await expect(button(page, /^Littles .* level 1/)).toBeVisible();
   await tap(page, 'Undo');
-  await expect(button(page, /^Littles, level 2/)).toBeVisible();
+  await expect(button(page, /^Littles .* level 2/)).toBeVisible();
 });

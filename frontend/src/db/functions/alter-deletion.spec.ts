@@ -98,13 +98,15 @@ test('whatever the order of deleting and restoring, everything comes back', asyn
   );
 }, 60_000);
 
-test('a restore passes over a group that has gone, and an alias that was taken', async () => {
+test('a restore gives up a taken alias, and is private if a group has gone', async () => {
+  await run(updateAlter, { id: ASH, privacyLevel: 'friends' });
   await run(deleteAlter, { id: ASH, keepHistory: false });
   await run(deleteGroup, { id: 'group' });
   await run(updateAlter, { id: BEE, alias: 'ÁS' });
   await run(restoreAlter, { id: ASH });
   expect(await run(readAlter, { id: ASH })).toMatchObject({
     deletedAt: null,
+    privacyLevel: 'private',
     alias: null,
   });
   expect(await run(dumpRows)).toMatchObject({

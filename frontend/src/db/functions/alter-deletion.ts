@@ -166,6 +166,12 @@ export async function restoreAlter(
     alias: isAliasTaken ? null : alter.alias,
   });
   await unbin(db, { needsLiveAlter: isBelonging });
+  // A group that has gone meanwhile may have been what kept them from friends.
+  const lostGroups = await db.$count(
+    binnedRows,
+    and(eq(binnedRows.alterId, id), eq(binnedRows.tableName, 'group_members')),
+  );
+  if (lostGroups > 0) await updateAlter(db, { id, privacyLevel: 'private' });
   await dropStrandedRows(db);
   const dependants = await dependantsOf(db, id);
   await refreshStatuses(db, { alterIds: dependants });

@@ -3,7 +3,6 @@ import { ALTER_SORTS } from '../alter-order';
 import { setting } from './define';
 
 export const altersSettings = {
-  showHiddenAlters: setting('data', () => z.boolean(), false),
   altersView: setting('data', () => z.enum(['rows', 'grid']), 'rows'),
   altersSort: setting('data', () => z.enum(ALTER_SORTS), 'name'),
 };

@@ -1,4 +1,5 @@
 import type { MenuItems } from '@/components/menu';
+import { updateAlter } from '@/db/functions/alter';
 import {
   countHistory,
   deleteAlter,
@@ -49,8 +50,7 @@ async function askToDelete(alter: ListedAlter) {
   const answer = await choose<'archive' | 'keep' | 'erase'>({
     title: `Delete ${name}?`,
     message: [
-      canArchive &&
-        'Archiving only hides them from lists, and keeps everything.',
+      canArchive && 'Archiving only hides them, and loses nothing.',
       history &&
         `Their history holds ${history}. If kept, it shows as “Former member”.`,
       `If deleted, they can be restored for ${RESTORE_DAYS} days.`,
@@ -116,6 +116,11 @@ export function useAlterMenu(id: string, { canEdit = true } = {}): MenuItems {
       label: 'Custom fields',
       icon: 'reader-outline',
       onPress: () => go('CustomFields', { alterId: id }),
+    },
+    {
+      label: alter.pinned ? 'Unpin' : 'Pin to the top',
+      icon: 'pin-outline',
+      onPress: () => write(updateAlter, { id, pinned: !alter.pinned }),
     },
     {
       label: isArchived ? 'Take out of the archive' : 'Archive',

@@ -9,6 +9,7 @@ import { FieldsScreen } from './fields/fields-screen';
 import { GroupsScreen } from './groups/groups-screen';
 import { AltersScreen } from './list/alters-screen';
 import { DeletedAltersScreen } from './removal/deleted-alters-screen';
+import { discardDraftsOf } from './removal/discard-drafts';
 import { MergeScreen } from './removal/merge-screen';
 
 export type AltersRoutes = {
@@ -31,7 +32,9 @@ export const altersFeature: Feature<AltersRoutes> = {
   },
   start() {
     const everyone = [...altersStore.getState().byId.values()];
-    if (everyone.some((alter) => hasExpired(alter, now()))) {
+    const expired = everyone.filter((alter) => hasExpired(alter, now()));
+    if (expired.length > 0) {
+      for (const { id } of expired) void discardDraftsOf(id);
       void write(purgeDeletedAlters, undefined);
     }
     return () => undefined;

@@ -1,5 +1,5 @@
-import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
+import { SaveOrDelete } from '@/components/save-or-delete';
 import { Sheet } from '@/components/sheet';
 import { deletePerson, savePerson } from '@/db/functions/person';
 import type { ExternalPerson } from '@/db/schema';
@@ -41,7 +41,12 @@ export function PersonSheet({
     <Sheet
       title={person?.name ?? 'New person'}
       onClose={onClose}
-      footer={<Button label="Save" onPress={save} />}
+      footer={
+        <SaveOrDelete
+          onSave={save}
+          onDelete={person && (() => remove(person))}
+        />
+      }
     >
       <FormField
         control={control}
@@ -64,13 +69,6 @@ export function PersonSheet({
         multiline
         numberOfLines={6}
       />
-      {person && (
-        <Button
-          variant="danger"
-          label="Delete"
-          onPress={() => remove(person)}
-        />
-      )}
     </Sheet>
   );
 }

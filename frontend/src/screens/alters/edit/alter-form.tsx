@@ -125,7 +125,7 @@ export function AlterForm({
           control={control}
           name="alias"
           label="Alias"
-          hint="A short name of their own: @alias mentions them, and -alias signs as them."
+          hint="Write @alias to mention them, or -alias to sign as them."
           {...AS_TYPED}
         />
         <FormField control={control} name="role" label="Role" />
@@ -149,7 +149,7 @@ export function AlterForm({
         <LinkRow
           icon="reader-outline"
           title="Custom fields"
-          subtitle="Age, birthday, favourite things, or anything else"
+          subtitle="Age, birthday, favourite things"
           onPress={() => go('CustomFields', { alterId: id })}
         />
       </Card>

@@ -1,7 +1,8 @@
-import { ChoiceChips } from '@/components/chip';
+import { Chip, ChoiceChips } from '@/components/chip';
 import { Field } from '@/components/field';
 import { listPresets } from '@/db/functions/preset';
 import { useRead } from '@/hooks/use-read';
+import { go } from '@/navigation/navigate';
 
 type Props = {
   value: string | null;
@@ -20,7 +21,7 @@ export function PresetField({ value, onChange }: Props) {
     <Field
       label="Preset"
       hideLabel
-      hint="The whole app takes on this theme, text size and layout while they are primary. Presets are made in Settings."
+      hint="The whole app takes on this theme, text size and layout while they are primary."
     >
       <ChoiceChips
         label="Linked preset"
@@ -34,6 +35,12 @@ export function PresetField({ value, onChange }: Props) {
             icon: THEME_ICONS[theme],
           })),
         ]}
+      />
+      <Chip
+        icon="options-outline"
+        label={presets.length > 0 ? 'Edit presets' : 'Make a preset'}
+        className="self-start"
+        onPress={() => go('Presets')}
       />
     </Field>
   );

@@ -5,6 +5,7 @@ import { FormField } from '@/components/form-field';
 import { ToggleRow } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { FIELD_IDEAS } from '@/content/field-ideas';
 import { saveField } from '@/db/functions/field';
 import type { CustomField } from '@/db/schema';
 import {
@@ -24,12 +25,13 @@ type Props = {
   /** Whose fields are open, if anyone's. */
   alterId?: string;
   field?: CustomField;
-  sectionNames: string[];
+  /** Those that exist already. */
+  fields: CustomField[];
   onClose: () => void;
 };
 
 /** Makes a field, or changes its name, type or section. */
-export function FieldSheet({ alterId, field, sectionNames, onClose }: Props) {
+export function FieldSheet({ alterId, field, fields, onClose }: Props) {
   const t = useTerms();
   const { control, submit, setValue } = useDraftForm(
     `field:${field?.id ?? 'new'}`,
@@ -44,6 +46,9 @@ export function FieldSheet({ alterId, field, sectionNames, onClose }: Props) {
     },
   );
   const type = useWatch({ control, name: 'type' });
+  const sectionNames = [
+    ...new Set(fields.map(({ section }) => section)),
+  ].filter(Boolean);
   // Narrowing a shared field to one alter would hide everyone else's answers.
   const ownerId = !field || field.alterId ? alterId : undefined;
 
@@ -69,6 +74,24 @@ export function FieldSheet({ alterId, field, sectionNames, onClose }: Props) {
         label="Name"
         autoFocus={!field}
       />
+      {!field && (
+        <ChipRow scroll>
+          {FIELD_IDEAS.filter(
+            ({ name }) => !fields.some((other) => other.name === name),
+          ).map((idea) => (
+            <Chip
+              key={idea.name}
+              icon="bulb-outline"
+              label={idea.name}
+              aria-label={`Idea: ${idea.name}`}
+              onPress={() => {
+                setValue('name', idea.name, { shouldValidate: true });
+                setValue('type', idea.type);
+              }}
+            />
+          ))}
+        </ChipRow>
+      )}
       <FormField control={control} name="type">
         {(bound) => (
           <ChoiceChips

@@ -195,9 +195,7 @@ export function FieldsScreen({ alterId }: { alterId?: string }) {
         <FieldSheet
           alterId={alterId}
           field={editing.field}
-          sectionNames={[
-            ...new Set(fields?.map(({ section }) => section)),
-          ].filter(Boolean)}
+          fields={fields ?? []}
           onClose={() => setEditing(null)}
         />
       )}

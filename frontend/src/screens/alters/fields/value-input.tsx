@@ -2,12 +2,13 @@ import { Platform, View } from 'react-native';
 import { AlterField } from '@/components/alter/alter-field';
 import { AssetField } from '@/components/asset/asset-field';
 import { IconButton } from '@/components/button';
-import { Chip, ChipRow, ChoiceChips } from '@/components/chip';
+import { ChoiceChips } from '@/components/chip';
 import { ColorField } from '@/components/color-field';
 import { DateField } from '@/components/date-field';
 import { Field } from '@/components/field';
 import { RichTextField } from '@/components/rich-text/rich-text-field';
 import { TextField, type TextFieldProps } from '@/components/text-field';
+import { ToggleChips } from '@/components/toggle-chips';
 import type { CustomField } from '@/db/schema';
 import { DEFAULT_ALTER_COLOR } from '@/domain/color';
 import { fromIsoDate, instantOf, isoDayOf } from '@/domain/fields/dates';
@@ -104,9 +105,11 @@ export function ValueInput(props: Props) {
       }),
   });
   // An answer stays on offer after its choice has been renamed or removed.
-  const choicesWith = (answers: string[]) => [
-    ...new Set([...field.choices, ...answers]),
-  ];
+  const optionsWith = (answers: string[]) =>
+    [...new Set([...field.choices, ...answers])].map((value) => ({
+      value,
+      label: value,
+    }));
 
   switch (field.type) {
     case 'richText': {
@@ -123,35 +126,19 @@ export function ValueInput(props: Props) {
       return <ChoiceChips {...named} options={YES_OR_NO} {...bind('yesNo')} />;
     case 'choice': {
       const bound = bind('choice');
-      const choices = choicesWith(bound.value === null ? [] : [bound.value]);
-      return (
-        <ChoiceChips
-          {...named}
-          options={choices.map((value) => ({ value, label: value }))}
-          {...bound}
-        />
-      );
+      const options = optionsWith(bound.value === null ? [] : [bound.value]);
+      return <ChoiceChips {...named} options={options} {...bound} />;
     }
     case 'choices': {
       const { value, onChange: pick } = bind('choices');
       const chosen = value ?? [];
       return (
-        <ChipRow>
-          {choicesWith(chosen).map((choice) => (
-            <Chip
-              key={choice}
-              label={choice}
-              selected={chosen.includes(choice)}
-              onPress={() =>
-                pick(
-                  chosen.includes(choice)
-                    ? chosen.filter((other) => other !== choice)
-                    : [...chosen, choice],
-                )
-              }
-            />
-          ))}
-        </ChipRow>
+        <ToggleChips
+          {...named}
+          options={optionsWith(chosen)}
+          value={chosen}
+          onChange={pick}
+        />
       );
     }
     case 'date': {

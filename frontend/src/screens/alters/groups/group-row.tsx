@@ -36,16 +36,17 @@ export function GroupRow({
   ]
     .filter(Boolean)
     .join(' · ');
+  const subtitle = [facts, group.description].filter(Boolean).join('\n');
 
   return (
     <View className={indentOf(depth)}>
       <DropZone id={group.id} drag={drag}>
         <Row
           card
-          aria-label={`${group.name}, level ${depth + 1}, ${facts}`}
+          aria-label={`${group.name} ${subtitle}, level ${depth + 1}`}
           leading={<GroupMark group={group} />}
           title={group.name}
-          subtitle={[facts, group.description].filter(Boolean).join('\n')}
+          subtitle={subtitle}
           onPress={onPress}
           actions={
             <>

@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { AltersField } from '@/components/alter/alter-field';
 import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { ChoiceChips } from '@/components/chip';
 import { DateField } from '@/components/date-field';
 import { FormField } from '@/components/form-field';
+import { SaveOrDelete } from '@/components/save-or-delete';
 import { Sheet } from '@/components/sheet';
 import {
   deleteLifecycleEvent,
@@ -64,7 +64,9 @@ export function EventSheet({ alterId, event, onClose }: Props) {
     <Sheet
       title={`Event for ${alterNameOf(alterId)}`}
       onClose={onClose}
-      footer={<Button label="Save" onPress={save} />}
+      footer={
+        <SaveOrDelete onSave={save} onDelete={event && (() => remove(event))} />
+      }
     >
       <FormField control={control} name="type">
         {(field) => (
@@ -92,13 +94,6 @@ export function EventSheet({ alterId, event, onClose }: Props) {
         )}
       </FormField>
       <FormField control={control} name="note" label="Note" multiline />
-      {event && (
-        <Button
-          variant="danger"
-          label="Delete event"
-          onPress={() => remove(event)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -47,28 +47,42 @@ export function AltersScreen() {
   const selectedIds = useMemo(() => [...(selected ?? [])], [selected]);
 
   const add = { label: `Add ${t.anAlter}`, onPress: () => setSheet('add') };
-  const empty: EmptyStateProps =
-    everyone.length === 0
-      ? {
-          icon: 'people-outline',
-          title: `No ${t.alters} yet`,
-          message:
-            'A name is enough to start with, and it need not be their real one.',
-          action: add,
-        }
-      : {
-          icon: 'search-outline',
-          title: `No ${t.alters} found`,
-          message: search.showHidden
-            ? undefined
-            : `Dormant, fused and archived ${t.alters} are hidden.`,
-          action: search.showHidden
-            ? add
-            : {
-                label: 'Look there too',
-                onPress: () => search.setShowHidden(true),
-              },
-        };
+
+  function emptyState(): EmptyStateProps {
+    if (everyone.length === 0) {
+      return {
+        icon: 'people-outline',
+        title: `No ${t.alters} yet`,
+        message:
+          'A name is enough to start with. It can be changed at any time.',
+        action: add,
+      };
+    }
+    const notFound = {
+      icon: 'search-outline',
+      title: `No ${t.alters} found`,
+    } as const;
+    if (search.groupId !== null || list.tag !== null) {
+      const onPress = () => {
+        search.setGroupId(null);
+        list.setTag(null);
+      };
+      return { ...notFound, action: { label: 'Clear the filter', onPress } };
+    }
+    if (
+      search.showHidden ||
+      everyone.every(({ status }) => status === 'active')
+    )
+      return { ...notFound, action: add };
+    return {
+      ...notFound,
+      message: `Dormant, fused and archived ${t.alters} are hidden.`,
+      action: {
+        label: 'Look there too',
+        onPress: () => search.setShowHidden(true),
+      },
+    };
+  }
 
   return (
     <Screen
@@ -150,7 +164,7 @@ export function AltersScreen() {
             onToggle={toggle}
           />
         )}
-        empty={empty}
+        empty={emptyState()}
       />
       {sheet === 'add' && <NewAlterSheet onClose={() => setSheet(null)} />}
       {sheet === 'sort' && (

@@ -32,7 +32,7 @@ async function askToRemove({ id, name, deletion }: ListedAlter) {
     isSure &&
     (await write(removeAlterForGood, { id }, { done: 'Removed for good' }))
   ) {
-    discardDraftsOf(id);
+    await discardDraftsOf(id);
   }
 }
 
