@@ -3,19 +3,33 @@ import { channels, chatMessages } from '@/db/schema/board';
 import { frontSessions } from '@/db/schema/front';
 import { groups } from '@/db/schema/group';
 import { seedAlters, withDatabase } from './support/database';
-import { button, expect, field, heading, openScreen, shown, tap, test } from './support/test';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  openScreen,
+  shown,
+  tap,
+  test,
+} from './support/test';
 
-const radio = (page, name: string | RegExp) => page.getByRole('radio', { name });
+const radio = (page, name: string | RegExp) =>
+  page.getByRole('radio', { name });
 const pick = (page, name: RegExp) => tap(page.getByRole('dialog'), name);
 
 const withAshInFront = (page) =>
   withDatabase(page, async (db) => {
     await addAlter(db, { name: 'Bee' });
     const alterId = await addAlter(db, { name: 'Ash' });
-    await db.insert(frontSessions).values({ alterId, startAt: Date.now(), isPrimary: true });
+    await db
+      .insert(frontSessions)
+      .values({ alterId, startAt: Date.now(), isPrimary: true });
   });
 
-test('posts are signed, mention namesakes, follow a rename, and stay on their own board', async ({ page }) => {
+test('posts are signed, mention namesakes, follow a rename, and stay on their own board', async ({
+  page,
+}) => {
   const [, , secondSam] = await seedAlters(
     page,
     { name: 'Beatrice', alias: 'bee' },
@@ -29,7 +43,9 @@ test('posts are signed, mention namesakes, follow a rename, and stay on their ow
   await tap(page, /he\/him/);
   await page.keyboard.type('at sam@bee.org\n-bee');
   await tap(page, 'Post');
-  await expect(page.getByRole('article')).toContainText(/Beatrice.*Hello @Sam at sam@bee.org$/);
+  await expect(page.getByRole('article')).toContainText(
+    /Beatrice.*Hello @Sam at sam@bee.org$/,
+  );
 
   await withDatabase(page, async (db) => {
     await updateAlter(db, { id: secondSam, name: 'Samuel' });
@@ -55,7 +71,9 @@ test('posts are signed, mention namesakes, follow a rename, and stay on their ow
   await expect(shown(page, 'No posts yet')).toBeVisible();
 });
 
-test('a poll takes one changeable vote from each alter until it is closed', async ({ page }) => {
+test('a poll takes one changeable vote from each alter until it is closed', async ({
+  page,
+}) => {
   await withAshInFront(page);
   await openScreen(page, 'Boards');
   await tap(page, 'New poll');
@@ -80,11 +98,17 @@ test('a poll takes one changeable vote from each alter until it is closed', asyn
   await expect(radio(page, 'Rice')).toBeHidden();
 });
 
-test('a channel opens at its newest message and scrolls back through older ones', async ({ page }) => {
+test('a channel opens at its newest message and scrolls back through older ones', async ({
+  page,
+}) => {
   await withAshInFront(page);
   await withDatabase(page, async (db) => {
     await db.insert(channels).values({ id: 'old', name: 'Archive' });
-    const messages = Array.from({ length: 70 }, (_, at) => ({ channelId: 'old', body: `Line ${at}.`, createdAt: at }));
+    const messages = Array.from({ length: 70 }, (_, at) => ({
+      channelId: 'old',
+      body: `Line ${at}.`,
+      createdAt: at,
+    }));
     await db.insert(chatMessages).values(messages);
   });
   await openScreen(page, 'Boards');
@@ -98,13 +122,18 @@ test('a channel opens at its newest message and scrolls back through older ones'
   await pick(page, /Bee/);
   await field(page, 'Message').fill('Yes please');
   await tap(page, 'Send');
-  await expect(page.getByRole('article')).toContainText([/Ash.*Tea\?/, /Bee.*Yes please/]);
+  await expect(page.getByRole('article')).toContainText([
+    /Ash.*Tea\?/,
+    /Bee.*Yes please/,
+  ]);
   await tap(page, 'Options for Kitchen');
   await tap(page, 'Delete channel');
   await tap(page, 'Delete');
 
   await tap(page, /Archive.*Line 69/);
-  await expect(page.getByRole('article').getByText('Line 69.')).toBeInViewport();
+  await expect(
+    page.getByRole('article').getByText('Line 69.'),
+  ).toBeInViewport();
   await page.mouse.move(200, 300);
   await expect(async () => {
     await page.mouse.wheel(0, -1500);
@@ -112,10 +141,14 @@ test('a channel opens at its newest message and scrolls back through older ones'
   }).toPass({ intervals: [0] });
   await field(page, 'Message').fill('Back again');
   await tap(page, 'Send');
-  await expect(page.getByRole('article').getByText('Back again')).toBeInViewport();
+  await expect(
+    page.getByRole('article').getByText('Back again'),
+  ).toBeInViewport();
 });
 
-test('a meeting is left, resumed after a restart, and posts its minutes', async ({ device }) => {
+test('a meeting is left, resumed after a restart, and posts its minutes', async ({
+  device,
+}) => {
   let { page } = device;
   await withAshInFront(page);
   await openScreen(page, 'Meetings');
@@ -139,7 +172,9 @@ test('a meeting is left, resumed after a restart, and posts its minutes', async 
   await expect(heading(page, 'The trip')).toBeVisible();
 
   await openScreen(page, 'Boards');
-  await expect(page.getByRole('article')).toContainText('Decision: @Bee books it');
+  await expect(page.getByRole('article')).toContainText(
+    'Decision: @Bee books it',
+  );
   await tap(page, 'Open the minutes');
   await expect(heading(page, 'Minutes')).toBeVisible();
 });

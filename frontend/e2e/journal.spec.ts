@@ -1,13 +1,25 @@
 import { addAsset } from '@/db/functions/asset';
 import { seedAlters, withDatabase } from './support/database';
-import { button, expect, field, heading, openScreen, shown, tap, test } from './support/test';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  openScreen,
+  shown,
+  tap,
+  test,
+} from './support/test';
 
 const PIXEL =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
-const format = (page, name: string) => page.getByRole('checkbox', { name, exact: true }).click();
+const format = (page, name: string) =>
+  page.getByRole('checkbox', { name, exact: true }).click();
 
-test('an entry is formatted, signed, kept as a draft, found, edited and deleted', async ({ device }) => {
+test('an entry is formatted, signed, kept as a draft, found, edited and deleted', async ({
+  device,
+}) => {
   let { page } = device;
   await seedAlters(page, 'Ash', { name: 'Beatrice', alias: 'bee' });
   await openScreen(page, 'Journal');
@@ -19,7 +31,10 @@ test('an entry is formatted, signed, kept as a draft, found, edited and deleted'
   await field(page, 'Entry').click();
   await format(page, 'Heading');
   await page.keyboard.type('Morning\nThanks @as');
-  await page.getByRole('group', { name: 'Suggested names' }).getByRole('button').click();
+  await page
+    .getByRole('group', { name: 'Suggested names' })
+    .getByRole('button')
+    .click();
   await format(page, 'Spoiler');
   await page.keyboard.type('a surprise');
   await format(page, 'Spoiler');
@@ -66,7 +81,14 @@ test('the editor loads only when opened, takes library images and links, and loa
   const requests: string[] = [];
   page.on('request', (request) => requests.push(request.url()));
   await withDatabase(page, (db) =>
-    addAsset(db, { name: 'Garden', mime: 'image/png', width: 1, height: 1, dataUri: PIXEL, thumbnail: PIXEL }),
+    addAsset(db, {
+      name: 'Garden',
+      mime: 'image/png',
+      width: 1,
+      height: 1,
+      dataUri: PIXEL,
+      thumbnail: PIXEL,
+    }),
   );
   await openScreen(page, 'Journal');
   expect(requests.join()).not.toContain('/surface-');
@@ -79,7 +101,9 @@ test('the editor loads only when opened, takes library images and links, and loa
   await editor.evaluate((element, html) => {
     const clipboardData = new DataTransfer();
     clipboardData.setData('text/html', html);
-    element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
+    element.dispatchEvent(
+      new ClipboardEvent('paste', { clipboardData, bubbles: true }),
+    );
   }, `<link rel="stylesheet" href="${trap}.css"><p style="background:url(${trap}.gif)"><b>Pasted</b> <a href="javascript:void 0">script</a> </p><img src="${trap}.png"><img data-asset="x" src="${trap}.jpg"><iframe src="${trap}.html"></iframe><p>End</p>`);
   await tap(page, 'Link');
   await field(page, 'Web address').fill('javascript:void 0');
@@ -89,7 +113,10 @@ test('the editor loads only when opened, takes library images and links, and loa
   await tap(page, 'Set link');
   await tap(page, 'Add an image');
   await tap(page, /Garden/);
-  await expect(editor.getByRole('img', { name: 'Garden' })).toHaveAttribute('src', PIXEL);
+  await expect(editor.getByRole('img', { name: 'Garden' })).toHaveAttribute(
+    'src',
+    PIXEL,
+  );
   await tap(page, 'Save');
 
   await tap(page, /Pasted script/);
@@ -99,7 +126,9 @@ test('the editor loads only when opened, takes library images and links, and loa
   expect(requests.filter((url) => url.startsWith(trap))).toEqual([]);
 });
 
-test('an answer to a prompt is kept while unfinished, and saved to the journal', async ({ page }) => {
+test('an answer to a prompt is kept while unfinished, and saved to the journal', async ({
+  page,
+}) => {
   await seedAlters(page, 'Ash');
   await openScreen(page, 'Prompts');
   await page.getByRole('radio', { name: 'Get to know me' }).click();
@@ -111,5 +140,7 @@ test('an answer to a prompt is kept while unfinished, and saved to the journal',
   await tap(page, 'Save to the journal');
   await expect(shown(page, '3 of 30')).toBeVisible();
   await tap(page, 'Journal');
-  await expect(button(page, /Ash.*five words.*Quiet and curious.*Get to know me/)).toBeVisible();
+  await expect(
+    button(page, /Ash.*five words.*Quiet and curious.*Get to know me/),
+  ).toBeVisible();
 });

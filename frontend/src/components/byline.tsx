@@ -6,10 +6,19 @@ import { Text } from './text';
 
 export const UNSIGNED = 'Unsigned';
 
-export function AuthorAvatar({ alterId, size }: { alterId: string | null; size: number }) {
+export function AuthorAvatar({
+  alterId,
+  size,
+}: {
+  alterId: string | null;
+  size: number;
+}) {
   if (alterId) return <Avatar alterId={alterId} size={size} />;
   return (
-    <View className="items-center justify-center rounded-full bg-raised" style={{ width: size, height: size }}>
+    <View
+      className="items-center justify-center rounded-full bg-raised"
+      style={{ width: size, height: size }}
+    >
       <Icon name="person-outline" size={size / 2} tone="muted" />
     </View>
   );

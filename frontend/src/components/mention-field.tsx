@@ -13,7 +13,9 @@ export function MentionField(props: TextFieldProps) {
     <View className="gap-2">
       <TextField multiline {...props} {...input} />
       <MentionSuggestions {...suggestions} />
-      {/[@\-–—]/.test(props.value) && <ParseNote parsed={parseMessage(props.value, mentionDirectory())} />}
+      {/[@\-–—]/.test(props.value) && (
+        <ParseNote parsed={parseMessage(props.value, mentionDirectory())} />
+      )}
     </View>
   );
 }

@@ -31,12 +31,13 @@ export function MentionSuggestions({ beforeCaret, onPick, className }: Props) {
     <View role="group" aria-label="Suggested names" className={className}>
       <ChipRow scroll>
         {suggestions.map((suggestion) => (
-          <AlterChip
-            key={suggestion.alterId}
-            alterId={suggestion.alterId}
-            detail={detailOf(suggestion)}
-            onPress={() => onPick(suggestion)}
-          />
+          <View key={suggestion.alterId} className="max-w-56">
+            <AlterChip
+              alterId={suggestion.alterId}
+              detail={detailOf(suggestion)}
+              onPress={() => onPick(suggestion)}
+            />
+          </View>
         ))}
       </ChipRow>
     </View>

@@ -4,12 +4,17 @@ import { useTerms } from '@/stores/settings';
 import { Text } from './text';
 
 /** Says who a text will mention and who signs it, before it is saved. */
-export function ParseNote({ parsed: { mentions, signedBy, unclear } }: { parsed: Parsed<unknown> }) {
+export function ParseNote({
+  parsed: { mentions, signedBy, unclear },
+}: {
+  parsed: Parsed<unknown>;
+}) {
   const t = useTerms();
   const notes = [
     signedBy && `Signed by ${alterNameOf(signedBy)}.`,
     mentions.length > 0 && `Mentions ${mentions.map(alterNameOf).join(', ')}.`,
-    unclear[0] && `More than one ${t.alter} is called ${unclear[0]}. Pick one from the suggestions.`,
+    unclear[0] &&
+      `More than one ${t.alter} is called ${unclear[0]}. Pick one from the suggestions.`,
   ].filter(Boolean);
   if (notes.length === 0) return null;
   return (

@@ -1,11 +1,17 @@
-export type Deck = { id: string; name: string; intro: string; questions: string[] };
+export type Deck = {
+  id: string;
+  name: string;
+  intro: string;
+  questions: string[];
+};
 
 /** Questions may hold term placeholders. An answer is saved with its deck's name as a tag. */
 export const DECKS: [Deck, ...Deck[]] = [
   {
     id: 'unblend',
     name: 'Help me unblend',
-    intro: 'For when it is hard to tell who is here. Not knowing is an answer too.',
+    intro:
+      'For when it is hard to tell who is here. Not knowing is an answer too.',
     questions: [
       'Look around. Which three things catch your eye first?',
       'What is the last thing you remember clearly?',
@@ -42,7 +48,8 @@ export const DECKS: [Deck, ...Deck[]] = [
   {
     id: 'know',
     name: 'Get to know me',
-    intro: 'For anyone, new or long known. Skip whatever you would rather not answer.',
+    intro:
+      'For anyone, new or long known. Skip whatever you would rather not answer.',
     questions: [
       'What would you like to be called, and how did that name find you?',
       'How would you describe yourself in five words?',

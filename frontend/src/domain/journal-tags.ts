@@ -6,6 +6,8 @@ export function readTags(typed: string, known: string[]): string[] {
     .split(/[,，、]/)
     .map((tag) => tag.trim().replace(/^#+\s*/, ''))
     .filter(Boolean);
-  const spellings = new Map([...known, ...tags].reverse().map((tag) => [foldText(tag), tag]));
+  const spellings = new Map(
+    [...known, ...tags].reverse().map((tag) => [foldText(tag), tag]),
+  );
   return [...new Set(tags.map((tag) => spellings.get(foldText(tag)) ?? tag))];
 }

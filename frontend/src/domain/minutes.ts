@@ -1,13 +1,19 @@
-import { richTextFromPlain, type RichNode, type RichText } from './rich-text/document';
+import {
+  richTextFromPlain,
+  type RichNode,
+  type RichText,
+} from './rich-text/document';
 import { formatDate } from './time';
 
 export type Topic = { title: string; notes: string; decision: string };
 
 export const BLANK_TOPIC: Topic = { title: '', notes: '', decision: '' };
 
-export const isBlankTopic = ({ title, notes, decision }: Topic): boolean => !(title + notes + decision).trim();
+export const isBlankTopic = ({ title, notes, decision }: Topic): boolean =>
+  !(title + notes + decision).trim();
 
-export const topicTitle = ({ title }: Topic): string => title.trim() || 'Untitled topic';
+export const topicTitle = ({ title }: Topic): string =>
+  title.trim() || 'Untitled topic';
 
 const heading = (level: number, text: string): RichNode => ({
   type: 'heading',
@@ -19,11 +25,21 @@ const labelled = (label: string, text: string): RichNode[] =>
   richTextFromPlain(text.trim()).content.map((line, index) =>
     index > 0
       ? line
-      : { ...line, content: [{ type: 'text', text: `${label}: `, marks: [{ type: 'bold' }] }, ...(line.content ?? [])] },
+      : {
+          ...line,
+          content: [
+            { type: 'text', text: `${label}: `, marks: [{ type: 'bold' }] },
+            ...(line.content ?? []),
+          ],
+        },
   );
 
 /** A first version of the minutes, from what was noted on the way. */
-export const draftMinutes = (date: number, attendeeNames: string[], topics: Topic[]): RichText => ({
+export const draftMinutes = (
+  date: number,
+  attendeeNames: string[],
+  topics: Topic[],
+): RichText => ({
   type: 'doc',
   content: [
     heading(1, `Meeting on ${formatDate(date)}`),

@@ -5,7 +5,8 @@ import { withoutAutoLock } from '@/stores/session';
 export function askToNotifyOf(mentions: string[]): void {
   if (mentions.length === 0) return;
   withoutAutoLock(async () => {
-    if ((await notifier.getPermission()) === 'unasked') await notifier.requestPermission();
+    if ((await notifier.getPermission()) === 'unasked')
+      await notifier.requestPermission();
     // Without permission the alert still shows on Home.
   }).catch(() => undefined);
 }

@@ -3,14 +3,18 @@ import type { TextInput, TextInputProps } from 'react-native';
 import type { Suggestion } from '@/domain/mentions/suggest';
 
 /** Joins a text input to MentionSuggestions. Spread `input` on the one and `suggestions` on the other. */
-export function useNameCompletion(text: string, onChange: (text: string) => void) {
+export function useNameCompletion(
+  text: string,
+  onChange: (text: string) => void,
+) {
   const ref = useRef<ComponentRef<typeof TextInput>>(null);
   // The caret is steered only just after a completion: a steered one fights a phone's keyboard.
   const [caret, setCaret] = useState({ at: 0, isSteered: false });
   const at = Math.min(caret.at, text.length);
 
-  const onSelectionChange: TextInputProps['onSelectionChange'] = ({ nativeEvent }) =>
-    setCaret({ at: nativeEvent.selection.end, isSteered: false });
+  const onSelectionChange: TextInputProps['onSelectionChange'] = ({
+    nativeEvent,
+  }) => setCaret({ at: nativeEvent.selection.end, isSteered: false });
 
   function onPick(suggestion: Suggestion) {
     const start = text.slice(0, at - suggestion.replaces) + suggestion.text;
@@ -20,7 +24,11 @@ export function useNameCompletion(text: string, onChange: (text: string) => void
   }
 
   return {
-    input: { ref, onSelectionChange, selection: caret.isSteered ? { start: at, end: at } : undefined },
+    input: {
+      ref,
+      onSelectionChange,
+      selection: caret.isSteered ? { start: at, end: at } : undefined,
+    },
     suggestions: { beforeCaret: text.slice(0, at), onPick },
   };
 }

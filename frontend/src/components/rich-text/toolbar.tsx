@@ -94,7 +94,7 @@ export function Toolbar({
         aria-label="Formatting"
         keyboardShouldPersistTaps="always"
         className="shrink-0 grow-0 bg-surface"
-        contentContainerClassName="p-0.5"
+        contentContainerClassName="gap-1 p-0.5"
       >
         {formats.slice(0, 4)}
         <Tool

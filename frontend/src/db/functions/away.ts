@@ -49,7 +49,9 @@ export async function listMentions(
         and(
           // Spelled as in the partial index, which holds only rows that mention someone.
           sql`${mentions} <> '[]'`,
- alterId ? sql`instr(${mentions}, ${JSON.stringify(alterId)})` : undefined,
+          alterId
+            ? sql`instr(${mentions}, ${JSON.stringify(alterId)})`
+            : undefined,
           within(table, range),
           page.where,
         ),

@@ -3,16 +3,29 @@ import { alias } from 'drizzle-orm/sqlite-core';
 import { newId } from '@/domain/id';
 import type { Db } from '../connection';
 import { newestFirst, PAGE_SIZE, type Cursor, type Page } from '../paging';
-import { channels, chatMessages, type Channel, type ChatMessage } from '../schema';
+import {
+  channels,
+  chatMessages,
+  type Channel,
+  type ChatMessage,
+} from '../schema';
 import { saveMessage, type MessageInput } from './message';
 
-export type ListedChannel = Channel & { last: Pick<ChatMessage, 'body' | 'createdAt'> | null };
+export type ListedChannel = Channel & {
+  last: Pick<ChatMessage, 'body' | 'createdAt'> | null;
+};
 
 /** Channels by name, each with its latest message. The cursor is an offset. */
-export async function listChannels(db: Db, { cursor = 0 }: { cursor?: number }): Promise<Page<ListedChannel, number>> {
+export async function listChannels(
+  db: Db,
+  { cursor = 0 }: { cursor?: number },
+): Promise<Page<ListedChannel, number>> {
   const last = alias(chatMessages, 'last');
   const rows = await db
-    .select({ channel: channels, last: { body: last.body, createdAt: last.createdAt } })
+    .select({
+      channel: channels,
+      last: { body: last.body, createdAt: last.createdAt },
+    })
     .from(channels)
     .leftJoin(
       last,
@@ -23,17 +36,25 @@ export async function listChannels(db: Db, { cursor = 0 }: { cursor?: number }):
     .limit(PAGE_SIZE + 1)
     .offset(cursor);
   return {
-    items: rows.slice(0, PAGE_SIZE).map((row) => ({ ...row.channel, last: row.last })),
+    items: rows
+      .slice(0, PAGE_SIZE)
+      .map((row) => ({ ...row.channel, last: row.last })),
     next: rows.length > PAGE_SIZE ? cursor + PAGE_SIZE : undefined,
   };
 }
 
-export const readChannel = (db: Db, { id }: { id: string }): Promise<Channel | undefined> =>
+export const readChannel = (
+  db: Db,
+  { id }: { id: string },
+): Promise<Channel | undefined> =>
   db.select().from(channels).where(eq(channels.id, id)).get();
 
 export async function saveChannel(
   db: Db,
-  { id = newId(), ...values }: { id?: string; name: string; description?: string },
+  {
+    id = newId(),
+    ...values
+  }: { id?: string; name: string; description?: string },
 ): Promise<string> {
   await db
     .insert(channels)
@@ -43,7 +64,10 @@ export async function saveChannel(
 }
 
 /** Deletes its messages too. */
-export async function deleteChannel(db: Db, { id }: { id: string }): Promise<void> {
+export async function deleteChannel(
+  db: Db,
+  { id }: { id: string },
+): Promise<void> {
   await db.delete(channels).where(eq(channels.id, id));
 }
 
@@ -61,9 +85,17 @@ export async function listChatMessages(
   return page.toPage(rows, ({ createdAt }) => createdAt);
 }
 
-export const saveChatMessage = (db: Db, { channelId, ...message }: MessageInput & { channelId: string }): Promise<string> =>
-  saveMessage(db, chatMessages, message, (row) => db.insert(chatMessages).values({ ...row, channelId }));
+export const saveChatMessage = (
+  db: Db,
+  { channelId, ...message }: MessageInput & { channelId: string },
+): Promise<string> =>
+  saveMessage(db, chatMessages, message, (row) =>
+    db.insert(chatMessages).values({ ...row, channelId }),
+  );
 
-export async function deleteChatMessage(db: Db, { id }: { id: string }): Promise<void> {
+export async function deleteChatMessage(
+  db: Db,
+  { id }: { id: string },
+): Promise<void> {
   await db.delete(chatMessages).where(eq(chatMessages.id, id));
 }

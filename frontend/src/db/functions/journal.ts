@@ -7,6 +7,7 @@ import { foldText } from '@/domain/text';
 import type { Db } from '../connection';
 import { newestFirst, type Cursor, type Page } from '../paging';
 import { drafts, journalEntries, type JournalEntry } from '../schema';
+import { existingAuthor } from './author';
 import { queueMentionAlerts } from './mention-alert';
 
 /** The `searchText` of an entry. Whatever writes a title or body must write this too. */
@@ -95,6 +96,7 @@ export async function saveJournalEntry(
   const before = await readJournalEntry(db, { id });
   const values = {
     ...entry,
+    authorAlterId: await existingAuthor(db, entry.authorAlterId),
     title: entry.title.trim(),
     searchText: journalSearchText(entry),
   };

@@ -11,11 +11,17 @@ import { readPost, savePost } from './post';
 
 export type MeetingSummary = Omit<Meeting, 'minutes'> & { isFinished: boolean };
 
-export async function listMeetings(db: Db, { cursor }: { cursor?: Cursor }): Promise<Page<MeetingSummary>> {
+export async function listMeetings(
+  db: Db,
+  { cursor }: { cursor?: Cursor },
+): Promise<Page<MeetingSummary>> {
   const { minutes, ...columns } = getTableColumns(meetings);
   const page = newestFirst(meetings.date, meetings.id, cursor);
   const rows = await db
-    .select({ ...columns, isFinished: sql`${minutes} is not null`.mapWith(Boolean) })
+    .select({
+      ...columns,
+      isFinished: sql`${minutes} is not null`.mapWith(Boolean),
+    })
     .from(meetings)
     .where(page.where)
     .orderBy(...page.orderBy)
@@ -23,29 +29,53 @@ export async function listMeetings(db: Db, { cursor }: { cursor?: Cursor }): Pro
   return page.toPage(rows, ({ date }) => date);
 }
 
-export const readMeeting = (db: Db, { id }: { id: string }): Promise<Meeting | undefined> =>
+export const readMeeting = (
+  db: Db,
+  { id }: { id: string },
+): Promise<Meeting | undefined> =>
   db.select().from(meetings).where(eq(meetings.id, id)).get();
 
-export async function startMeeting(db: Db, { attendeeIds }: { attendeeIds: string[] }): Promise<string> {
+export async function startMeeting(
+  db: Db,
+  { attendeeIds }: { attendeeIds: string[] },
+): Promise<string> {
   const id = newId();
-  await db.insert(meetings).values({ id, attendeeIds, agenda: { topics: [BLANK_TOPIC] } });
+  await db
+    .insert(meetings)
+    .values({ id, attendeeIds, agenda: { topics: [BLANK_TOPIC] } });
   return id;
 }
 
-export type MeetingProgress = Pick<Meeting, 'date' | 'attendeeIds' | 'agenda' | 'step'>;
+export type MeetingProgress = Pick<
+  Meeting,
+  'date' | 'attendeeIds' | 'agenda' | 'step'
+>;
 
-export async function saveMeetingProgress(db: Db, { id, ...progress }: MeetingProgress & { id: string }): Promise<void> {
+export async function saveMeetingProgress(
+  db: Db,
+  { id, ...progress }: MeetingProgress & { id: string },
+): Promise<void> {
   await db.update(meetings).set(progress).where(eq(meetings.id, id));
 }
 
-type Finished = MeetingProgress & { id: string; minutes: RichText; authorAlterId: string | null };
+type Finished = MeetingProgress & {
+  id: string;
+  minutes: RichText;
+  authorAlterId: string | null;
+};
 
 /** Keeps the minutes and posts them on the system's board. Finishing again changes that same post. */
-export async function finishMeeting(db: Db, { id, authorAlterId, ...finished }: Finished): Promise<void> {
+export async function finishMeeting(
+  db: Db,
+  { id, authorAlterId, ...finished }: Finished,
+): Promise<void> {
   const meeting = await readMeeting(db, { id });
   if (!meeting) throw new Refusal('This meeting has been deleted.');
-  if (isBlankRichText(finished.minutes)) throw new Refusal('The minutes are empty.');
-  const post = meeting.postId ? await readPost(db, { id: meeting.postId }) : undefined;
+  if (isBlankRichText(finished.minutes))
+    throw new Refusal('The minutes are empty.');
+  const post = meeting.postId
+    ? await readPost(db, { id: meeting.postId })
+    : undefined;
   const postId = await savePost(db, {
     id: post?.id,
     body: richTextToMessage(finished.minutes),
@@ -58,6 +88,9 @@ export async function finishMeeting(db: Db, { id, authorAlterId, ...finished }: 
 }
 
 /** Its post stays on the board. */
-export async function deleteMeeting(db: Db, { id }: { id: string }): Promise<void> {
+export async function deleteMeeting(
+  db: Db,
+  { id }: { id: string },
+): Promise<void> {
   await db.delete(meetings).where(eq(meetings.id, id));
 }

@@ -4,10 +4,15 @@ import { mentionsIn } from '@/domain/mentions/tokens';
 import { Refusal } from '@/domain/refusal';
 import type { Db } from '../connection';
 import { chatMessages, posts } from '../schema';
+import { existingAuthor } from './author';
 import { queueMentionAlerts } from './mention-alert';
 
 /** What the composer gives. With an id, it changes that post or message. */
-export type MessageInput = { id?: string; body: string; authorAlterId: string | null };
+export type MessageInput = {
+  id?: string;
+  body: string;
+  authorAlterId: string | null;
+};
 
 type Row = MessageInput & { id: string; mentions: string[] };
 
@@ -19,10 +24,22 @@ export async function saveMessage(
   insert: (row: Row) => Promise<unknown>,
 ): Promise<string> {
   if (!body.trim()) throw new Refusal('Write something first.');
-  const values = { body, authorAlterId, mentions: mentionsIn(body) };
-  const before = await db.select({ mentions: table.mentions }).from(table).where(eq(table.id, id)).get();
+  const values = {
+    body,
+    authorAlterId: (await existingAuthor(db, authorAlterId)) ?? null,
+    mentions: mentionsIn(body),
+  };
+  const before = await db
+    .select({ mentions: table.mentions })
+    .from(table)
+    .where(eq(table.id, id))
+    .get();
   if (before) await db.update(table).set(values).where(eq(table.id, id));
   else await insert({ ...values, id });
-  await queueMentionAlerts(db, { recordId: id, before: before?.mentions, after: values.mentions });
+  await queueMentionAlerts(db, {
+    recordId: id,
+    before: before?.mentions,
+    after: values.mentions,
+  });
   return id;
 }

@@ -1,29 +1,59 @@
-import { and, desc, eq, getTableColumns, inArray, isNull, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  type SQL,
+} from 'drizzle-orm';
 import type { Poll } from '@/domain/polls';
 import type { Db } from '../connection';
 import { newestFirst, type Cursor, type Page } from '../paging';
-import { groups, meetings, polls, pollVotes, posts, type Post } from '../schema';
+import {
+  groups,
+  meetings,
+  polls,
+  pollVotes,
+  posts,
+  type Post,
+} from '../schema';
 import { saveMessage, type MessageInput } from './message';
 
 export type BoardPost = Post & { poll: Poll | null; meetingId: string | null };
 
-async function selectPosts(db: Db, where: SQL | undefined, limit: number): Promise<BoardPost[]> {
+async function selectPosts(
+  db: Db,
+  where: SQL | undefined,
+  limit: number,
+): Promise<BoardPost[]> {
   const rows = await db
-    .select({ ...getTableColumns(posts), options: polls.options, closesAt: polls.closesAt })
+    .select({
+      ...getTableColumns(posts),
+      options: polls.options,
+      closesAt: polls.closesAt,
+    })
     .from(posts)
     .leftJoin(polls, eq(polls.postId, posts.id))
     .where(where)
     .orderBy(desc(posts.createdAt), desc(posts.id))
     .limit(limit);
   const ids = rows.map(({ id }) => id);
-  const votes = await db.select().from(pollVotes).where(inArray(pollVotes.postId, ids));
+  const votes = await db
+    .select()
+    .from(pollVotes)
+    .where(inArray(pollVotes.postId, ids));
   const minuted = await db
     .select({ id: meetings.id, postId: meetings.postId })
     .from(meetings)
     .where(inArray(meetings.postId, ids));
   return rows.map(({ options, closesAt, ...post }) => ({
     ...post,
-    poll: options && { options, closesAt, votes: votes.filter(({ postId }) => postId === post.id) },
+    poll: options && {
+      options,
+      closesAt,
+      votes: votes.filter(({ postId }) => postId === post.id),
+    },
     meetingId: minuted.find(({ postId }) => postId === post.id)?.id ?? null,
   }));
 }
@@ -35,17 +65,25 @@ export async function listPosts(
 ): Promise<Page<BoardPost>> {
   const page = newestFirst(posts.createdAt, posts.id, cursor);
   const onBoard = groupId ? eq(posts.groupId, groupId) : isNull(posts.groupId);
-  return page.toPage(await selectPosts(db, and(onBoard, page.where), page.limit), ({ createdAt }) => createdAt);
+  return page.toPage(
+    await selectPosts(db, and(onBoard, page.where), page.limit),
+    ({ createdAt }) => createdAt,
+  );
 }
 
-export async function readPost(db: Db, { id }: { id: string }): Promise<BoardPost | undefined> {
+export async function readPost(
+  db: Db,
+  { id }: { id: string },
+): Promise<BoardPost | undefined> {
   return (await selectPosts(db, eq(posts.id, id), 1))[0];
 }
 
 const LATEST_POSTS = 3;
 
 /** The newest posts of all boards. */
-export const listLatestPosts = (db: Db): Promise<(Post & { groupName: string | null })[]> =>
+export const listLatestPosts = (
+  db: Db,
+): Promise<(Post & { groupName: string | null })[]> =>
   db
     .select({ ...getTableColumns(posts), groupName: groups.name })
     .from(posts)
@@ -55,9 +93,17 @@ export const listLatestPosts = (db: Db): Promise<(Post & { groupName: string | n
 
 export type PostInput = MessageInput & { groupId?: string | null };
 
-export const savePost = (db: Db, { groupId, ...message }: PostInput): Promise<string> =>
-  saveMessage(db, posts, message, (row) => db.insert(posts).values({ ...row, groupId }));
+export const savePost = (
+  db: Db,
+  { groupId, ...message }: PostInput,
+): Promise<string> =>
+  saveMessage(db, posts, message, (row) =>
+    db.insert(posts).values({ ...row, groupId }),
+  );
 
-export async function deletePost(db: Db, { id }: { id: string }): Promise<void> {
+export async function deletePost(
+  db: Db,
+  { id }: { id: string },
+): Promise<void> {
   await db.delete(posts).where(eq(posts.id, id));
 }

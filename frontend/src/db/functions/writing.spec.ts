@@ -15,8 +15,10 @@ import { deletePost, listPosts, readPost, savePost } from './post';
 
 let connection, ash: string, bee: string;
 const run = (work, input?) => connection.write((db) => work(db, input));
-const post = (body: string, id?: string) => run(savePost, { id, body, authorAlterId: ash });
-const arrive = (alterId: string) => run(raiseMentionAlerts, { alterIds: [alterId] });
+const post = (body: string, id?: string) =>
+  run(savePost, { id, body, authorAlterId: ash });
+const arrive = (alterId: string) =>
+  run(raiseMentionAlerts, { alterIds: [alterId] });
 
 beforeEach(async () => {
   connection = await openTestDatabase();
@@ -31,8 +33,16 @@ describe('mention alerts', () => {
   it('are given once, to the one mentioned, for posts, chat and the journal together', async () => {
     const id = await post(`<@${bee}> hi <@${bee}> <@unknown>`);
     const channelId = await run(saveChannel, { name: 'General' });
-    await run(saveChatMessage, { channelId, body: `<@${bee}>`, authorAlterId: null });
-    await run(saveJournalEntry, { title: 'Note', body: richTextFromPlain(''), mentions: [bee] });
+    await run(saveChatMessage, {
+      channelId,
+      body: `<@${bee}>`,
+      authorAlterId: null,
+    });
+    await run(saveJournalEntry, {
+      title: 'Note',
+      body: richTextFromPlain(''),
+      mentions: [bee],
+    });
     expect(await arrive(ash)).toEqual([]);
     expect(await arrive(bee)).toEqual([{ alterId: bee, count: 3 }]);
     await post(`<@${bee}> hello`, id);
@@ -40,7 +50,11 @@ describe('mention alerts', () => {
   });
 
   it('are not raised by imported posts, even edited ones, though those are listed', async () => {
-    await connection.write((db) => db.insert(posts).values({ id: 'old', body: `<@${bee}>`, mentions: [bee] }));
+    await connection.write((db) =>
+      db
+        .insert(posts)
+        .values({ id: 'old', body: `<@${bee}>`, mentions: [bee] }),
+    );
     await post(`<@${bee}> edited`, 'old');
     expect(await arrive(bee)).toEqual([]);
     expect((await run(listMentions, { alterId: bee })).items).toHaveLength(1);
@@ -61,12 +75,21 @@ it('pages mentions across all three places, and keeps to a range', async () => {
   for (let at = 0; at < 40; at++) {
     setClock(() => at);
     await post(`<@${bee}>`);
-    await run(saveChatMessage, { channelId, body: `<@${bee}> ${at}`, authorAlterId: null });
+    await run(saveChatMessage, {
+      channelId,
+      body: `<@${bee}> ${at}`,
+      authorAlterId: null,
+    });
   }
   const ids = new Set();
   let cursor;
   do {
-    const page = await run(listMentions, { alterId: bee, from: 2, to: 39, cursor });
+    const page = await run(listMentions, {
+      alterId: bee,
+      from: 2,
+      to: 39,
+      cursor,
+    });
     for (const { id } of page.items) ids.add(id);
     cursor = page.next;
   } while (cursor);
@@ -85,7 +108,9 @@ describe('a poll', () => {
       ...more,
     });
   const counts = async (id: string) =>
-    tally((await run(readPost, { id })).poll).results.map(({ votes }) => votes.length);
+    tally((await run(readPost, { id })).poll).results.map(
+      ({ votes }) => votes.length,
+    );
 
   it('takes one vote each, which can change until it closes', async () => {
     setClock(() => 99);
@@ -93,7 +118,9 @@ describe('a poll', () => {
     await run(castVote, { postId, alterId: ash, optionIndex: 0 });
     await run(castVote, { postId, alterId: ash, optionIndex: 1 });
     setClock(() => 100);
-    await expect(run(castVote, { postId, alterId: ash, optionIndex: 0 })).rejects.toThrow('closed');
+    await expect(
+      run(castVote, { postId, alterId: ash, optionIndex: 0 }),
+    ).rejects.toThrow('closed');
     expect(await counts(postId)).toEqual([0, 1]);
   });
 
@@ -110,19 +137,36 @@ it('a meeting has one post, however often its minutes are saved', async () => {
   const id = await run(startMeeting, { attendeeIds: [ash] });
   for (const decision of ['Saturday', 'Sunday']) {
     const topics = [{ title: 'Trip', notes: '', decision }];
-    await run(finishMeeting, { id, agenda: { topics }, minutes: draftMinutes(0, ['Ash'], topics), authorAlterId: ash });
+    await run(finishMeeting, {
+      id,
+      agenda: { topics },
+      minutes: draftMinutes(0, ['Ash'], topics),
+      authorAlterId: ash,
+    });
   }
   expect((await run(listPosts, { groupId: null })).items).toMatchObject([
-    { meetingId: id, body: expect.stringContaining('Present: Ash\nTrip\nDecision: Sunday') },
+    {
+      meetingId: id,
+      body: expect.stringContaining('Present: Ash\nTrip\nDecision: Sunday'),
+    },
   ]);
 });
 
 describe('the journal', () => {
-  const titles = async (filter) => (await run(listJournal, filter)).items.map(({ title }) => title);
+  const titles = async (filter) =>
+    (await run(listJournal, filter)).items.map(({ title }) => title);
 
   it('finds words in any case or order, tags exactly, and % as itself', async () => {
-    await run(saveJournalEntry, { title: 'Café', body: richTextFromPlain('Ждём 100%'), tags: ['work', 'out'] });
-    await run(saveJournalEntry, { title: 'Gym', body: richTextFromPlain('cafe after'), tags: ['workout', 'out'] });
+    await run(saveJournalEntry, {
+      title: 'Café',
+      body: richTextFromPlain('Ждём 100%'),
+      tags: ['work', 'out'],
+    });
+    await run(saveJournalEntry, {
+      title: 'Gym',
+      body: richTextFromPlain('cafe after'),
+      tags: ['workout', 'out'],
+    });
     expect(await titles({ query: 'ЖДЕМ cafe' })).toEqual(['Café']);
     expect(await titles({ query: '%' })).toEqual(['Café']);
     expect(await titles({ query: 'WORKOUT' })).toEqual(['Gym']);
@@ -133,9 +177,21 @@ describe('the journal', () => {
   });
 
   it('keeps spoilers out of the list, and refuses an empty entry', async () => {
-    const secret = { type: 'text', text: 'secret', marks: [{ type: 'spoiler' }] };
-    await run(saveJournalEntry, { title: '', body: { type: 'doc', content: [{ type: 'paragraph', content: [secret] }] } });
+    const secret = {
+      type: 'text',
+      text: 'secret',
+      marks: [{ type: 'spoiler' }],
+    };
+    await run(saveJournalEntry, {
+      title: '',
+      body: {
+        type: 'doc',
+        content: [{ type: 'paragraph', content: [secret] }],
+      },
+    });
     expect((await run(listJournal, {})).items[0].excerpt).toBe('[spoiler]');
-    await expect(run(saveJournalEntry, { title: ' ', body: richTextFromPlain('\n') })).rejects.toThrow('Write');
+    await expect(
+      run(saveJournalEntry, { title: ' ', body: richTextFromPlain('\n') }),
+    ).rejects.toThrow('Write');
   });
 });

@@ -71,11 +71,17 @@ describe('mentions', () => {
     'ユキ@bee.org',
     'https://example.org/@bee',
   ])('leaves %s as it is', (typed) => {
-    expect(parseMessage(typed, directory)).toMatchObject({ body: typed, mentions: [] });
+    expect(parseMessage(typed, directory)).toMatchObject({
+      body: typed,
+      mentions: [],
+    });
   });
 
   it('does not guess between namesakes, and the suggestions tell them apart', () => {
-    expect(parseMessage('@sam hi', directory)).toMatchObject({ body: '@sam hi', unclear: ['sam'] });
+    expect(parseMessage('@sam hi', directory)).toMatchObject({
+      body: '@sam hi',
+      unclear: ['sam'],
+    });
     expect(suggestAt('hi @sa', directory)).toEqual([
       { alterId: 'sam1', replaces: 2, text: 'Sam#1 ' },
       { alterId: 'sam2', replaces: 2, text: 'Sam#2 ' },
@@ -83,7 +89,8 @@ describe('mentions', () => {
   });
 
   it('suggests by alias, by a later word and for a signature, but not in an address or a bullet', () => {
-    const ids = (typed: string) => suggestAt(typed, directory).map(({ alterId }) => alterId);
+    const ids = (typed: string) =>
+      suggestAt(typed, directory).map(({ alterId }) => alterId);
     expect(ids('@be')).toEqual(['b', 'namedBee', 'keeper']);
     expect(ids('@jan')).toEqual(['maryJane']);
     expect(ids('hello\n-ren')).toEqual(['renee']);
@@ -95,7 +102,9 @@ describe('mentions', () => {
     const { body } = parseMessage('@bee hi', directory);
     expect(messageToPlain(body, () => 'Wren')).toBe('@Wren hi');
     expect(toEditable(body, renamed)).toBe('@Wren hi');
-    expect(toEditable('<@gone> <@mary> Jane', directory)).toBe('@Former member#1 @Mary#1 Jane');
+    expect(toEditable('<@gone> <@mary> Jane', directory)).toBe(
+      '@Former member#1 @Mary#1 Jane',
+    );
   });
 });
 
@@ -111,32 +120,62 @@ describe('signing', () => {
   ])('reads %j alike in a post and in the journal', (typed, body, signedBy) => {
     expect(parseMessage(typed, directory)).toMatchObject({ body, signedBy });
     const entry = parseRichText(richTextFromPlain(typed), directory);
-    expect([richTextToPlain(entry.body), entry.signedBy]).toEqual([body, signedBy]);
+    expect([richTextToPlain(entry.body), entry.signedBy]).toEqual([
+      body,
+      signedBy,
+    ]);
   });
 
   it('is not done by an item of a list', () => {
-    const item = { type: 'listItem', content: richTextFromPlain('-bee').content };
-    const list = { type: 'doc' as const, content: [{ type: 'bulletList', content: [item] }] };
-    expect(parseRichText(list, directory)).toMatchObject({ body: list, signedBy: undefined });
+    const item = {
+      type: 'listItem',
+      content: richTextFromPlain('-bee').content,
+    };
+    const list = {
+      type: 'doc' as const,
+      content: [{ type: 'bulletList', content: [item] }],
+    };
+    expect(parseRichText(list, directory)).toMatchObject({
+      body: list,
+      signedBy: undefined,
+    });
   });
 });
 
 describe('with any names', () => {
-  const word = fc.string({ unit: fc.constantFrom(...'abABéßЖж星 .-@#1'), minLength: 1, maxLength: 5 });
+  const word = fc.string({
+    unit: fc.constantFrom(...'abABéßЖж星 .-@#1'),
+    minLength: 1,
+    maxLength: 5,
+  });
   const people = fc
     .array(
-      fc.record({ name: word.filter((name) => name.trim() !== ''), alias: fc.option(word) }),
+      fc.record({
+        name: word.filter((name) => name.trim() !== ''),
+        alias: fc.option(word),
+      }),
       { minLength: 3, maxLength: 6 },
     )
-    .map((list) => directoryOf(Object.fromEntries(list.map((person, index) => [`id${index}`, person]))));
+    .map((list) =>
+      directoryOf(
+        Object.fromEntries(list.map((person, index) => [`id${index}`, person])),
+      ),
+    );
   const stored = fc
-    .array(fc.oneof(word, fc.record({ alterId: fc.constantFrom('id0', 'id1', 'id2', 'unknown') })))
+    .array(
+      fc.oneof(
+        word,
+        fc.record({ alterId: fc.constantFrom('id0', 'id1', 'id2', 'unknown') }),
+      ),
+    )
     .map(joinTokens);
 
   it('editing and saving changes no mention', () => {
     fc.assert(
       fc.property(people, stored, (names, body) => {
-        expect(resolveMentions(toEditable(body, names), names)).toBe(resolveMentions(body, names));
+        expect(resolveMentions(toEditable(body, names), names)).toBe(
+          resolveMentions(body, names),
+        );
       }),
     );
   });
@@ -152,8 +191,16 @@ describe('with any names', () => {
   });
 
   it('text with no "@" and no dash is stored as typed', () => {
-    const plain = fc.string({ unit: 'grapheme' }).map((text) => text.replace(/[@\-–—]/g, '').trim());
-    fc.assert(fc.property(people, plain, (names, text) => parseMessage(text, names).body === text));
+    const plain = fc
+      .string({ unit: 'grapheme' })
+      .map((text) => text.replace(/[@\-–—]/g, '').trim());
+    fc.assert(
+      fc.property(
+        people,
+        plain,
+        (names, text) => parseMessage(text, names).body === text,
+      ),
+    );
   });
 
   it('the journal finds the same mentions as a post, and keeps them through an edit', () => {
@@ -163,7 +210,9 @@ describe('with any names', () => {
         const post = parseMessage(typed, names);
         const entry = parseRichText(richTextFromPlain(typed), names);
         expect(richTextToMessage(entry.body)).toBe(post.body);
-        expect(parseRichText(toEditableRichText(entry.body, names), names).mentions).toEqual(post.mentions);
+        expect(
+          parseRichText(toEditableRichText(entry.body, names), names).mentions,
+        ).toEqual(post.mentions);
       }),
     );
   });

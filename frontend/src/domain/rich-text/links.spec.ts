@@ -18,5 +18,9 @@ it('completes a typed address, and refuses other schemes', () => {
 });
 
 it('finds addresses in text without the punctuation after them', () => {
-  expect(splitAddresses('See (https://example.org/a).')).toEqual(['See (', 'https://example.org/a', ').']);
+  expect(splitAddresses('See (https://example.org/a).')).toEqual([
+    'See (',
+    'https://example.org/a',
+    ').',
+  ]);
 });

@@ -13,7 +13,8 @@ export const pollFormSchema = z.object({
   options: z
     .array(z.object({ label: lineSchema, from: z.number().nullable() }))
     .refine(
-      (options) => options.filter(({ label }) => label).length >= POLL_OPTIONS.min,
+      (options) =>
+        options.filter(({ label }) => label).length >= POLL_OPTIONS.min,
       'Give at least two options.',
     ),
   closesAt: z.number().nullable(),

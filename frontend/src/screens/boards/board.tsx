@@ -20,7 +20,8 @@ export function Board({ groupId }: { groupId: string | null }) {
   const composer = useRef<ComposerHandle>(null);
   const [editing, setEditing] = useState<BoardPost>();
   const [isAsking, setAsking] = useState(false);
-  const showNewest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+  const showNewest = () =>
+    list.current?.scrollToOffset({ offset: 0, animated: false });
 
   async function post(message: MessageInput) {
     const saved = await write(savePost, { ...message, groupId });
@@ -34,12 +35,17 @@ export function Board({ groupId }: { groupId: string | null }) {
         {...posts}
         {...{ ref: list }}
         getItemType={({ poll }) => (poll ? 'poll' : 'text')}
-        renderItem={(item) => <PostCard post={item} onEdit={() => setEditing(item)} />}
+        renderItem={(item) => (
+          <PostCard post={item} onEdit={() => setEditing(item)} />
+        )}
         empty={{
           icon: 'chatbubbles-outline',
           title: 'No posts yet',
           message: `Type @ to mention ${t.anAlter}. To sign, put a dash and your name on a line of their own.`,
-          action: { label: 'Write the first post', onPress: () => composer.current?.focus() },
+          action: {
+            label: 'Write the first post',
+            onPress: () => composer.current?.focus(),
+          },
         }}
       />
       <View className="px-3 py-2">
@@ -60,8 +66,16 @@ export function Board({ groupId }: { groupId: string | null }) {
           }
         />
       </View>
-      {editing && <EditPostSheet post={editing} onClose={() => setEditing(undefined)} />}
-      {isAsking && <PollSheet groupId={groupId} onSaved={showNewest} onClose={() => setAsking(false)} />}
+      {editing && (
+        <EditPostSheet post={editing} onClose={() => setEditing(undefined)} />
+      )}
+      {isAsking && (
+        <PollSheet
+          groupId={groupId}
+          onSaved={showNewest}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

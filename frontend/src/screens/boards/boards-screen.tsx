@@ -5,6 +5,7 @@ import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
 import { Select } from '@/components/select';
 import { listGroups } from '@/db/functions/group';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useRead } from '@/hooks/use-read';
 import { go } from '@/navigation/navigate';
 import { useTerms } from '@/stores/settings';
@@ -19,17 +20,22 @@ const MAX_BOARD_CHIPS = 4;
 
 export function BoardsScreen({ groupId: firstGroupId }: { groupId?: string }) {
   const t = useTerms();
+  const isCramped = useIsCramped();
   const [view, setView] = useState('posts');
   const [chosenId, choose] = useState(firstGroupId ?? null);
   const { data: groups } = useRead(listGroups);
   // The posts of a deleted group are on the system's board.
-  const groupId = groups?.some(({ id }) => id === chosenId) === false ? null : chosenId;
+  const groupId =
+    groups?.some(({ id }) => id === chosenId) === false ? null : chosenId;
   const boards = {
     label: 'Board',
     hideLabel: true,
     value: groupId,
     onChange: choose,
-    options: [{ value: null, label: t.System }, ...(groups ?? []).map(({ id, name }) => ({ value: id, label: name }))],
+    options: [
+      { value: null, label: t.System },
+      ...(groups ?? []).map(({ id, name }) => ({ value: id, label: name })),
+    ],
   };
 
   return (
@@ -38,20 +44,43 @@ export function BoardsScreen({ groupId: firstGroupId }: { groupId?: string }) {
       title="Boards"
       actions={
         <>
-          <IconButton icon="at" label="Mentions" onPress={() => go('Mentions')} />
-          <IconButton icon="easel-outline" label="Meetings" onPress={() => go('Meetings')} />
+          <IconButton
+            icon="at"
+            label="Mentions"
+            onPress={() => go('Mentions')}
+          />
+          <IconButton
+            icon="easel-outline"
+            label="Meetings"
+            onPress={() => go('Meetings')}
+          />
         </>
       }
       top={
-        <>
-          <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
-          {view === 'posts' &&
-            boards.options.length > 1 &&
-            (boards.options.length > MAX_BOARD_CHIPS ? <Select {...boards} /> : <ChoiceChips scroll {...boards} />)}
-        </>
+        !isCramped && (
+          <>
+            <Segmented
+              label="View"
+              options={VIEWS}
+              value={view}
+              onChange={setView}
+            />
+            {view === 'posts' &&
+              boards.options.length > 1 &&
+              (boards.options.length > MAX_BOARD_CHIPS ? (
+                <Select {...boards} />
+              ) : (
+                <ChoiceChips scroll {...boards} />
+              ))}
+          </>
+        )
       }
     >
-      {view === 'posts' ? <Board key={groupId} groupId={groupId} /> : <ChannelList />}
+      {view === 'posts' ? (
+        <Board key={groupId} groupId={groupId} />
+      ) : (
+        <ChannelList />
+      )}
     </Screen>
   );
 }

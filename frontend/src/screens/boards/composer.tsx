@@ -33,7 +33,15 @@ type Props = {
 };
 
 /** The one place where posts and chat messages are written. */
-export function Composer({ ref, draftKey, label, sendLabel, editing, onSend, idleAction }: Props) {
+export function Composer({
+  ref,
+  draftKey,
+  label,
+  sendLabel,
+  editing,
+  onSend,
+  idleAction,
+}: Props) {
   const { color, fontSize } = useTextStyle();
   const [chosenId, choose] = useChosenAlter();
   const [isPicking, setPicking] = useState(false);
@@ -41,14 +49,20 @@ export function Composer({ ref, draftKey, label, sendLabel, editing, onSend, idl
   const [draft, setDraft, clearDraft] = useDraft(
     draftKey,
     editing
-      ? { text: toEditable(editing.body, mentionDirectory()), authorId: editing.authorAlterId }
+      ? {
+          text: toEditable(editing.body, mentionDirectory()),
+          authorId: editing.authorAlterId,
+        }
       : { text: '', authorId: chosenId },
   );
-  const setText = (text: string) => (text || editing ? setDraft({ ...draft, text }) : clearDraft());
+  const setText = (text: string) =>
+    text || editing ? setDraft({ ...draft, text }) : clearDraft();
   const { input, suggestions } = useNameCompletion(draft.text, setText);
   useImperativeHandle(ref, () => ({ focus: () => input.ref.current?.focus() }));
 
-  const parsed = draft.text ? parseMessage(draft.text, mentionDirectory()) : undefined;
+  const parsed = draft.text
+    ? parseMessage(draft.text, mentionDirectory())
+    : undefined;
   const authorAlterId = parsed?.signedBy ?? draft.authorId;
 
   function pickAuthor(authorId: string | null) {
@@ -57,9 +71,13 @@ export function Composer({ ref, draftKey, label, sendLabel, editing, onSend, idl
   }
 
   async function send() {
-    if (!parsed || !(await onSend({ id: editing?.id, body: parsed.body, authorAlterId }))) return;
- clearDraft();
- askToNotifyOf(parsed.mentions);
+    if (
+      !parsed ||
+      !(await onSend({ id: editing?.id, body: parsed.body, authorAlterId }))
+    )
+      return;
+    clearDraft();
+    askToNotifyOf(parsed.mentions);
   }
 
   return (
@@ -99,7 +117,12 @@ export function Composer({ ref, draftKey, label, sendLabel, editing, onSend, idl
         )}
       </View>
       {isPicking && (
-        <AlterPicker title="Author" noneLabel={UNSIGNED} onPick={pickAuthor} onClose={() => setPicking(false)} />
+        <AlterPicker
+          title="Author"
+          noneLabel={UNSIGNED}
+          onPick={pickAuthor}
+          onClose={() => setPicking(false)}
+        />
       )}
     </View>
   );

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Card, Section } from '@/components/card';
 import { Loaded } from '@/components/loaded';
 import { LinkRow } from '@/components/row';
@@ -16,12 +17,13 @@ export function LatestPostsCard() {
           {(posts) => (
             <>
               {posts.map((post) => (
-                <MessagePreview
-                  key={post.id}
-                  message={post}
-                  place={post.groupName}
-                  onPress={() => go('Post', { id: post.id })}
-                />
+                <View key={post.id} className="border-b-2 border-background">
+                  <MessagePreview
+                    message={post}
+                    place={post.groupName}
+                    onPress={() => go('Post', { id: post.id })}
+                  />
+                </View>
               ))}
               <LinkRow
                 icon="chatbubbles-outline"

@@ -17,7 +17,13 @@ type MenuProps = {
   more?: MenuItems;
 };
 
-export function MessageMenu({ noun, message, onEdit, onDelete, more = [] }: MenuProps) {
+export function MessageMenu({
+  noun,
+  message,
+  onEdit,
+  onDelete,
+  more = [],
+}: MenuProps) {
   const { authorAlterId, body } = message;
   async function copy() {
     if (await setStringAsync(plainMessage(body))) showToast('Copied');
@@ -25,12 +31,21 @@ export function MessageMenu({ noun, message, onEdit, onDelete, more = [] }: Menu
   return (
     <MenuButton
       key={message.id}
-      title={authorAlterId ? `${alterNameOf(authorAlterId)}’s ${noun}` : `Unsigned ${noun}`}
+      title={
+        authorAlterId
+          ? `${alterNameOf(authorAlterId)}’s ${noun}`
+          : `Unsigned ${noun}`
+      }
       items={[
         { label: 'Edit', icon: 'create-outline', onPress: onEdit },
         ...more,
         { label: 'Copy text', icon: 'copy-outline', onPress: copy },
-        { label: 'Delete', icon: 'trash-outline', destructive: true, onPress: onDelete },
+        {
+          label: 'Delete',
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: onDelete,
+        },
       ]}
     />
   );
@@ -43,7 +58,12 @@ type SheetProps = {
   onClose: () => void;
 };
 
-export function EditMessageSheet({ noun, message, onSave, onClose }: SheetProps) {
+export function EditMessageSheet({
+  noun,
+  message,
+  onSave,
+  onClose,
+}: SheetProps) {
   async function save(edited: MessageInput) {
     const saved = await onSave(edited);
     if (saved) onClose();
@@ -51,7 +71,13 @@ export function EditMessageSheet({ noun, message, onSave, onClose }: SheetProps)
   }
   return (
     <Sheet title={`Edit ${noun}`} onClose={onClose}>
-      <Composer draftKey={`${noun}:${message.id}`} label="Text" sendLabel="Save" editing={message} onSend={save} />
+      <Composer
+        draftKey={`${noun}:${message.id}`}
+        label="Text"
+        sendLabel="Save"
+        editing={message}
+        onSend={save}
+      />
     </Sheet>
   );
 }

@@ -17,7 +17,9 @@ export function MessagePreview({ message, place, lines = 2, onPress }: Props) {
     <Touchable onPress={onPress} className="gap-1.5 px-4 py-3">
       <Byline
         alterId={message.authorAlterId}
-        detail={[place, formatMoment(message.createdAt)].filter(Boolean).join(' · ')}
+        detail={[place, formatMoment(message.createdAt)]
+          .filter(Boolean)
+          .join(' · ')}
       />
       <MessageText body={message.body} numberOfLines={lines} />
     </Touchable>

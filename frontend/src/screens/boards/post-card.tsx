@@ -21,13 +21,20 @@ export function PostCard({ post, onEdit, onDeleted }: Props) {
   const hasClosed = poll !== null && isClosed(poll, now());
 
   async function remove() {
-    if (await write(deletePost, { id }, { done: 'Post deleted', undoable: true })) onDeleted?.();
+    if (
+      await write(deletePost, { id }, { done: 'Post deleted', undoable: true })
+    )
+      onDeleted?.();
   }
 
   return (
     <Card role="article">
       <View className="-my-2 -mr-3 flex-row items-center">
-        <Byline alterId={post.authorAlterId} detail={formatMoment(post.createdAt)} avatarSize={28} />
+        <Byline
+          alterId={post.authorAlterId}
+          detail={formatMoment(post.createdAt)}
+          avatarSize={28}
+        />
         <MessageMenu
           noun="post"
           message={post}
@@ -37,7 +44,8 @@ export function PostCard({ post, onEdit, onDeleted }: Props) {
             poll && {
               label: hasClosed ? 'Reopen the poll' : 'Close the poll',
               icon: hasClosed ? 'lock-open-outline' : 'lock-closed-outline',
-              onPress: () => write(setPollOpen, { postId: id, isOpen: hasClosed }),
+              onPress: () =>
+                write(setPollOpen, { postId: id, isOpen: hasClosed }),
             },
           ]}
         />
@@ -56,14 +64,22 @@ export function PostCard({ post, onEdit, onDeleted }: Props) {
   );
 }
 
-export function EditPostSheet({ post, onClose }: { post: BoardPost; onClose: () => void }) {
+export function EditPostSheet({
+  post,
+  onClose,
+}: {
+  post: BoardPost;
+  onClose: () => void;
+}) {
   return post.poll ? (
     <PollSheet groupId={post.groupId} post={post} onClose={onClose} />
   ) : (
     <EditMessageSheet
       noun="post"
       message={post}
-      onSave={(message) => write(savePost, { ...message, groupId: post.groupId })}
+      onSave={(message) =>
+        write(savePost, { ...message, groupId: post.groupId })
+      }
       onClose={onClose}
     />
   );

@@ -15,13 +15,21 @@ export function PostScreen({ id }: { id: string }) {
       <Loaded query={useRead(readPost, { id })}>
         {(post) => (
           <>
-            <PostCard post={post} onEdit={() => setEditing(true)} onDeleted={goBack} />
+            <PostCard
+              post={post}
+              onEdit={() => setEditing(true)}
+              onDeleted={goBack}
+            />
             <Button
               variant="plain"
               label="Open its board"
-              onPress={() => replaceWith('Boards', { groupId: post.groupId ?? undefined })}
+              onPress={() =>
+                replaceWith('Boards', { groupId: post.groupId ?? undefined })
+              }
             />
-            {isEditing && <EditPostSheet post={post} onClose={() => setEditing(false)} />}
+            {isEditing && (
+              <EditPostSheet post={post} onClose={() => setEditing(false)} />
+            )}
           </>
         )}
       </Loaded>

@@ -16,7 +16,14 @@ export function EditEntryScreen({ id }: { id: string }) {
   const initial = useMemo(() => {
     if (!entry) return draft;
     const { title, tags, authorAlterId, createdAt } = entry;
-    return { id, title, tags, authorAlterId, createdAt, body: toEditableRichText(entry.body, mentionDirectory()) };
+    return {
+      id,
+      title,
+      tags,
+      authorAlterId,
+      createdAt,
+      body: toEditableRichText(entry.body, mentionDirectory()),
+    };
   }, [id, entry, draft]);
 
   if (initial) return <EntryEditor initial={initial} isNew={entry === null} />;

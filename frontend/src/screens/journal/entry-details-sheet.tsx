@@ -11,12 +11,18 @@ import { useRead } from '@/hooks/use-read';
 const MAX_OFFERED_TAGS = 12;
 
 type Details = { tags: string[]; createdAt: number };
-type Props = { details: Details; onChange: (changes: Partial<Details>) => void; onClose: () => void };
+type Props = {
+  details: Details;
+  onChange: (changes: Partial<Details>) => void;
+  onClose: () => void;
+};
 
 export function EntryDetailsSheet({ details, onChange, onClose }: Props) {
   const { data: known = [] } = useRead(listJournalTags);
   const [typed, setTyped] = useState(details.tags.join(', '));
-  const offered = known.filter((tag) => !details.tags.includes(tag)).slice(0, MAX_OFFERED_TAGS);
+  const offered = known
+    .filter((tag) => !details.tags.includes(tag))
+    .slice(0, MAX_OFFERED_TAGS);
 
   function type(text: string) {
     setTyped(text);
@@ -24,16 +30,36 @@ export function EntryDetailsSheet({ details, onChange, onClose }: Props) {
   }
 
   return (
-    <Sheet title="Tags and date" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
-      <TextField label="Tags" hint="Put commas between them." autoCapitalize="none" value={typed} onChange={type} />
+    <Sheet
+      title="Tags and date"
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
+      <TextField
+        label="Tags"
+        hint="Put commas between them."
+        autoCapitalize="none"
+        value={typed}
+        onChange={type}
+      />
       {offered.length > 0 && (
         <ChipRow>
           {offered.map((tag) => (
-            <Chip key={tag} icon="add" label={tag} onPress={() => type([...details.tags, tag].join(', '))} />
+            <Chip
+              key={tag}
+              icon="add"
+              label={tag}
+              onPress={() => type([...details.tags, tag].join(', '))}
+            />
           ))}
         </ChipRow>
       )}
-      <DateField label="Written" mode="datetime" value={details.createdAt} onChange={(createdAt) => onChange({ createdAt })} />
+      <DateField
+        label="Written"
+        mode="datetime"
+        value={details.createdAt}
+        onChange={(createdAt) => onChange({ createdAt })}
+      />
     </Sheet>
   );
 }

@@ -13,6 +13,7 @@ import { parseRichText } from '@/domain/mentions/rich-text';
 import { isBlankRichText } from '@/domain/rich-text/summary';
 import { formatMoment } from '@/domain/time';
 import { useDraft } from '@/hooks/use-draft';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { goBack } from '@/navigation/navigate';
 import { alterNameOf } from '@/stores/alters';
 import { discardDraft } from '@/stores/drafts';
@@ -22,12 +23,22 @@ import { EntryDetailsSheet } from './entry-details-sheet';
 import { entryDraftKey, saveTypedEntry } from './save-entry';
 
 /** Kept whole, so that a switch changes neither who began an entry nor when. */
-export type EntryDraft = Pick<JournalEntry, 'id' | 'title' | 'body' | 'tags' | 'authorAlterId' | 'createdAt'>;
+export type EntryDraft = Pick<
+  JournalEntry,
+  'id' | 'title' | 'body' | 'tags' | 'authorAlterId' | 'createdAt'
+>;
 
-export function EntryEditor({ initial, isNew }: { initial: EntryDraft; isNew: boolean }) {
+export function EntryEditor({
+  initial,
+  isNew,
+}: {
+  initial: EntryDraft;
+  isNew: boolean;
+}) {
   const draftKey = entryDraftKey(initial.id);
   const [draft, setDraft] = useDraft(draftKey, initial);
   const [sheet, setSheet] = useState<'author' | 'details'>();
+  const isCramped = useIsCramped();
   const closeSheet = () => setSheet(undefined);
   const body = useDeferredValue(draft.body);
   const parsed = useMemo(() => parseRichText(body, mentionDirectory()), [body]);
@@ -37,7 +48,8 @@ export function EntryEditor({ initial, isNew }: { initial: EntryDraft; isNew: bo
   function change(changes: Partial<EntryDraft>) {
     const next = { ...draft, ...changes };
     setDraft(next);
-    if (!next.title.trim() && isBlankRichText(next.body)) discardDraft(draftKey);
+    if (!next.title.trim() && isBlankRichText(next.body))
+      discardDraft(draftKey);
   }
 
   function leave() {
@@ -51,29 +63,65 @@ export function EntryEditor({ initial, isNew }: { initial: EntryDraft; isNew: bo
 
   const discardLabel = isNew ? 'Discard draft' : 'Discard changes';
   async function discard() {
-    const question = { title: `${discardLabel}?`, message: 'This cannot be undone.' };
-    if (await confirm({ ...question, action: 'Discard', destructive: true })) leave();
+    const question = {
+      title: `${discardLabel}?`,
+      message: 'This cannot be undone.',
+    };
+    if (await confirm({ ...question, action: 'Discard', destructive: true }))
+      leave();
   }
 
   return (
     <Screen
       fill
       title={isNew ? 'New entry' : 'Edit entry'}
-      actions={<IconButton icon="checkmark" tone="on-accent" label="Save" onPress={save} className="bg-accent" />}
-      menu={[{ label: discardLabel, icon: 'trash-outline', destructive: true, onPress: discard }]}
+      actions={
+        <IconButton
+          icon="checkmark"
+          tone="on-accent"
+          label="Save"
+          onPress={save}
+          className="bg-accent"
+        />
+      }
+      menu={[
+        {
+          label: discardLabel,
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: discard,
+        },
+      ]}
     >
       <View className="flex-1 gap-2 px-3 pb-3 pt-1">
-        <TextField hideLabel label="Title" placeholder="Title" value={draft.title} onChange={(title) => change({ title })} />
-        <ChipRow scroll>
-          <Chip icon="person-outline" label={author} aria-label={`Author: ${author}`} onPress={() => setSheet('author')} />
-          <Chip
-            icon="pricetag-outline"
-            label={draft.tags.join(', ') || 'Tags'}
-            aria-label={`Tags: ${draft.tags.join(', ') || 'none'}`}
-            onPress={() => setSheet('details')}
-          />
-          <Chip icon="time-outline" label={formatMoment(draft.createdAt)} onPress={() => setSheet('details')} />
-        </ChipRow>
+        <TextField
+          hideLabel
+          label="Title"
+          placeholder="Title"
+          value={draft.title}
+          onChange={(title) => change({ title })}
+        />
+        {!isCramped && (
+          <ChipRow scroll>
+            <Chip
+              icon="person-outline"
+              label={author}
+              aria-label={`Author: ${author}`}
+              onPress={() => setSheet('author')}
+            />
+            <Chip
+              icon="pricetag-outline"
+              label={draft.tags.join(', ') || 'Tags'}
+              aria-label={`Tags: ${draft.tags.join(', ') || 'none'}`}
+              onPress={() => setSheet('details')}
+            />
+            <Chip
+              icon="time-outline"
+              label={formatMoment(draft.createdAt)}
+              onPress={() => setSheet('details')}
+            />
+          </ChipRow>
+        )}
         <RichTextField
           fill
           suggestsNames
@@ -85,9 +133,20 @@ export function EntryEditor({ initial, isNew }: { initial: EntryDraft; isNew: bo
         <ParseNote parsed={parsed} />
       </View>
       {sheet === 'author' && (
-        <AlterPicker title="Author" noneLabel={UNSIGNED} onPick={(authorAlterId) => change({ authorAlterId })} onClose={closeSheet} />
+        <AlterPicker
+          title="Author"
+          noneLabel={UNSIGNED}
+          onPick={(authorAlterId) => change({ authorAlterId })}
+          onClose={closeSheet}
+        />
       )}
-      {sheet === 'details' && <EntryDetailsSheet details={draft} onChange={change} onClose={closeSheet} />}
+      {sheet === 'details' && (
+        <EntryDetailsSheet
+          details={draft}
+          onChange={change}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 }

@@ -7,7 +7,11 @@ import { Loaded } from '@/components/loaded';
 import { RichTextView } from '@/components/rich-text/rich-text-view';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { deleteJournalEntry, listJournalDrafts, readJournalEntry } from '@/db/functions/journal';
+import {
+  deleteJournalEntry,
+  listJournalDrafts,
+  readJournalEntry,
+} from '@/db/functions/journal';
 import { now } from '@/domain/clock';
 import { newId } from '@/domain/id';
 import { EMPTY_RICH_TEXT } from '@/domain/rich-text/document';
@@ -35,29 +39,71 @@ function NewEntry({ title = '', authorAlterId }: Props) {
 
 function SavedEntry({ id }: { id: string }) {
   const query = useRead(readJournalEntry, { id });
-  const hasDraft = useRead(listJournalDrafts).data?.some((draft) => draft.id === id);
+  const hasDraft = useRead(listJournalDrafts).data?.some(
+    (draft) => draft.id === id,
+  );
 
   async function remove() {
-    if (await write(deleteJournalEntry, { id }, { done: 'Entry deleted', undoable: true })) goBack();
+    if (
+      await write(
+        deleteJournalEntry,
+        { id },
+        { done: 'Entry deleted', undoable: true },
+      )
+    )
+      goBack();
   }
 
   return (
     <Screen
       title="Entry"
-      actions={query.data && <IconButton icon="create-outline" label="Edit" onPress={() => go('EditJournalEntry', { id })} />}
-      menu={query.data ? [{ label: 'Delete', icon: 'trash-outline', destructive: true, onPress: remove }] : undefined}
+      actions={
+        query.data && (
+          <IconButton
+            icon="create-outline"
+            label="Edit"
+            onPress={() => go('EditJournalEntry', { id })}
+          />
+        )
+      }
+      menu={
+        query.data
+          ? [
+              {
+                label: 'Delete',
+                icon: 'trash-outline',
+                destructive: true,
+                onPress: remove,
+              },
+            ]
+          : undefined
+      }
     >
-      {hasDraft && <Banner icon="create-outline" message="There are unsaved changes. Edit the entry to see them." />}
+      {hasDraft && (
+        <Banner
+          icon="create-outline"
+          message="There are unsaved changes. Edit the entry to see them."
+        />
+      )}
       <Loaded query={query}>
         {(entry) => (
           <>
             <View className="gap-2">
               {entry.title ? (
-                <Text selectable role="heading" aria-level={2} variant="display">
+                <Text
+                  selectable
+                  role="heading"
+                  aria-level={2}
+                  variant="display"
+                >
                   {entry.title}
                 </Text>
               ) : null}
-              <Byline alterId={entry.authorAlterId} detail={formatMoment(entry.createdAt)} avatarSize={28} />
+              <Byline
+                alterId={entry.authorAlterId}
+                detail={formatMoment(entry.createdAt)}
+                avatarSize={28}
+              />
               <TagLine tags={entry.tags} />
             </View>
             <RichTextView value={entry.body} />

@@ -7,7 +7,8 @@ import { PromptsScreen } from './prompts-screen';
 export type JournalRoutes = {
   Journal: undefined;
   /** Shows an entry or, with no id, starts one. */
-  JournalEntry: { id?: string; title?: string; authorAlterId?: string } | undefined;
+  JournalEntry:
+    { id?: string; title?: string; authorAlterId?: string } | undefined;
   /** Changes an entry, or goes on with a draft. */
   EditJournalEntry: { id: string };
   Prompts: undefined;

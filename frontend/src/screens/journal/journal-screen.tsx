@@ -10,7 +10,12 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { SearchField } from '@/components/text-field';
 import { Touchable } from '@/components/touchable';
-import { listJournal, listJournalDrafts, listJournalTags, type JournalSummary } from '@/db/functions/journal';
+import {
+  listJournal,
+  listJournalDrafts,
+  listJournalTags,
+  type JournalSummary,
+} from '@/db/functions/journal';
 import { formatMoment } from '@/domain/time';
 import { usePages, useRead } from '@/hooks/use-read';
 import { go } from '@/navigation/navigate';
@@ -19,16 +24,32 @@ import { TagLine } from './tag-line';
 /** Search finds the rest. */
 const MAX_TAG_CHIPS = 20;
 
-function EntryRow({ id, authorAlterId, createdAt, title, excerpt, tags }: JournalSummary) {
+function EntryRow({
+  id,
+  authorAlterId,
+  createdAt,
+  title,
+  excerpt,
+  tags,
+}: JournalSummary) {
   return (
-    <Touchable onPress={() => go('JournalEntry', { id })} className="gap-1.5 rounded-2xl bg-surface px-4 py-3">
+    <Touchable
+      onPress={() => go('JournalEntry', { id })}
+      className="gap-1.5 rounded-2xl bg-surface px-4 py-3"
+    >
       <Byline alterId={authorAlterId} detail={formatMoment(createdAt)} />
       {title ? (
         <Text variant="heading" numberOfLines={2}>
           {title}
         </Text>
       ) : null}
-      {excerpt ? <MessageText body={excerpt} numberOfLines={2} tone={title ? 'muted' : 'ink'} /> : null}
+      {excerpt ? (
+        <MessageText
+          body={excerpt}
+          numberOfLines={2}
+          tone={title ? 'muted' : 'ink'}
+        />
+      ) : null}
       <TagLine tags={tags} numberOfLines={1} />
     </Touchable>
   );
@@ -55,7 +76,11 @@ function Drafts() {
 export function JournalScreen() {
   const [query, setQuery] = useState('');
   const [chosenTag, setTag] = useState<string | null>(null);
-  const entries = usePages(listJournal, { query, tag: chosenTag }, { keepPrevious: true });
+  const entries = usePages(
+    listJournal,
+    { query, tag: chosenTag },
+    { keepPrevious: true },
+  );
   const { data: allTags = [] } = useRead(listJournalTags);
   const tags = new Set(allTags.slice(0, MAX_TAG_CHIPS));
   if (chosenTag) tags.add(chosenTag);
@@ -71,15 +96,30 @@ export function JournalScreen() {
     <Screen
       fill
       title="Journal"
-      actions={<IconButton icon="help-circle-outline" label="Prompts" onPress={() => go('Prompts')} />}
+      actions={
+        <IconButton
+          icon="help-circle-outline"
+          label="Prompts"
+          onPress={() => go('Prompts')}
+        />
+      }
       fab={{ label: 'New entry', onPress: start }}
       top={
         <>
-          <SearchField label="Search the journal" value={query} onChange={setQuery} />
+          <SearchField
+            label="Search the journal"
+            value={query}
+            onChange={setQuery}
+          />
           {tags.size > 0 && (
             <ChipRow scroll>
               {[...tags].map((tag) => (
-                <Chip key={tag} label={tag} selected={tag === chosenTag} onPress={() => setTag(tag === chosenTag ? null : tag)} />
+                <Chip
+                  key={tag}
+                  label={tag}
+                  selected={tag === chosenTag}
+                  onPress={() => setTag(tag === chosenTag ? null : tag)}
+                />
               ))}
             </ChipRow>
           )}
@@ -92,7 +132,11 @@ export function JournalScreen() {
         renderItem={(entry) => <EntryRow {...entry} />}
         empty={
           isFiltered
-            ? { icon: 'search', title: 'No entries match', action: { label: 'Show all entries', onPress: showAll } }
+            ? {
+                icon: 'search',
+                title: 'No entries match',
+                action: { label: 'Show all entries', onPress: showAll },
+              }
             : {
                 icon: 'book-outline',
                 title: 'No entries yet',

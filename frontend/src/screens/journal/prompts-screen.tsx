@@ -24,8 +24,17 @@ type AnswerProps = {
   onSaved: () => void;
 };
 
-function Answer({ draftKey, question, tag, author: [chosenId, choose], onSaved }: AnswerProps) {
-  const [draft, setDraft, clearDraft] = useDraft(draftKey, { text: '', authorAlterId: chosenId });
+function Answer({
+  draftKey,
+  question,
+  tag,
+  author: [chosenId, choose],
+  onSaved,
+}: AnswerProps) {
+  const [draft, setDraft, clearDraft] = useDraft(draftKey, {
+    text: '',
+    authorAlterId: chosenId,
+  });
 
   function pickAuthor(authorAlterId: string | null) {
     choose(authorAlterId);
@@ -34,7 +43,15 @@ function Answer({ draftKey, question, tag, author: [chosenId, choose], onSaved }
 
   async function save() {
     const body = richTextFromPlain(draft.text.trim());
-    if (!(await saveTypedEntry({ title: question, body, tags: [tag], authorAlterId: draft.authorAlterId }))) return;
+    if (
+      !(await saveTypedEntry({
+        title: question,
+        body,
+        tags: [tag],
+        authorAlterId: draft.authorAlterId,
+      }))
+    )
+      return;
     clearDraft();
     onSaved();
   }
@@ -45,10 +62,21 @@ function Answer({ draftKey, question, tag, author: [chosenId, choose], onSaved }
         label="Your answer"
         numberOfLines={5}
         value={draft.text}
-        onChange={(text) => (text ? setDraft({ ...draft, text }) : clearDraft())}
+        onChange={(text) =>
+          text ? setDraft({ ...draft, text }) : clearDraft()
+        }
       />
-      <AlterField label="Answered by" noneLabel={UNSIGNED} value={draft.authorAlterId} onChange={pickAuthor} />
-      <Button label="Save to the journal" disabled={!draft.text.trim()} onPress={save} />
+      <AlterField
+        label="Answered by"
+        noneLabel={UNSIGNED}
+        value={draft.authorAlterId}
+        onChange={pickAuthor}
+      />
+      <Button
+        label="Save to the journal"
+        disabled={!draft.text.trim()}
+        onPress={save}
+      />
     </>
   );
 }
@@ -57,16 +85,32 @@ export function PromptsScreen() {
   const t = useTerms();
   const author = useChosenAlter();
   // Kept, so that a half-written answer is found again.
-  const [place, setPlace] = useDraft('prompts', { deckId: DECKS[0].id, cards: {} as Record<string, number> });
+  const [place, setPlace] = useDraft('prompts', {
+    deckId: DECKS[0].id,
+    cards: {} as Record<string, number>,
+  });
   const deck = DECKS.find(({ id }) => id === place.deckId) ?? DECKS[0];
   const size = deck.questions.length;
   const card = (place.cards[deck.id] ?? 0) % size;
   const question = fillTerms(deck.questions[card] ?? '', t);
   const draftKey = `prompt:${deck.id}:${card}`;
-  const move = (by: number) => setPlace({ ...place, cards: { ...place.cards, [deck.id]: (card + by + size) % size } });
+  const move = (by: number) =>
+    setPlace({
+      ...place,
+      cards: { ...place.cards, [deck.id]: (card + by + size) % size },
+    });
 
   return (
-    <Screen title="Prompts" actions={<IconButton icon="book-outline" label="Journal" onPress={() => go('Journal')} />}>
+    <Screen
+      title="Prompts"
+      actions={
+        <IconButton
+          icon="book-outline"
+          label="Journal"
+          onPress={() => go('Journal')}
+        />
+      }
+    >
       <View className="gap-2">
         <Segmented
           label="Deck"
@@ -80,19 +124,39 @@ export function PromptsScreen() {
       </View>
       <Card>
         <View className="min-h-24 justify-center" aria-live="polite">
-          <Text role="heading" aria-level={2} variant="title" className="text-center">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="title"
+            className="text-center"
+          >
             {question}
           </Text>
         </View>
         <View className="-m-2 flex-row items-center justify-between">
-          <IconButton icon="chevron-back" label="Previous question" onPress={() => move(-1)} />
+          <IconButton
+            icon="chevron-back"
+            label="Previous question"
+            onPress={() => move(-1)}
+          />
           <Text variant="caption" tone="muted">
             {card + 1} of {size}
           </Text>
-          <IconButton icon="chevron-forward" label="Next question" onPress={() => move(1)} />
+          <IconButton
+            icon="chevron-forward"
+            label="Next question"
+            onPress={() => move(1)}
+          />
         </View>
       </Card>
-      <Answer key={draftKey} draftKey={draftKey} question={question} tag={deck.name} author={author} onSaved={() => move(1)} />
+      <Answer
+        key={draftKey}
+        draftKey={draftKey}
+        question={question}
+        tag={deck.name}
+        author={author}
+        onSaved={() => move(1)}
+      />
     </Screen>
   );
 }

@@ -7,16 +7,37 @@ import { createExtensions } from './extensions';
 
 const attrs = fc.dictionary(
   fc.constantFrom('level', 'start', 'assetId', 'href', 'src'),
-  fc.oneof(fc.integer(), fc.constantFrom('https://example.org', 'javascript:alert(1)', null)),
+  fc.oneof(
+    fc.integer(),
+    fc.constantFrom('https://example.org', 'javascript:alert(1)', null),
+  ),
 );
-const mark = fc.record({ type: fc.constantFrom('bold', 'code', 'link', 'spoiler', 'underline'), attrs });
+const mark = fc.record({
+  type: fc.constantFrom('bold', 'code', 'link', 'spoiler', 'underline'),
+  attrs,
+});
 const { node } = fc.letrec<{ node: RichNode }>((tie) => ({
   node: fc.oneof(
     { maxDepth: 4 },
-    fc.record({ type: fc.constant('text'), text: fc.string(), marks: fc.array(mark, { maxLength: 3 }) }),
-    fc.record({ type: fc.constantFrom('image', 'hardBreak', 'horizontalRule'), attrs }),
     fc.record({
-      type: fc.constantFrom('paragraph', 'heading', 'bulletList', 'orderedList', 'listItem', 'blockquote', 'table'),
+      type: fc.constant('text'),
+      text: fc.string(),
+      marks: fc.array(mark, { maxLength: 3 }),
+    }),
+    fc.record({
+      type: fc.constantFrom('image', 'hardBreak', 'horizontalRule'),
+      attrs,
+    }),
+    fc.record({
+      type: fc.constantFrom(
+        'paragraph',
+        'heading',
+        'bulletList',
+        'orderedList',
+        'listItem',
+        'blockquote',
+        'table',
+      ),
       attrs,
       content: fc.array(tie('node'), { maxLength: 3 }),
     }),
@@ -25,7 +46,8 @@ const { node } = fc.letrec<{ node: RichNode }>((tie) => ({
 
 it('the editor accepts any normalised document, which keeps every word and no script link', () => {
   const schema = getSchema(createExtensions(async () => undefined));
-  const words = (document: RichNode) => richTextToPlain(document).replace(/\n/g, '');
+  const words = (document: RichNode) =>
+    richTextToPlain(document).replace(/\n/g, '');
   fc.assert(
     fc.property(fc.array(node, { maxLength: 4 }), (content) => {
       const stored = { type: 'doc' as const, content };

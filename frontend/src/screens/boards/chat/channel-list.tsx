@@ -22,7 +22,9 @@ function ChannelRow({ id, name, description, last }: ListedChannel) {
             {name}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {last ? `${formatDay(last.createdAt)} · ${plainMessage(last.body)}` : description || 'No messages yet'}
+            {last
+              ? `${formatDay(last.createdAt)} · ${plainMessage(last.body)}`
+              : description || 'No messages yet'}
           </Text>
         </>
       }

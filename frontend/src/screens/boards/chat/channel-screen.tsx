@@ -21,7 +21,15 @@ export function ChannelScreen({ id }: { id: string }) {
       action: 'Delete',
       destructive: true,
     });
-    if (isSure && (await write(deleteChannel, { id }, { done: 'Channel deleted', undoable: true }))) goBack();
+    if (
+      isSure &&
+      (await write(
+        deleteChannel,
+        { id },
+        { done: 'Channel deleted', undoable: true },
+      ))
+    )
+      goBack();
   }
 
   return (
@@ -31,8 +39,17 @@ export function ChannelScreen({ id }: { id: string }) {
       menu={
         channel
           ? [
-              { label: 'Edit channel', icon: 'create-outline', onPress: () => setEditing(true) },
-              { label: 'Delete channel', icon: 'trash-outline', destructive: true, onPress: remove },
+              {
+                label: 'Edit channel',
+                icon: 'create-outline',
+                onPress: () => setEditing(true),
+              },
+              {
+                label: 'Delete channel',
+                icon: 'trash-outline',
+                destructive: true,
+                onPress: remove,
+              },
             ]
           : undefined
       }
@@ -42,7 +59,9 @@ export function ChannelScreen({ id }: { id: string }) {
       ) : (
         <Loaded query={query}>{() => null}</Loaded>
       )}
-      {isEditing && channel && <ChannelSheet channel={channel} onClose={() => setEditing(false)} />}
+      {isEditing && channel && (
+        <ChannelSheet channel={channel} onClose={() => setEditing(false)} />
+      )}
     </Screen>
   );
 }

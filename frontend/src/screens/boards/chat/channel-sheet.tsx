@@ -9,11 +9,21 @@ import { write } from '@/hooks/write';
 import { go } from '@/navigation/navigate';
 
 /** Edits a channel, or makes one and opens it. */
-export function ChannelSheet({ channel, onClose }: { channel?: Channel; onClose: () => void }) {
-  const { control, submit } = useDraftForm(`channel:${channel?.id ?? ''}`, channelFormSchema, {
-    name: channel?.name ?? '',
-    description: channel?.description ?? '',
-  });
+export function ChannelSheet({
+  channel,
+  onClose,
+}: {
+  channel?: Channel;
+  onClose: () => void;
+}) {
+  const { control, submit } = useDraftForm(
+    `channel:${channel?.id ?? ''}`,
+    channelFormSchema,
+    {
+      name: channel?.name ?? '',
+      description: channel?.description ?? '',
+    },
+  );
   const save = submit(async (values) => {
     const saved = await write(saveChannel, { ...values, id: channel?.id });
     if (saved) onClose();
@@ -26,8 +36,19 @@ export function ChannelSheet({ channel, onClose }: { channel?: Channel; onClose:
       onClose={onClose}
       footer={<Button label="Save" onPress={save} />}
     >
-      <FormField control={control} name="name" label="Name" autoFocus={!channel} onSubmitEditing={save} />
-      <FormField control={control} name="description" label="What it is for" multiline />
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus={!channel}
+        onSubmitEditing={save}
+      />
+      <FormField
+        control={control}
+        name="description"
+        label="What it is for"
+        multiline
+      />
     </Sheet>
   );
 }

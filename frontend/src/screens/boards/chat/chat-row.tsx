@@ -7,13 +7,23 @@ import { formatMoment } from '@/domain/time';
 import { write } from '@/hooks/write';
 import { MessageMenu } from '../message-actions';
 
-export function ChatRow({ message, onEdit }: { message: ChatMessage; onEdit: () => void }) {
+export function ChatRow({
+  message,
+  onEdit,
+}: {
+  message: ChatMessage;
+  onEdit: () => void;
+}) {
   const { id, authorAlterId, createdAt, body } = message;
   return (
     <View role="article" className="-mr-3 flex-row items-start">
       <AuthorAvatar alterId={authorAlterId} size={36} />
       <View className="ml-2 shrink gap-0.5 rounded-2xl rounded-tl-md bg-surface px-3 py-2">
-        <Byline alterId={authorAlterId} detail={formatMoment(createdAt)} avatarSize={0} />
+        <Byline
+          alterId={authorAlterId}
+          detail={formatMoment(createdAt)}
+          avatarSize={0}
+        />
         <MessageText body={body} />
       </View>
       <View className="ml-auto">
@@ -21,7 +31,13 @@ export function ChatRow({ message, onEdit }: { message: ChatMessage; onEdit: () 
           noun="message"
           message={message}
           onEdit={onEdit}
-          onDelete={() => write(deleteChatMessage, { id }, { done: 'Message deleted', undoable: true })}
+          onDelete={() =>
+            write(
+              deleteChatMessage,
+              { id },
+              { done: 'Message deleted', undoable: true },
+            )
+          }
         />
       </View>
     </View>

@@ -15,16 +15,26 @@ const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
 const PADDING = { paddingHorizontal: 12, paddingTop: 4 };
 
 /** A channel's messages, oldest at the top, with the composer under them. */
-export function Conversation({ channelId, description }: { channelId: string; description?: string }) {
+export function Conversation({
+  channelId,
+  description,
+}: {
+  channelId: string;
+  description?: string;
+}) {
   const { items, error, loadMore } = usePages(listChatMessages, { channelId });
   const oldestFirst = useMemo(() => items && [...items].reverse(), [items]);
   const list = useRef<FlashListRef<ChatMessage>>(null);
   const composer = useRef<ComposerHandle>(null);
   const [editing, setEditing] = useState<ChatMessage>();
-  const save = (message: MessageInput) => write(saveChatMessage, { ...message, channelId });
+  const save = (message: MessageInput) =>
+    write(saveChatMessage, { ...message, channelId });
 
   const newestId = items?.[0]?.id;
-  useEffect(() => void list.current?.scrollToEnd({ animated: false }), [newestId]);
+  useEffect(
+    () => void list.current?.scrollToEnd({ animated: false }),
+    [newestId],
+  );
 
   return (
     <>
@@ -37,18 +47,36 @@ export function Conversation({ channelId, description }: { channelId: string; de
         onStartReached={loadMore}
         maintainVisibleContentPosition={newestId ? FROM_THE_BOTTOM : undefined}
         contentContainerStyle={PADDING}
-        renderItem={(message) => <ChatRow message={message} onEdit={() => setEditing(message)} />}
+        renderItem={(message) => (
+          <ChatRow message={message} onEdit={() => setEditing(message)} />
+        )}
         empty={{
           icon: 'chatbubble-ellipses-outline',
           title: 'No messages yet',
           message: description,
-          action: { label: 'Say something', onPress: () => composer.current?.focus() },
+          action: {
+            label: 'Say something',
+            onPress: () => composer.current?.focus(),
+          },
         }}
       />
       <View className="px-3 py-2">
-        <Composer ref={composer} draftKey={`chat:${channelId}`} label="Message" sendLabel="Send" onSend={save} />
+        <Composer
+          ref={composer}
+          draftKey={`chat:${channelId}`}
+          label="Message"
+          sendLabel="Send"
+          onSend={save}
+        />
       </View>
-      {editing && <EditMessageSheet noun="message" message={editing} onSave={save} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <EditMessageSheet
+          noun="message"
+          message={editing}
+          onSave={save}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -17,31 +17,60 @@ export function MeetingScreen({ id }: { id: string }) {
   const query = useRead(readMeeting, { id });
   const meeting = query.data;
   const draftKey = `meeting:${id}`;
-  const [isEditing, setEditing] = useState(() => draftOf(draftKey) !== undefined);
+  const [isEditing, setEditing] = useState(
+    () => draftOf(draftKey) !== undefined,
+  );
 
   const remove: MenuItem = {
     label: 'Delete meeting',
     icon: 'trash-outline',
     destructive: true,
     async onPress() {
-      if (!(await write(deleteMeeting, { id }, { done: 'Meeting deleted', undoable: true }))) return;
+      if (
+        !(await write(
+          deleteMeeting,
+          { id },
+          { done: 'Meeting deleted', undoable: true },
+        ))
+      )
+        return;
       discardDraft(draftKey);
       goBack();
     },
   };
 
   if (meeting && (isEditing || !meeting.minutes)) {
-    return <MeetingGuide meeting={meeting} draftKey={draftKey} remove={remove} onDone={() => setEditing(false)} />;
+    return (
+      <MeetingGuide
+        meeting={meeting}
+        draftKey={draftKey}
+        remove={remove}
+        onDone={() => setEditing(false)}
+      />
+    );
   }
   return (
     <Screen
       title="Minutes"
-      menu={meeting ? [{ label: 'Edit', icon: 'create-outline', onPress: () => setEditing(true) }, remove] : undefined}
+      menu={
+        meeting
+          ? [
+              {
+                label: 'Edit',
+                icon: 'create-outline',
+                onPress: () => setEditing(true),
+              },
+              remove,
+            ]
+          : undefined
+      }
     >
       <Loaded query={query}>
         {({ attendeeIds, minutes }) => (
           <>
-            {attendeeIds.length > 0 && <AlterChips alterIds={attendeeIds} max={12} />}
+            {attendeeIds.length > 0 && (
+              <AlterChips alterIds={attendeeIds} max={12} />
+            )}
             <Card>
               <RichTextView value={minutes} />
             </Card>

@@ -4,7 +4,11 @@ import { List } from '@/components/list';
 import { LinkRow } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { listMeetings, startMeeting, type MeetingSummary } from '@/db/functions/meeting';
+import {
+  listMeetings,
+  startMeeting,
+  type MeetingSummary,
+} from '@/db/functions/meeting';
 import { isBlankTopic, topicTitle } from '@/domain/minutes';
 import { formatMoment } from '@/domain/time';
 import { usePages } from '@/hooks/use-read';
@@ -12,8 +16,16 @@ import { write } from '@/hooks/write';
 import { go } from '@/navigation/navigate';
 import { alterIdsInFront } from '@/stores/front';
 
-function MeetingRow({ id, date, agenda, attendeeIds, isFinished }: MeetingSummary) {
-  const topics = agenda.topics.filter((topic) => !isBlankTopic(topic)).map(topicTitle);
+function MeetingRow({
+  id,
+  date,
+  agenda,
+  attendeeIds,
+  isFinished,
+}: MeetingSummary) {
+  const topics = agenda.topics
+    .filter((topic) => !isBlankTopic(topic))
+    .map(topicTitle);
   return (
     <LinkRow
       card
@@ -43,14 +55,19 @@ async function start() {
 
 export function MeetingsScreen() {
   return (
-    <Screen fill title="Meetings" fab={{ label: 'New meeting', onPress: start }}>
+    <Screen
+      fill
+      title="Meetings"
+      fab={{ label: 'New meeting', onPress: start }}
+    >
       <List
         {...usePages(listMeetings, {})}
         renderItem={(meeting) => <MeetingRow {...meeting} />}
         empty={{
           icon: 'easel-outline',
           title: 'No meetings yet',
-          message: 'Go through who is here, what to talk about and what you decide. The minutes go on the board.',
+          message:
+            'Go through who is here, what to talk about and what you decide. The minutes go on the board.',
           action: { label: 'Start a meeting', onPress: start },
         }}
       />

@@ -6,10 +6,21 @@ import { EmptyState } from '@/components/empty-state';
 import { Field } from '@/components/field';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
-import { BLANK_TOPIC, isBlankTopic, topicTitle, type Topic } from '@/domain/minutes';
+import {
+  BLANK_TOPIC,
+  isBlankTopic,
+  topicTitle,
+  type Topic,
+} from '@/domain/minutes';
 import { confirm } from '@/stores/overlays';
 
-const IDEAS = ['How everyone is', 'What happened lately', 'The week ahead', 'What anyone needs', 'Something to enjoy'];
+const IDEAS = [
+  'How everyone is',
+  'What happened lately',
+  'The week ahead',
+  'What anyone needs',
+  'Something to enjoy',
+];
 
 type Props = { topics: Topic[]; onChange: (topics: Topic[]) => void };
 
@@ -17,7 +28,9 @@ const changed = (topics: Topic[], index: number, changes: Partial<Topic>) =>
   topics.map((topic, at) => (at === index ? { ...topic, ...changes } : topic));
 
 export function TopicFields({ topics, onChange }: Props) {
-  const ideas = IDEAS.filter((idea) => !topics.some(({ title }) => title === idea));
+  const ideas = IDEAS.filter(
+    (idea) => !topics.some(({ title }) => title === idea),
+  );
 
   async function remove(topic: Topic, index: number) {
     const isSure =
@@ -40,13 +53,25 @@ export function TopicFields({ topics, onChange }: Props) {
               <TextField
                 label={`Topic ${index + 1}`}
                 value={topic.title}
-                onChange={(title) => onChange(changed(topics, index, { title }))}
+                onChange={(title) =>
+                  onChange(changed(topics, index, { title }))
+                }
               />
             </View>
-            <IconButton icon="close" tone="muted" label={`Remove topic ${index + 1}`} onPress={() => remove(topic, index)} />
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={`Remove topic ${index + 1}`}
+              onPress={() => remove(topic, index)}
+            />
           </View>
         ))}
-        <Button variant="plain" icon="add" label="Add a topic" onPress={() => onChange([...topics, BLANK_TOPIC])} />
+        <Button
+          variant="plain"
+          icon="add"
+          label="Add a topic"
+          onPress={() => onChange([...topics, BLANK_TOPIC])}
+        />
       </View>
       {ideas.length > 0 && (
         <Field label="Ideas">
@@ -56,7 +81,12 @@ export function TopicFields({ topics, onChange }: Props) {
                 key={title}
                 icon="add"
                 label={title}
-                onPress={() => onChange([...topics.filter((topic) => !isBlankTopic(topic)), { ...BLANK_TOPIC, title }])}
+                onPress={() =>
+                  onChange([
+                    ...topics.filter((topic) => !isBlankTopic(topic)),
+                    { ...BLANK_TOPIC, title },
+                  ])
+                }
               />
             ))}
           </ChipRow>
@@ -72,7 +102,10 @@ export function DecisionFields({ topics, onChange }: Props) {
       <EmptyState
         icon="list-outline"
         title="No topics"
-        action={{ label: 'Just talk', onPress: () => onChange([{ ...BLANK_TOPIC, title: 'Open talk' }]) }}
+        action={{
+          label: 'Just talk',
+          onPress: () => onChange([{ ...BLANK_TOPIC, title: 'Open talk' }]),
+        }}
       />
     );
   }
@@ -83,13 +116,20 @@ export function DecisionFields({ topics, onChange }: Props) {
           <Text role="heading" aria-level={3} variant="heading">
             {topicTitle(topic)}
           </Text>
-          <TextField multiline label="Notes" value={topic.notes} onChange={(notes) => onChange(changed(topics, index, { notes }))} />
+          <TextField
+            multiline
+            label="Notes"
+            value={topic.notes}
+            onChange={(notes) => onChange(changed(topics, index, { notes }))}
+          />
           <TextField
             multiline
             numberOfLines={2}
             label="Decision"
             value={topic.decision}
-            onChange={(decision) => onChange(changed(topics, index, { decision }))}
+            onChange={(decision) =>
+              onChange(changed(topics, index, { decision }))
+            }
           />
         </Card>
       ),

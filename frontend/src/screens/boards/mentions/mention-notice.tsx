@@ -1,7 +1,10 @@
 import { useShallow } from 'zustand/react/shallow';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { clearMentionAlerts, countMentionAlerts } from '@/db/functions/mention-alert';
+import {
+  clearMentionAlerts,
+  countMentionAlerts,
+} from '@/db/functions/mention-alert';
 import { countOf } from '@/domain/text';
 import { useRead } from '@/hooks/use-read';
 import { write } from '@/hooks/write';
@@ -12,7 +15,11 @@ import { alterIdsInFront, frontStore } from '@/stores/front';
 /** The mention alert inside the app. It stays until it is read, whatever became of the notification. */
 export function MentionNotice() {
   const alterIds = frontStore(useShallow(alterIdsInFront));
-  const { data } = useRead(countMentionAlerts, { alterIds, isRaised: true }, { enabled: alterIds.length > 0 });
+  const { data } = useRead(
+    countMentionAlerts,
+    { alterIds, isRaised: true },
+    { enabled: alterIds.length > 0 },
+  );
   return data?.map(({ alterId, count }) => {
     const clear = () => write(clearMentionAlerts, { alterId });
     return (
@@ -21,7 +28,12 @@ export function MentionNotice() {
         icon="at"
         message={`${alterNameOf(alterId)}, you have ${countOf(count, 'new mention')}.`}
       >
-        <Button variant="plain" label="Dismiss" aria-label="Dismiss mentions" onPress={clear} />
+        <Button
+          variant="plain"
+          label="Dismiss"
+          aria-label="Dismiss mentions"
+          onPress={clear}
+        />
         <Button
           variant="plain"
           label="Read"

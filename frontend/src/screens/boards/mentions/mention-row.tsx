@@ -11,5 +11,12 @@ const PLACES = {
 /** A mention that opens where it was written, as a row for a flush card. */
 export function MentionRow({ mention }: { mention: Mention }) {
   const [place, route] = PLACES[mention.kind];
-  return <MessagePreview message={mention} place={place} lines={8} onPress={() => go(route, { id: mention.targetId })} />;
+  return (
+    <MessagePreview
+      message={mention}
+      place={place}
+      lines={8}
+      onPress={() => go(route, { id: mention.targetId })}
+    />
+  );
 }

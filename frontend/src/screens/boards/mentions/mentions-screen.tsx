@@ -17,7 +17,15 @@ export function MentionsScreen({ alterId: firstId }: { alterId?: string }) {
     <Screen
       fill
       title="Mentions"
-      top={<AlterField hideLabel label="Mentions of" noneLabel="Anyone" value={alterId} onChange={setAlterId} />}
+      top={
+        <AlterField
+          hideLabel
+          label="Mentions of"
+          noneLabel="Anyone"
+          value={alterId}
+          onChange={setAlterId}
+        />
+      }
     >
       <List
         {...usePages(listMentions, { alterId })}

@@ -1,4 +1,7 @@
-import { countMentionAlerts, raiseMentionAlerts } from '@/db/functions/mention-alert';
+import {
+  countMentionAlerts,
+  raiseMentionAlerts,
+} from '@/db/functions/mention-alert';
 import { now } from '@/domain/clock';
 import { countOf } from '@/domain/text';
 import { readOnce } from '@/hooks/use-read';
@@ -10,7 +13,10 @@ import { showError } from '@/stores/overlays';
 
 async function alertArrivals(alterIds: string[]) {
   // Most changes of front have no alert waiting, and should cost no transaction.
-  const waiting = await readOnce(countMentionAlerts, { alterIds, isRaised: false });
+  const waiting = await readOnce(countMentionAlerts, {
+    alterIds,
+    isRaised: false,
+  });
   if (waiting.length === 0) return;
   const raised = await write(raiseMentionAlerts, { alterIds });
   for (const { alterId, count } of raised?.result ?? []) {
@@ -28,5 +34,7 @@ async function alertArrivals(alterIds: string[]) {
 export const startMentionAlerts = (): (() => void) =>
   onFrontChange(({ arrived }) => {
     if (arrived.length === 0) return;
-    alertArrivals(arrived).catch((error) => showError(error, 'A mention could not be announced.'));
+    alertArrivals(arrived).catch((error) =>
+      showError(error, 'A mention could not be announced.'),
+    );
   });

@@ -25,12 +25,20 @@ type Options = z.infer<typeof pollFormSchema>['options'];
 
 const NEW_OPTION = { label: '', from: null };
 
-type OptionsProps = { value: Options; onChange: (value: Options) => void; error?: string };
+type OptionsProps = {
+  value: Options;
+  onChange: (value: Options) => void;
+  error?: string;
+};
 
 function OptionsField({ value, onChange, error }: OptionsProps) {
   const isEditing = value.some(({ from }) => from !== null);
   return (
-    <Field label="Options" error={error} hint={isEditing ? 'Removing an option removes its votes.' : undefined}>
+    <Field
+      label="Options"
+      error={error}
+      hint={isEditing ? 'Removing an option removes its votes.' : undefined}
+    >
       {value.map((option, index) => (
         <View key={index} className="flex-row items-center">
           <View className="flex-1">
@@ -39,7 +47,13 @@ function OptionsField({ value, onChange, error }: OptionsProps) {
               label={`Option ${index + 1}`}
               placeholder={`Option ${index + 1}`}
               value={option.label}
-              onChange={(label) => onChange(value.map((other) => (other === option ? { ...option, label } : other)))}
+              onChange={(label) =>
+                onChange(
+                  value.map((other) =>
+                    other === option ? { ...option, label } : other,
+                  ),
+                )
+              }
             />
           </View>
           {value.length > POLL_OPTIONS.min && (
@@ -47,33 +61,58 @@ function OptionsField({ value, onChange, error }: OptionsProps) {
               icon="close"
               tone="muted"
               label={`Remove option ${index + 1}`}
-              onPress={() => onChange(value.filter((other) => other !== option))}
+              onPress={() =>
+                onChange(value.filter((other) => other !== option))
+              }
             />
           )}
         </View>
       ))}
       {value.length < POLL_OPTIONS.max && (
-        <Button variant="plain" icon="add" label="Add an option" onPress={() => onChange([...value, { ...NEW_OPTION }])} />
+        <Button
+          variant="plain"
+          icon="add"
+          label="Add an option"
+          onPress={() => onChange([...value, { ...NEW_OPTION }])}
+        />
       )}
     </Field>
   );
 }
 
-type Props = { groupId: string | null; post?: BoardPost; onSaved?: () => void; onClose: () => void };
+type Props = {
+  groupId: string | null;
+  post?: BoardPost;
+  onSaved?: () => void;
+  onClose: () => void;
+};
 
 export function PollSheet({ groupId, post, onSaved, onClose }: Props) {
-  const { control, submit } = useDraftForm(`poll:${post?.id ?? groupId ?? ''}`, pollFormSchema, {
-    question: post ? toEditable(post.body, mentionDirectory()) : '',
-    authorAlterId: post ? post.authorAlterId : primaryAlterId(),
-    options: post?.poll?.options.map((label, from) => ({ label, from })) ?? [{ ...NEW_OPTION }, { ...NEW_OPTION }],
-    closesAt: post?.poll?.closesAt ?? null,
-  });
+  const { control, submit } = useDraftForm(
+    `poll:${post?.id ?? groupId ?? ''}`,
+    pollFormSchema,
+    {
+      question: post ? toEditable(post.body, mentionDirectory()) : '',
+      authorAlterId: post ? post.authorAlterId : primaryAlterId(),
+      options: post?.poll?.options.map((label, from) => ({ label, from })) ?? [
+        { ...NEW_OPTION },
+        { ...NEW_OPTION },
+      ],
+      closesAt: post?.poll?.closesAt ?? null,
+    },
+  );
 
   const save = submit(async ({ question, authorAlterId, ...poll }) => {
     const { body, signedBy } = parseMessage(question, mentionDirectory());
     const saved = await write(
       savePoll,
-      { ...poll, id: post?.id, groupId, body, authorAlterId: signedBy ?? authorAlterId },
+      {
+        ...poll,
+        id: post?.id,
+        groupId,
+        body,
+        authorAlterId: signedBy ?? authorAlterId,
+      },
       post && { done: 'Poll changed', undoable: true },
     );
     if (saved) {
@@ -90,13 +129,17 @@ export function PollSheet({ groupId, post, onSaved, onClose }: Props) {
       footer={<Button label={post ? 'Save' : 'Post the poll'} onPress={save} />}
     >
       <FormField control={control} name="question">
-        {(field) => <MentionField label="Question" numberOfLines={2} {...field} />}
+        {(field) => (
+          <MentionField label="Question" numberOfLines={2} {...field} />
+        )}
       </FormField>
       <FormField control={control} name="options">
         {(field) => <OptionsField {...field} />}
       </FormField>
       <FormField control={control} name="authorAlterId">
-        {(field) => <AlterField label="Asked by" noneLabel={UNSIGNED} {...field} />}
+        {(field) => (
+          <AlterField label="Asked by" noneLabel={UNSIGNED} {...field} />
+        )}
       </FormField>
       <FormField control={control} name="closesAt">
         {({ value, onChange }) => (
@@ -107,7 +150,14 @@ export function PollSheet({ groupId, post, onSaved, onClose }: Props) {
               value={value !== null}
               onChange={(isOn) => onChange(isOn ? now() + 7 * DAY : null)}
             />
-            {value !== null && <DateField label="Closes" mode="datetime" value={value} onChange={onChange} />}
+            {value !== null && (
+              <DateField
+                label="Closes"
+                mode="datetime"
+                value={value}
+                onChange={onChange}
+              />
+            )}
           </>
         )}
       </FormField>
