@@ -19,14 +19,14 @@ export const BUILT_IN_STATES = [
   {
     id: 'blurry',
     name: 'Blurry',
-    color: '#78909c',
+    color: '#546e7a',
     description: 'Blended, or hard to tell apart',
     icon: 'cloud',
   },
   {
     id: UNSURE_STATE_ID,
     name: 'Unsure',
-    color: '#a1887f',
+    color: '#86675c',
     description: 'You can say who it was later',
     icon: 'help',
   },

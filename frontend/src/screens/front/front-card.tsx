@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Chip, ChipRow } from '@/components/chip';
+import { ChipRow } from '@/components/chip';
 import { FronterAvatar, FronterChip, FronterName } from '@/components/fronter-chip';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
@@ -12,6 +12,7 @@ import { go } from '@/navigation/navigate';
 import { frontStore } from '@/stores/front';
 import { useTerms } from '@/stores/settings';
 import { QuickSwitch } from './home/quick-switch';
+import { SmallButton } from './small-button';
 import { useTint } from './use-tint';
 import { formatRecent, joinFacts, remarksOf, roleOf } from './words';
 
@@ -65,13 +66,14 @@ function CurrentFront() {
   const unshown = others.length - MAX_CHIPS;
   return (
     <View role="region" aria-label={`${t.Fronting} now`} className="gap-3 rounded-3xl p-4" style={useTint(lead)}>
-      <Text role="heading" aria-level={2} variant="label" tone="muted" bold>
-        {lead ? `${t.Fronting} now` : 'Right now'}
-      </Text>
+      <View className="-mr-2 -mt-2 flex-row flex-wrap items-center justify-between gap-x-2">
+<Text role="heading" aria-level={2} variant="label" tone="muted" bold>{lead ? `${t.Fronting} now` : 'Right now'}</Text>
+<SmallButton icon="add" label={lead ? 'Add or change' : 'Say who is here'} className="max-w-full" onPress={openPanel} />
+</View>
       <Touchable onPress={openPanel} className="flex-row items-center gap-4">
         {lead ? <Lead session={lead} time={time} isShared={others.length > 0} /> : <Nobody />}
       </Touchable>
-      <ChipRow>
+      {others.length > 0 && (<ChipRow>
         {others.slice(0, MAX_CHIPS).map((session) => (
           <FronterChip
             key={fronterId(session)}
@@ -80,14 +82,7 @@ function CurrentFront() {
             onPress={openPanel}
           />
         ))}
-        {unshown > 0 && <Chip label={`${unshown} more`} className="border-0 bg-background" onPress={openPanel} />}
-        <Chip
-          icon="add"
-          label={lead ? 'Add or change' : 'Say who is here'}
-          className="self-center border-0 bg-background"
-          onPress={openPanel}
-        />
-      </ChipRow>
+        {unshown > 0 && <SmallButton label={`${unshown} more`} onPress={openPanel} />}</ChipRow>)}
     </View>
   );
 }

@@ -56,7 +56,7 @@ function StayActions({ stay, onClose }: Closable & { stay: StoredStay }) {
               <LinkRow
                 key={span.id}
                 icon={index === 0 ? 'log-in-outline' : 'ellipse-outline'}
-                title={`${index === 0 ? 'Began' : 'Changed'} ${formatMoment(span.startAt)}`}
+                title={`${index === 0 ? 'Began' : 'Changed'}: ${formatMoment(span.startAt)}`}
                 subtitle={joinFacts(roleOf(span), ...remarksOf(span))}
                 onPress={() => setSwitchAt(span.startAt)}
               />
@@ -65,7 +65,7 @@ function StayActions({ stay, onClose }: Closable & { stay: StoredStay }) {
           {endAt !== null && (
             <LinkRow
               icon="log-out-outline"
-              title={`Ended ${formatMoment(endAt)}`}
+              title={`Ended: ${formatMoment(endAt)}`}
               onPress={() => setSwitchAt(endAt)}
             />
           )}

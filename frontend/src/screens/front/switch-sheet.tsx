@@ -115,9 +115,9 @@ function SwitchForm({
       onClose={onClose}
       footer={<Button label="Save" onPress={saveThen()} />}
     >
-      <Card className="flex-row items-center">
+      <Card className="flex-row">
         <Side label="Before" sessions={before} />
-        <Icon name="arrow-forward" tone="muted" />
+        <View className="self-center"><Icon name="arrow-forward" tone="muted" /></View>
         <Side label="After" sessions={after} />
       </Card>
       <FormField control={control} name="to">

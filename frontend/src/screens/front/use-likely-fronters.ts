@@ -6,26 +6,26 @@ import { create } from 'zustand';
 import { listLikelyFronters } from '@/db/functions/front-habits';
 import type { Fronter } from '@/domain/front/spans';
 import { readOnce } from '@/hooks/use-read';
-import { showError } from '@/stores/overlays';
+
 
 const likelyStore = create<{ ranked?: Fronter[] }>(() => ({}));
 
 export const forgetLikelyFronters = (): void => likelyStore.setState({}, true);
 
-function rankAgain() {
-  readOnce(listLikelyFronters, undefined).then(
-    (ranked) =>
-      likelyStore.setState((current) => replaceEqualDeep(current, { ranked })),
-    showError,
-  );
+async function rankAgain() {
+let { ranked = [] } = likelyStore.getState();
+try { ranked = await readOnce(listLikelyFronters, undefined); } catch {
+// The app may have locked just as it came back. The old order will do.
+}
+likelyStore.setState((current) => replaceEqualDeep(current, { ranked }));
 }
 
 /** Likeliest first. The order is settled as a screen comes into view, so that nothing moves under a finger. */
 export function useLikelyFronters(): Fronter[] | undefined {
   useFocusEffect(
     useCallback(() => {
-      rankAgain();
-      const subscription = AppState.addEventListener(
+      void rankAgain();
+const subscription = AppState.addEventListener(
         'change',
         (state) => state === 'active' && rankAgain(),
       );

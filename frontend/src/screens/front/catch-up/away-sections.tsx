@@ -27,6 +27,7 @@ import { joinFacts } from '../words';
 
 const FIRST_ROWS = 5;
 const MOST_ROWS = 30;
+const MENTION_ROUTES = { post: 'Post', chat: 'Channel', journal: 'JournalEntry' } as const;
 
 type Props = {
   title: string;
@@ -108,9 +109,7 @@ export function Mentions(input: TimeRange & { alterId: string }) {
       key={mention.id}
       {...mention}
       onPress={() =>
-        mention.kind === 'journal'
-          ? go('JournalEntry', { id: mention.targetId })
-          : go('Boards')
+        go(MENTION_ROUTES[mention.kind], { id: mention.targetId })
       }
     />
   ));
@@ -123,7 +122,7 @@ export function Posts(range: TimeRange) {
     limit: MOST_ROWS,
   });
   const rows = data?.items.map((post) => (
-    <WrittenRow key={post.id} {...post} onPress={() => go('Boards')} />
+    <WrittenRow key={post.id} {...post} onPress={() => go('Post', { id: post.id })} />
   ));
   const title =
     data && data.total > MOST_ROWS

@@ -36,7 +36,7 @@ function Absence({ alterId, arrivedAt, leftAt }: Return) {
       <Text variant="label" tone="muted" className="text-center">
         {leftAt === null
           ? `This is the first time the log has you ${t.fronting}.`
-          : `From ${formatMoment(leftAt)} to ${formatMoment(arrivedAt)}`}
+          : `${formatMoment(leftAt)} – ${formatMoment(arrivedAt)}`}
       </Text>
     </View>
   );

@@ -15,7 +15,7 @@ import { useTheme } from '@/styles/theme';
 import type { Act } from '../use-act';
 import { useTint } from '../use-tint';
 import { COCONSCIOUS, joinFacts, remarksOf } from '../words';
-import { SmallButton } from './small-button';
+import { SmallButton } from '../small-button';
 
 const GAP = 8;
 const MARGIN = 16;

@@ -1,11 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { AlterSearchBar } from '@/components/alter/alter-search-bar';
 import { Button, IconButton } from '@/components/button';
 import { List } from '@/components/list';
 import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
+import { Text } from '@/components/text';
+import { MINUTE } from '@/domain/clock';
 import { useAlterSearch } from '@/hooks/use-alter-search';
 import { go } from '@/navigation/navigate';
 import { silenceFrontToasts } from '@/stores/front-undo';
@@ -18,6 +20,9 @@ import { PickRow } from './pick-row';
 import { usePicks, type PickKind } from './use-picks';
 import { WhenBar, type When } from './when-bar';
 
+/** A past time lapses, since whoever picks the phone up next may not know that one was set. */
+const WHEN_LASTS_MS = 5 * MINUTE;
+
 export function PanelScreen() {
   const t = useTerms();
   const search = useAlterSearch();
@@ -28,6 +33,12 @@ export function PanelScreen() {
   const picks = usePicks(kind, search);
   // A toast would land on the list, under a finger that is about to tap.
   useFocusEffect(silenceFrontToasts);
+
+useEffect(() => {
+if (!when) return;
+const timer = setTimeout(() => setWhen(undefined), WHEN_LASTS_MS);
+return () => clearTimeout(timer);
+}, [when]);
 
   const typedName = search.query.trim();
   const someoneNew = { label: 'Someone new', onPress: () => setSheet({ type: 'presence', name: typedName }) };
@@ -56,10 +67,9 @@ export function PanelScreen() {
             <AlterSearchBar search={search} />
           </View>
           <IconButton icon="person-add-outline" tone="accent-ink" className="mt-0.5" {...someoneNew} />
-        </View>
-      )}
-    </View>
-  );
+        </View>)}
+<Text variant="caption" tone="muted" className="-my-1 text-center">“Join” adds someone. “{t.SwitchVerb} to” replaces everyone.</Text>
+</View>);
 
   return (
     <Screen

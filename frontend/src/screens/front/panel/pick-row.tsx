@@ -10,7 +10,7 @@ import type { Act } from '../use-act';
 import { useLevelOf } from '../use-level';
 import { COCONSCIOUS } from '../words';
 import type { PanelSheet } from './panel-sheets';
-import { SmallButton } from './small-button';
+import { SmallButton } from '../small-button';
 import type { Pick } from './use-picks';
 
 /** With less room than this for the name, the buttons go on a line of their own. */

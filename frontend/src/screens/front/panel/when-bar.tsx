@@ -41,7 +41,7 @@ export function WhenBar({ value, onChange, onPickOther }: Props) {
             onPress={pick}
             className={`min-h-11 min-w-11 grow items-center justify-center rounded-xl border px-1.5 ${isChosen ? 'border-accent bg-accent-soft' : 'border-line'}`}
           >
-            <Text variant="label" tone={isChosen ? 'accent-ink' : 'ink'} className={isChosen ? 'underline' : ''}>
+            <Text variant="label" tone={isChosen ? 'accent-ink' : 'ink'} bold={isChosen}>
               {label}
             </Text>
           </Touchable>
