@@ -1,25 +1,38 @@
-import AxeBuilder from '@axe-core/playwright';
-import { homeFront, onTheDay, radio, seedFront } from './support/front';
+import {
+  expectAccessible,
+  homeFront,
+  onTheDay,
+  radio,
+  seedFront,
+} from './support/front';
 import { button, expect, openScreen, shown, tap, test } from './support/test';
 
-test('history can be filled in, moved, split, reassigned, reopened, deleted and undone', async ({ page }) => {
-  await seedFront(page, onTheDay('18:00'), ['Ash', 'Bee', 'Cy'], [
-    [onTheDay('09:00'), 'Ash'],
-    [onTheDay('11:00'), 'Bee'],
-    [onTheDay('12:00')],
-    [onTheDay('14:00'), 'Ash'],
-    [onTheDay('16:00')],
-  ]);
+test('history can be filled in, moved, split, reassigned, reopened, deleted and undone', async ({
+  page,
+}) => {
+  await seedFront(
+    page,
+    onTheDay('18:00'),
+    ['Ash', 'Bee', 'Cy'],
+    [
+      [onTheDay('09:00'), 'Ash'],
+      [onTheDay('11:00'), 'Bee'],
+      [onTheDay('12:00')],
+      [onTheDay('14:00'), 'Ash'],
+      [onTheDay('16:00')],
+    ],
+  );
   await openScreen(page, 'FrontHistory');
-  const sheet = (name: string) => page.getByRole('dialog', { name, exact: true });
-  const entry = (name: string, times: string) => button(page, new RegExp(`^${name} .*${times}`));
+  const sheet = (name: string) =>
+    page.getByRole('dialog', { name, exact: true });
+  const entry = (name: string, times: string) =>
+    button(page, new RegExp(`^${name} .*${times}`));
   async function choose(label: string, name: string) {
     await tap(page, new RegExp(`^${label}: `));
     await tap(sheet(label), name);
   }
   await expect(entry('Gap of 2 h', '16:00 – now')).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  await expectAccessible(page);
 
   await entry('Gap of 2 h', '12:00 – 14:00').click();
   await choose('Who', 'Cy');
@@ -59,20 +72,31 @@ test('history can be filled in, moved, split, reassigned, reopened, deleted and 
   await expect(button(homeFront(page), /^Bee 5 h/)).toBeVisible();
 });
 
-test('durations are right across a clock change and a change of time zone', async ({ newDevice }) => {
+test('durations are right across a clock change and a change of time zone', async ({
+  newDevice,
+}) => {
   const options = { timezoneId: 'Europe/Berlin' };
   const device = await newDevice(options);
   const page = await device.firstRun();
   // Berlin's clocks skip from 02:00 to 03:00 on this night.
   const currentTime = Date.parse('2028-03-26T06:00+02:00');
-  await seedFront(page, currentTime, ['Ash', 'Bee'], [
-    [onTheDay('10:00', '2025-01-15'), 'Bee'],
-    [onTheDay('11:00', '2025-01-15')],
-    [onTheDay('00:00', '2028-03-26'), 'Ash'],
-  ]);
-  await expect(button(homeFront(page), /^Ash 5 h · since 0?0:00/)).toBeVisible();
+  await seedFront(
+    page,
+    currentTime,
+    ['Ash', 'Bee'],
+    [
+      [onTheDay('10:00', '2025-01-15'), 'Bee'],
+      [onTheDay('11:00', '2025-01-15')],
+      [onTheDay('00:00', '2028-03-26'), 'Ash'],
+    ],
+  );
+  await expect(
+    button(homeFront(page), /^Ash 5 h · since 0?0:00/),
+  ).toBeVisible();
   await openScreen(page, 'FrontHistory');
-  await expect(page.getByRole('group', { name: 'Chart' })).toContainText('Ash5 h');
+  await expect(page.getByRole('group', { name: 'Chart' })).toContainText(
+    'Ash5 h',
+  );
   await tap(page, 'Today: jump to a date');
   await page.getByLabel('Day', { exact: true }).last().fill('2025-01-15');
   await tap(page, 'Go');
@@ -85,5 +109,7 @@ test('durations are right across a clock change and a change of time zone', asyn
   const abroad = await device.launch();
   await abroad.clock.install({ time: currentTime });
   await abroad.goto('/');
-  await expect(button(homeFront(abroad), /^Ash 5 h · since Yesterday, 19:00/)).toBeVisible();
+  await expect(
+    button(homeFront(abroad), /^Ash 5 h · since Yesterday, 19:00/),
+  ).toBeVisible();
 });

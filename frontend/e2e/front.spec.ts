@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Locator } from '@playwright/test';
 import { updateAlter } from '@/db/functions/alter';
 import { addPreset } from '@/db/functions/preset';
@@ -6,16 +5,37 @@ import { saveSettings } from '@/db/functions/setting';
 import { DEFAULT_APPEARANCE } from '@/domain/appearance';
 import { withDatabase } from './support/database';
 import { SMALL_PHONE } from './support/device';
-import { homeFront, onTheDay, radio, seedFront } from './support/front';
-import { button, expect, field, openScreen, shown, tap, test } from './support/test';
+import {
+  expectAccessible,
+  homeFront,
+  onTheDay,
+  radio,
+  seedFront,
+} from './support/front';
+import {
+  button,
+  expect,
+  field,
+  openScreen,
+  shown,
+  tap,
+  test,
+} from './support/test';
 
 const NOON = onTheDay('12:00');
 const NAMES = ['Ash', 'Bee', 'Cy'];
 const ASH_AT_NINE: [number, string] = [onTheDay('09:00'), 'Ash'];
 
-test('each job takes no more taps from Home than promised', async ({ page }) => {
+test('each job takes no more taps from Home than promised', async ({
+  page,
+}) => {
   const crowd = Array.from({ length: 20 }, (_, index) => `Member ${index}`);
-  await seedFront(page, NOON, [...NAMES, ...crowd, 'Zed'], [[onTheDay('07:00'), 'Bee'], ASH_AT_NINE]);
+  await seedFront(
+    page,
+    NOON,
+    [...NAMES, ...crowd, 'Zed'],
+    [[onTheDay('07:00'), 'Bee'], ASH_AT_NINE],
+  );
   const front = homeFront(page);
   const openPanel = button(page, 'Add or change');
 
@@ -47,13 +67,21 @@ test('each job takes no more taps from Home than promised', async ({ page }) => 
   await expect(button(front, /^Zed/)).toBeVisible();
 
   await page.clock.fastForward('02:00:00');
-  await job(3, openPanel, radio(page, '1 hour ago'), button(page, 'Switch to Ash'));
+  await job(
+    3,
+    openPanel,
+    radio(page, '1 hour ago'),
+    button(page, 'Switch to Ash'),
+  );
   await expect(button(front, /^Ash 1 h · since 13:0/)).toBeVisible();
   await job(1, button(page, /^Undo: Switched to Ash/));
   await expect(button(front, /^Zed 2 h/)).toBeVisible();
 });
 
-test('durations count whole stays, and the last primary holds after a restart', async ({ device, page }) => {
+test('durations count whole stays, and the last primary holds after a restart', async ({
+  device,
+  page,
+}) => {
   await seedFront(page, onTheDay('11:00'), NAMES, [ASH_AT_NINE]);
   await tap(page, 'Add or change');
   await button(page, 'Join: Bee').dblclick();
@@ -70,18 +98,32 @@ test('durations count whole stays, and the last primary holds after a restart', 
   await expect(radio(page, 'Primary: Cy')).toBeChecked();
   await button(page, 'End: Ash').dblclick({ delay: 60 });
   await expect(button(page, /^End: /)).toHaveCount(2);
-  await expect(homeFront(await device.restart())).toContainText(/Cy.*Primary.*Bee/);
+  await expect(homeFront(await device.restart())).toContainText(
+    /Cy.*Primary.*Bee/,
+  );
 });
 
-test('undo goes several steps back in the panel, theme included', async ({ page }) => {
+test('undo goes several steps back in the panel, theme included', async ({
+  page,
+}) => {
   const { Bee } = await seedFront(page, NOON, NAMES, [ASH_AT_NINE]);
   await withDatabase(page, async (db) =>
-    updateAlter(db, { id: Bee, uiPresetId: await addPreset(db, { ...DEFAULT_APPEARANCE, name: 'Night', theme: 'dark' }) }),
+    updateAlter(db, {
+      id: Bee,
+      uiPresetId: await addPreset(db, {
+        ...DEFAULT_APPEARANCE,
+        name: 'Night',
+        theme: 'dark',
+      }),
+    }),
   );
   await tap(page, 'Switch to Bee');
-  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(33, 33, 33)');
+  await expect(page.getByRole('main')).toHaveCSS(
+    'background-color',
+    'rgb(33, 33, 33)',
+  );
   await tap(page, 'Add or change');
-  await tap(page, 'Options for Cy');
+  await tap(page, 'Cy');
   await tap(page, 'Join as co-conscious');
   await tap(page, /^Bee .*Status and feelings/);
   await field(page, 'Status').fill('Cooking');
@@ -89,12 +131,18 @@ test('undo goes several steps back in the panel, theme included', async ({ page 
   await expect(button(page, /^Bee .*Cooking/)).toBeVisible();
   await expect(button(page, /^Cy .*Co-conscious/)).toBeVisible();
 
-  for (const step of ['Status changed for Bee', 'Cy joined', 'Switched to Bee']) await tap(page, `Undo: ${step}`);
+  for (const step of ['Status changed for Bee', 'Cy joined', 'Switched to Bee'])
+    await tap(page, `Undo: ${step}`);
   await expect(button(page, /^Ash 3 h/)).toBeVisible();
-  await expect(page.getByRole('main').last()).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  await expect(page.getByRole('main').last()).toHaveCSS(
+    'background-color',
+    'rgb(255, 255, 255)',
+  );
 });
 
-test('states, someone new, line-ups and the details of a switch', async ({ page }) => {
+test('states, someone new, line-ups and the details of a switch', async ({
+  page,
+}) => {
   await seedFront(page, NOON, NAMES, [[onTheDay('09:00'), 'Ash', 'Bee']]);
   await tap(page, 'Add or change');
   await radio(page, 'Line-ups').click();
@@ -131,8 +179,13 @@ test('states, someone new, line-ups and the details of a switch', async ({ page 
   await expect(button(page, /^Triggered switch .* Alarm/)).toBeVisible();
 });
 
-test('at 00:30, 23:00 means yesterday, and the future is refused', async ({ page }) => {
-  await seedFront(page, onTheDay('00:30', '2027-03-11'), NAMES, [ASH_AT_NINE, [onTheDay('23:30'), 'Cy']]);
+test('at 00:30, 23:00 means yesterday, and the future is refused', async ({
+  page,
+}) => {
+  await seedFront(page, onTheDay('00:30', '2027-03-11'), NAMES, [
+    ASH_AT_NINE,
+    [onTheDay('23:30'), 'Cy'],
+  ]);
   await tap(page, 'Add or change');
   await radio(page, 'Other time').click();
   await page.getByLabel('Time', { exact: true }).fill('23:00');
@@ -147,7 +200,9 @@ test('at 00:30, 23:00 means yesterday, and the future is refused', async ({ page
   await expect(page.getByRole('alert')).toContainText('has not happened yet');
 });
 
-test('whoever comes back is caught up, and a long stay is asked about once', async ({ page }) => {
+test('whoever comes back is caught up, and a long stay is asked about once', async ({
+  page,
+}) => {
   await seedFront(page, NOON, NAMES, [[onTheDay('07:00'), 'Bee'], ASH_AT_NINE]);
   await tap(page, 'Add or change');
   await tap(page, 'Leave a note');
@@ -159,8 +214,11 @@ test('whoever comes back is caught up, and a long stay is asked about once', asy
 
   await tap(page, 'Switch to Bee');
   await expect(away).toContainText(/away for 3 h.*The oven is on/);
+  await expectAccessible(page);
   await tap(page, 'Catch up');
-  await expect(page.getByRole('main').last()).toContainText(/The oven is on.*Who was fronting.*Ash3 h/);
+  await expect(page.getByRole('main').last()).toContainText(
+    /The oven is on.*Who was fronting.*Ash3 h/,
+  );
   await tap(page, 'I am caught up');
   await expect(homeFront(page)).toBeVisible();
   await expect(away).toBeHidden();
@@ -173,18 +231,37 @@ test('whoever comes back is caught up, and a long stay is asked about once', asy
   await expect(shown(page, 'Still here?')).toBeHidden();
 });
 
-test('150 co-fronters fit, and every control can be reached on a small phone with the largest text', async ({ newDevice }) => {
+test('150 co-fronters fit, and every control can be reached on a small phone with the largest text', async ({
+  newDevice,
+}) => {
   const page = await (await newDevice({ viewport: SMALL_PHONE })).firstRun();
   const crowd = Array.from({ length: 150 }, (_, index) => `Member ${index}`);
   await seedFront(page, NOON, crowd, [[onTheDay('09:00'), ...crowd]]);
-  await withDatabase(page, (db) => saveSettings(db, { appearance: { ...DEFAULT_APPEARANCE, textScale: 1.6 } }));
+  await withDatabase(page, (db) =>
+    saveSettings(db, { appearance: { ...DEFAULT_APPEARANCE, textScale: 1.6 } }),
+  );
   await tap(page, '142 more');
   await expect(shown(page, 'Here now: 150')).toBeVisible();
 
   const panel = page.getByRole('main').last();
   const controls = [
-    ...['Back', 'Leave a note', 'Options for Front', 'Filters', 'Someone new', 'Nothing to undo'].map((name) => button(panel, name)),
-    ...['Now', '5 minutes ago', '1 hour ago', 'Other time', 'Alters', 'States', 'Line-ups'].map((name) => radio(panel, name)),
+    ...[
+      'Back',
+      'Leave a note',
+      'Options for Front',
+      'Filters',
+      'Someone new',
+      'Nothing to undo',
+    ].map((name) => button(panel, name)),
+    ...[
+      'Now',
+      '5 minutes ago',
+      '1 hour ago',
+      'Other time',
+      'Alters',
+      'States',
+      'Line-ups',
+    ].map((name) => radio(panel, name)),
     panel.getByRole('radio', { name: /^Primary: / }).first(),
     button(panel, /^End: /).first(),
     panel.getByRole('searchbox'),
@@ -196,8 +273,7 @@ test('150 co-fronters fit, and every control can be reached on a small phone wit
     await expect(control).toBeInViewport({ ratio: 0.98 });
     expect((await control.boundingBox()).height).toBeGreaterThanOrEqual(44);
   }
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  await expectAccessible(page);
 
   await panel.getByRole('searchbox').fill('Member 149');
   await tap(panel, 'Switch to Member 149');

@@ -28,6 +28,7 @@ let isSilenced = false;
 /** Holds back these toasts until the result is called, for a screen that shows the last step itself. */
 export function silenceFrontToasts(): () => void {
   isSilenced = true;
+  hideToast();
   return () => {
     isSilenced = false;
   };
@@ -38,15 +39,20 @@ function announce(...toast: Parameters<typeof showToast>) {
   else showToast(...toast);
 }
 
+let isUndoing = false;
+
 export async function undoFrontStep(): Promise<void> {
-  const { steps } = frontUndoStore.getState();
-  const step = steps.at(-1);
-  if (!step) return;
-  frontUndoStore.setState({ steps: steps.slice(0, -1) });
-  if (await write(undoFrontChange, step, { undoable: true }))
-    announce(`Undone: ${step.label}`);
-  // The steps before it were made on what is no longer there.
-  else forgetFrontSteps();
+  const step = frontUndoStore.getState().steps.at(-1);
+  if (!step || isUndoing) return;
+  isUndoing = true;
+  const undone = await write(undoFrontChange, step, { undoable: true });
+  isUndoing = false;
+  // The steps before one that fails were made on what is no longer there.
+  if (!undone) return forgetFrontSteps();
+  frontUndoStore.setState(({ steps }) => ({
+    steps: steps.filter((other) => other !== step),
+  }));
+  announce(`Undone: ${step.label}`);
 }
 
 /** As `write`, for anything that changes sessions or switch logs: it becomes the next step to undo. */
@@ -58,7 +64,11 @@ export async function writeFront<Result extends Outcome, Input>(
   const recorded = await write(change, input, { undoable: true });
   if (recorded?.changes.length) {
     const outcome: Outcome = recorded.result;
-const step = { label, changes: recorded.changes, at: outcome ? outcome.at : undefined };
+    const step = {
+      label,
+      changes: recorded.changes,
+      at: outcome ? outcome.at : undefined,
+    };
     frontUndoStore.setState(({ steps }) => ({
       steps: [...steps, step].slice(-MAX_STEPS),
     }));

@@ -21,7 +21,7 @@ import { alterNameOf } from '@/stores/alters';
 import { frontStore } from '@/stores/front';
 import { useSetting, useTerms } from '@/stores/settings';
 import { NoteQuote } from '../notes/note-quote';
-import { formatRecent, listNames } from '../words';
+import { listNames } from '../words';
 
 const NOTES_ON_HOME = 2;
 
@@ -32,7 +32,8 @@ function WhileYouWereAway({ time }: { time: number }) {
   const back = returns?.find(
     (candidate) =>
       notesFor(candidate, unread).length > 0 ||
-      (isWorthCatchingUp(candidate, time) && caughtUp[candidate.alterId] !== candidate.arrivedAt),
+      (isWorthCatchingUp(candidate, time) &&
+        caughtUp[candidate.alterId] !== candidate.arrivedAt),
   );
   if (!back) return null;
 
@@ -41,8 +42,11 @@ function WhileYouWereAway({ time }: { time: number }) {
   const shown = notes.slice(0, NOTES_ON_HOME);
   const summary = [
     `Hello, ${alterNameOf(alterId)}.`,
-    leftAt !== null && arrivedAt - leftAt >= MINUTE && `You were away for ${formatDuration(arrivedAt - leftAt)}.`,
-    notes.length > 0 && `${countOf(notes.length, 'note is', 'notes are')} waiting.`,
+    leftAt !== null &&
+      arrivedAt - leftAt >= MINUTE &&
+      `You were away for ${formatDuration(arrivedAt - leftAt)}.`,
+    notes.length > 0 &&
+      `${countOf(notes.length, 'note is', 'notes are')} waiting.`,
   ];
   return (
     <Card role="region" aria-label="While you were away">
@@ -57,8 +61,21 @@ function WhileYouWereAway({ time }: { time: number }) {
         <NoteQuote key={note.id} note={note} />
       ))}
       <View className="flex-row flex-wrap justify-end gap-2">
-        <Button variant="plain" label="Got it" onPress={() => write(finishCatchUp, { alterId, noteIds: shown.map(({ id }) => id) })} />
-        <Button variant="tonal" label="Catch up" onPress={() => go('CatchUp', { alterId })} />
+        <Button
+          variant="plain"
+          label="Got it"
+          onPress={() =>
+            write(finishCatchUp, {
+              alterId,
+              noteIds: shown.map(({ id }) => id),
+            })
+          }
+        />
+        <Button
+          variant="tonal"
+          label="Catch up"
+          onPress={() => go('CatchUp', { alterId })}
+        />
       </View>
     </Card>
   );
@@ -70,9 +87,12 @@ function StillHere({ time }: { time: number }) {
   const { lookOf } = useFronters();
   const answeredUpTo = useSetting('stillHereUpTo');
   const unasked = frontStore(({ sessions }) => sessions).filter(
-    ({ since, level }) => level === 'front' && since > answeredUpTo && time - since > LONG_STAY,
+    ({ since, startAt, level }) =>
+      level === 'front' && since > answeredUpTo && time - startAt > LONG_STAY,
   );
-  const { data: unusual = Infinity } = useRead(readUnusualLength, undefined, { enabled: unasked.length > 0 });
+  const { data: unusual = Infinity } = useRead(readUnusualLength, undefined, {
+    enabled: unasked.length > 0,
+  });
   const long = unasked.filter(({ since }) => time - since > unusual);
   if (long.length === 0) return null;
 
@@ -82,7 +102,7 @@ function StillHere({ time }: { time: number }) {
     <Banner
       icon="hourglass-outline"
       title="Still here?"
-      message={`The log has had ${listNames(long.map((session) => lookOf(session).name))} ${t.fronting} since ${formatRecent(since)}.`}
+      message={`${listNames(long.map((session) => lookOf(session).name))} ${long.length > 1 ? 'have' : 'has'} been logged as ${t.fronting} for ${formatDuration(time - since)}.`}
     >
       <Button
         variant="plain"

@@ -16,7 +16,7 @@ import { useTheme } from '@/styles/theme';
 import { UndoButton } from '../undo-button';
 import { useAct, type Act } from '../use-act';
 import { useLevelOf } from '../use-level';
-import { useLikelyFronters } from '../use-likely-fronters';
+import { useFreshLikelyFronters } from '../use-likely-fronters';
 
 const PICKS = 8;
 const TILE = 'items-center gap-1 px-0.5';
@@ -42,7 +42,12 @@ function Tile({ fronter, act }: { fronter: Fronter; act: Act }) {
           </View>
         )}
       </View>
-      <FronterName fronter={fronter} variant="caption" bold={isInFront} className="max-w-full" />
+      <FronterName
+        fronter={fronter}
+        variant="caption"
+        bold={isInFront}
+        className="max-w-full"
+      />
     </Touchable>
   );
 }
@@ -53,10 +58,17 @@ export function QuickSwitch() {
   const act = useAct();
   const alters = useAlters();
   const { states } = useFronters();
-  const ranked = useLikelyFronters();
+  const ranked = useFreshLikelyFronters();
   const tileStyle = useTileStyle();
   const picks = useMemo(
-    () => ranked && quickPicks(alters.filter(({ status }) => status === 'active'), states.map(({ id }) => id), ranked, PICKS),
+    () =>
+      ranked &&
+      quickPicks(
+        alters.filter(({ status }) => status === 'active'),
+        states.map(({ id }) => id),
+        ranked,
+        PICKS,
+      ),
     [alters, ranked, states],
   );
 
@@ -73,9 +85,20 @@ export function QuickSwitch() {
   }
   return (
     <Section title={`${t.SwitchVerb} to`} action={<UndoButton />}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -mt-2" contentContainerClassName="gap-1 px-3">
-        {picks?.map((fronter) => <Tile key={fronterId(fronter)} fronter={fronter} act={act} />)}
-        <Touchable onPress={() => go('FrontPanel')} className={TILE} style={tileStyle}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4 -mt-2"
+        contentContainerClassName="gap-1 px-3"
+      >
+        {picks?.map((fronter) => (
+          <Tile key={fronterId(fronter)} fronter={fronter} act={act} />
+        ))}
+        <Touchable
+          onPress={() => go('FrontPanel')}
+          className={TILE}
+          style={tileStyle}
+        >
           <View className={RING}>
             <View className="h-[54px] w-[54px] items-center justify-center rounded-full bg-raised">
               <Icon name="search" tone="muted" />

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { AlterSearchBar } from '@/components/alter/alter-search-bar';
 import { Button, IconButton } from '@/components/button';
-import { List } from '@/components/list';
+
 import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
 import { Text } from '@/components/text';
@@ -16,7 +16,7 @@ import { useAct } from '../use-act';
 import { FrontStrip } from './front-strip';
 import { LastStep } from './last-step';
 import { PanelSheets, type PanelSheet } from './panel-sheets';
-import { PickRow } from './pick-row';
+import { PickList } from './pick-list';
 import { usePicks, type PickKind } from './use-picks';
 import { WhenBar, type When } from './when-bar';
 
@@ -34,23 +34,43 @@ export function PanelScreen() {
   // A toast would land on the list, under a finger that is about to tap.
   useFocusEffect(silenceFrontToasts);
 
-useEffect(() => {
-if (!when) return;
-const timer = setTimeout(() => setWhen(undefined), WHEN_LASTS_MS);
-return () => clearTimeout(timer);
-}, [when]);
+  useEffect(() => {
+    if (!when) return;
+    const timer = setTimeout(() => setWhen(undefined), WHEN_LASTS_MS);
+    return () => clearTimeout(timer);
+  }, [when]);
 
   const typedName = search.query.trim();
-  const someoneNew = { label: 'Someone new', onPress: () => setSheet({ type: 'presence', name: typedName }) };
-  const newLineUp = { label: 'Save a line-up', onPress: () => setSheet({ type: 'lineUp' }) };
-  const newState = { label: 'Add a state', onPress: () => setSheet({ type: 'state' }) };
-  const create = { alters: someoneNew, states: newState, lineUps: newLineUp }[kind];
+  const someoneNew = {
+    label: 'Someone new',
+    onPress: () => setSheet({ type: 'presence', name: typedName }),
+  };
+  const newLineUp = {
+    label: 'Save a line-up',
+    onPress: () => setSheet({ type: 'lineUp' }),
+  };
+  const newState = {
+    label: 'Add a state',
+    onPress: () => setSheet({ type: 'state' }),
+  };
+  const create = { alters: someoneNew, states: newState, lineUps: newLineUp }[
+    kind
+  ];
 
   const header = (
     <View className="gap-3 pb-2">
       {/* Out of the way during a search, so that the results stay above the keyboard. */}
-      {!(kind === 'alters' && typedName) && <FrontStrip act={act} onOpen={(who) => setSheet({ type: 'fronter', who })} />}
-      <WhenBar value={when} onChange={setWhen} onPickOther={() => setSheet({ type: 'when' })} />
+      {!(kind === 'alters' && typedName) && (
+        <FrontStrip
+          act={act}
+          onOpen={(who) => setSheet({ type: 'fronter', who })}
+        />
+      )}
+      <WhenBar
+        value={when}
+        onChange={setWhen}
+        onPickOther={() => setSheet({ type: 'when' })}
+      />
       <Segmented
         label="Choose from"
         value={kind}
@@ -66,36 +86,92 @@ return () => clearTimeout(timer);
           <View className="flex-1">
             <AlterSearchBar search={search} />
           </View>
-          <IconButton icon="person-add-outline" tone="accent-ink" className="mt-0.5" {...someoneNew} />
-        </View>)}
-<Text variant="caption" tone="muted" className="-my-1 text-center">“Join” adds someone. “{t.SwitchVerb} to” replaces everyone.</Text>
-</View>);
+          <IconButton
+            icon="person-add-outline"
+            tone="accent-ink"
+            className="mt-0.5"
+            {...someoneNew}
+          />
+        </View>
+      )}
+      <Text variant="caption" tone="muted" className="-mt-1 text-center">
+        “Join” adds someone. “{t.SwitchVerb} to” replaces everyone.
+      </Text>
+    </View>
+  );
 
   return (
     <Screen
       fill
       title={t.Front}
-      actions={<IconButton icon="mail-outline" label="Leave a note" onPress={() => setSheet({ type: 'note' })} />}
+      actions={
+        <IconButton
+          icon="mail-outline"
+          label="Leave a note"
+          onPress={() => setSheet({ type: 'note' })}
+        />
+      }
       menu={[
-        { label: `${t.Front} history`, icon: 'calendar-outline', onPress: () => go('FrontHistory') },
-        { label: 'Notes left', icon: 'mail-open-outline', onPress: () => go('FrontNotes') },
-        { label: 'Log a feeling, symptom or trigger', icon: 'pulse-outline', onPress: () => setSheet({ type: 'trackers' }) },
+        {
+          label: `${t.Front} history`,
+          icon: 'calendar-outline',
+          onPress: () => go('FrontHistory'),
+        },
+        {
+          label: 'Notes left',
+          icon: 'mail-open-outline',
+          onPress: () => go('FrontNotes'),
+        },
+        {
+          label: 'Log a feeling, symptom or trigger',
+          icon: 'pulse-outline',
+          onPress: () => setSheet({ type: 'trackers' }),
+        },
       ]}
     >
-      <List
+      <PickList
         {...picks}
         header={header}
-        drawDistance={0}
-        renderItem={(pick) => <PickRow pick={pick} act={act} onOpen={setSheet} />}
-        ListFooterComponent={picks.items?.length ? <Button variant="plain" icon="add" label={kind === 'alters' ? 'Add someone new' : create.label} onPress={create.onPress} /> : null}
+        act={act}
+        onOpen={setSheet}
+        footer={
+          <Button
+            variant="plain"
+            icon="add"
+            label={kind === 'alters' ? 'Add someone new' : create.label}
+            onPress={create.onPress}
+          />
+        }
         empty={
           kind === 'lineUps'
-            ? { icon: 'albums-outline', title: 'No line-ups yet', message: `Save ${t.alters} who often ${t.frontVerb} together, such as a work crew.`, action: newLineUp }
-            : { icon: 'people-outline', title: `No ${t.alters} ${typedName ? 'found' : 'to show'}`, action: { ...someoneNew, label: typedName ? `Add ${typedName} as someone new` : 'Add someone new' } }
+            ? {
+                icon: 'albums-outline',
+                title: 'No line-ups yet',
+                message: `Save ${t.alters} who often ${t.frontVerb} together, such as a work crew.`,
+                action: newLineUp,
+              }
+            : {
+                icon: 'people-outline',
+                title: `No ${t.alters} ${typedName ? 'found' : 'to show'}`,
+                action: {
+                  ...someoneNew,
+                  label: typedName
+                    ? `Add ${typedName} as someone new`
+                    : 'Add someone new',
+                },
+              }
         }
       />
       <LastStep onOpen={(at) => setSheet({ type: 'switch', at })} />
-      {sheet && <PanelSheets sheet={sheet} at={when?.at} act={act} onWhen={(at) => setWhen({ at })} onChange={setSheet} />}
+      {sheet && (
+        <PanelSheets
+          sheet={sheet}
+          at={when?.at}
+          act={act}
+          onWhen={(at) => setWhen({ at })}
+          onChange={setSheet}
+        />
+      )}
     </Screen>
   );
 }

@@ -24,8 +24,13 @@ export const PickRow = memo(function PickRow({ pick, act, onOpen }: Props) {
   const { name, arrivals, isLineUp, sheet } = pick;
   const fronter = isLineUp ? undefined : arrivals[0];
   const level = useLevelOf(fronter);
-  const detail = level ? { front: `${t.Fronting} now`, coconscious: COCONSCIOUS }[level] : pick.detail;
-  const nameStyle = { flexBasis: NAME_WIDTH * useTheme().textScale, flexShrink: 1 };
+  const detail = level
+    ? { front: `${t.Fronting} now`, coconscious: COCONSCIOUS }[level]
+    : pick.detail;
+  const nameStyle = {
+    flexBasis: NAME_WIDTH * useTheme().textScale,
+    flexShrink: 1,
+  };
   const hasNoMembers = isLineUp && arrivals.length === 0;
 
   const identity = (
@@ -38,9 +43,19 @@ export const PickRow = memo(function PickRow({ pick, act, onOpen }: Props) {
         </View>
       )}
       <View className="flex-1">
-        {fronter ? <FronterName fronter={fronter} /> : <Text bold numberOfLines={1}>{name}</Text>}
+        {fronter ? (
+          <FronterName fronter={fronter} />
+        ) : (
+          <Text bold numberOfLines={1}>
+            {name}
+          </Text>
+        )}
         {detail ? (
-          <Text variant="caption" tone={level ? 'accent-ink' : 'muted'} numberOfLines={fronter?.alterId ? 1 : 2}>
+          <Text
+            variant="caption"
+            tone={level ? 'accent-ink' : 'muted'}
+            numberOfLines={fronter?.alterId ? 1 : 2}
+          >
             {detail}
           </Text>
         ) : null}
@@ -51,11 +66,18 @@ export const PickRow = memo(function PickRow({ pick, act, onOpen }: Props) {
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-1.5 rounded-2xl bg-surface p-2">
       {sheet ? (
-        <Touchable aria-label={`Options for ${name}`} onPress={() => onOpen(sheet)} className={NAME_BOX} style={nameStyle}>
+        <Touchable
+          accessibilityHint="Opens more options"
+          onPress={() => onOpen(sheet)}
+          className={NAME_BOX}
+          style={nameStyle}
+        >
           {identity}
         </Touchable>
       ) : (
-        <View className={NAME_BOX} style={nameStyle}>{identity}</View>
+        <View className={NAME_BOX} style={nameStyle}>
+          {identity}
+        </View>
       )}
       <View className="max-w-full flex-row gap-1.5">
         {arrivals.length > 0 && (
