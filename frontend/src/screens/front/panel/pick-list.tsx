@@ -49,7 +49,7 @@ export function PickList({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={PADDING}
       ListHeaderComponent={header}
-      ListFooterComponent={items?.length ? footer : null}
+      ListFooterComponent={items?.length ? footer : undefined}
       ListEmptyComponent={
         <Loaded query={{ data: items, error }}>
           {() => <EmptyState {...empty} />}
