@@ -1,7 +1,17 @@
 import type { Palette } from '@/domain/look/options';
 
-const palette = (background: string, card: string, text: string, accent: string, second: string): Palette => ({
-  background, card, text, accent, second,
+const palette = (
+  background: string,
+  card: string,
+  text: string,
+  accent: string,
+  second: string,
+): Palette => ({
+  background,
+  card,
+  text,
+  accent,
+  second,
 });
 
 export const PALETTES = {

@@ -2,28 +2,61 @@ import type { Divider, Pattern } from '@/domain/look/options';
 import { box, disc, smallHeart, twinkle } from '@/domain/look/paths';
 
 /** A drawing that repeats. It is filled, unless it has a `line` width. */
-export type Tile = { width: number; height: number; d: string; line?: number;
-/** Filled at half strength. */
-faint?: string };
+export type Tile = {
+  width: number;
+  height: number;
+  d: string;
+  line?: number;
+  /** Filled at half strength. */
+  faint?: string;
+};
 
-const square = (side: number, d: string, line?: number): Tile => ({ width: side, height: side, d, line });
+const square = (side: number, d: string, line?: number): Tile => ({
+  width: side,
+  height: side,
+  d,
+  line,
+});
 
 export const PATTERN_TILES: Record<Pattern, Tile> = {
   dots: square(20, disc(5, 5, 2.5) + disc(15, 15, 2.5)),
   grid: square(22, 'M0 11H22M11 0V22', 1),
   stripes: square(28, 'M-7 7L7 -7M0 28L28 0M21 35L35 21', 8),
   lines: square(5, box(0, 0, 5, 1)),
-  gingham: { ...square(36, box(0, 0, 18, 18)), faint: box(18, 0, 18, 18) + box(0, 18, 18, 18) },
+  gingham: {
+    ...square(36, box(0, 0, 18, 18)),
+    faint: box(18, 0, 18, 18) + box(0, 18, 18, 18),
+  },
   diamonds: { width: 32, height: 48, d: 'M16 0L32 24L16 48L0 24Z', line: 1.4 },
-  waves: { width: 40, height: 20, d: 'M-20 10q10 9 20 0t20 0t20 0t20 0', line: 2 },
-  stars: square(64, twinkle(14, 16, 8) + twinkle(46, 46, 6) + disc(48, 12, 1.5) + disc(16, 50, 1.5)),
+  waves: {
+    width: 40,
+    height: 20,
+    d: 'M-20 10q10 9 20 0t20 0t20 0t20 0',
+    line: 2,
+  },
+  stars: square(
+    64,
+    twinkle(14, 16, 8) +
+      twinkle(46, 46, 6) +
+      disc(48, 12, 1.5) +
+      disc(16, 50, 1.5),
+  ),
   hearts: square(52, smallHeart(13, 14, 6) + smallHeart(39, 40, 6)),
-  confetti: square(72, 'M8 10l7 5M40 8l-3 8M60 26l6 -4M22 36l-6 6M44 42l8 3M10 62l8 -2M36 60l2 6M62 60v.1M28 22v.1', 4),
+  confetti: square(
+    72,
+    'M8 10l7 5M40 8l-3 8M60 26l6 -4M22 36l-6 6M44 42l8 3M10 62l8 -2M36 60l2 6M62 60v.1M28 22v.1',
+    4,
+  ),
 };
 
 export const DIVIDER_HEIGHT = 12;
 
-const strip = (width: number, d: string, line?: number): Tile => ({ width, height: DIVIDER_HEIGHT, d, line });
+const strip = (width: number, d: string, line?: number): Tile => ({
+  width,
+  height: DIVIDER_HEIGHT,
+  d,
+  line,
+});
 
 export const DIVIDER_TILES: Record<Exclude<Divider, 'none'>, Tile> = {
   line: strip(20, box(0, 5, 20, 1)),

@@ -1,3 +1,5 @@
 /** Offered for stickers and avatars. Any other emoji can be typed. */
 export const EMOJI =
-  '⭐ 🌙 ☀️ 🌈 ☁️ ❄️ 🔥 🌊 🌸 🌻 🌿 🍄 🍓 🧁 ☕ 🦋 🐝 🐱 🐶 🐰 🦊 🐻 🐺 🐸 🐙 🦄 🐉 🧸 🎀 👑 💖 🖤 ✨ 🎈 🎨 🎧 🎮 📚 🔮 🛡️ 👻 💀'.split(' ');
+  '⭐ 🌙 ☀️ 🌈 ☁️ ❄️ 🔥 🌊 🌸 🌻 🌿 🍄 🍓 🧁 ☕ 🦋 🐝 🐱 🐶 🐰 🦊 🐻 🐺 🐸 🐙 🦄 🐉 🧸 🎀 👑 💖 🖤 ✨ 🎈 🎨 🎧 🎮 📚 🔮 🛡️ 👻 💀'.split(
+    ' ',
+  );

@@ -17,7 +17,8 @@ async function load(id: Exclude<FontId, 'device'>) {
   try {
     await loadAsync(name, FONTS[id].file());
     // A phone falls back to its own face for other scripts; a browser must be told to.
-    const family = Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name;
+    const family =
+      Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name;
     fontsStore.setState({ [id]: { family, scale: FONTS[id].scale } });
   } catch {
     // The device's face stands in, and the next use tries again.

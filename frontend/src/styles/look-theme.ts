@@ -51,7 +51,10 @@ export function surfaceOn(palette: Palette, under: string[]): Surface {
 }
 
 /** For text over a gradient, pattern or image. `scrim` is the opacity of the card colour to lay behind it. */
-export function surfaceOver(palette: Palette, behind: string[]): Surface & { scrim: number } {
+export function surfaceOver(
+  palette: Palette,
+  behind: string[],
+): Surface & { scrim: number } {
   const { opacity, grounds } = scrimOver(behind, palette.card);
   return { ...surfaceOn(palette, grounds), scrim: opacity };
 }

@@ -5,9 +5,13 @@ import { View } from 'react-native';
 import { DEFAULT_APPEARANCE } from '@/domain/appearance';
 import { colorsFor, type Colors, type Scheme } from './tokens';
 
-export type Theme = { scheme: Scheme; colors: Colors; textScale: number;
-/** Set inside a profile whose look has a body font. */
-fontFamily?: string };
+export type Theme = {
+  scheme: Scheme;
+  colors: Colors;
+  textScale: number;
+  /** Set inside a profile whose look has a body font. */
+  fontFamily?: string;
+};
 
 export const ThemeContext = createContext<Theme>({
   scheme: 'light',

@@ -26,7 +26,11 @@ const SMALLEST_RINGED = 32;
 /** From here a GIF plays, and an initial counts as large text. */
 const SMALLEST_LARGE = 56;
 
-const CENTRE = { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } as const;
+const CENTRE = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  overflow: 'hidden',
+} as const;
 
 const letterColors = new Map<string, string>();
 
@@ -36,20 +40,38 @@ function letterColor(ground: string, size: number): string {
   const key = ground + ratio;
   const color =
     letterColors.get(key) ??
-    (contrast('#ffffff', ground) >= ratio ? '#ffffff' : readableOn(mixColors(ground, '#000000', 0.72), ground));
+    (contrast('#ffffff', ground) >= ratio
+      ? '#ffffff'
+      : readableOn(mixColors(ground, '#000000', 0.72), ground));
   letterColors.set(key, color);
   return color;
 }
 
-function Picture({ name, color, assetId, badge, size, fontFamily, radius }: AvatarFaceProps & { radius: number }) {
+function Picture({
+  name,
+  color,
+  assetId,
+  badge,
+  size,
+  fontFamily,
+  radius,
+}: AvatarFaceProps & { radius: number }) {
   const asset = useThumbnail(assetId);
   const frame = { ...CENTRE, width: size, height: size, borderRadius: radius };
   if (!asset) {
-    const type = { color: letterColor(color, size), fontSize: size * (badge?.emoji ? 0.5 : 0.44), fontFamily, fontWeight: fontFamily ? '400' : '600' } as const;
+    const type = {
+      color: letterColor(color, size),
+      fontSize: size * (badge?.emoji ? 0.5 : 0.44),
+      fontFamily,
+      fontWeight: fontFamily ? '400' : '600',
+    } as const;
     return (
       <View aria-hidden style={{ ...frame, backgroundColor: color }}>
         {asset === null && (
-          <Text allowFontScaling={false} style={[type, { width: size, textAlign: 'center' }]}>
+          <Text
+            allowFontScaling={false}
+            style={[type, { width: size, textAlign: 'center' }]}
+          >
             {badge?.emoji || initialOf(name)}
           </Text>
         )}
@@ -57,14 +79,23 @@ function Picture({ name, color, assetId, badge, size, fontFamily, radius }: Avat
     );
   }
   const crop = badge?.crop?.assetId === asset.id ? badge.crop : CENTRED;
-  const style = { position: 'absolute', ...cropBox(asset, size, crop) } as const;
-  const needsFull = size * crop.zoom > THUMBNAIL_POINTS || (asset.mime === GIF_MIME && size >= SMALLEST_LARGE);
+  const style = {
+    position: 'absolute',
+    ...cropBox(asset, size, crop),
+  } as const;
+  const needsFull =
+    size * crop.zoom > THUMBNAIL_POINTS ||
+    (asset.mime === GIF_MIME && size >= SMALLEST_LARGE);
   return (
     <View aria-hidden style={frame}>
       {needsFull ? (
         <AssetImage assetId={asset.id} style={style} />
       ) : (
-        <Image source={{ uri: asset.thumbnail }} fadeDuration={0} style={style} />
+        <Image
+          source={{ uri: asset.thumbnail }}
+          fadeDuration={0}
+          style={style}
+        />
       )}
     </View>
   );
@@ -75,15 +106,36 @@ export function AvatarFace(props: AvatarFaceProps) {
   const { badge, size, color, ringColors } = props;
   const { shape = 'circle', ring = 'none' } = badge ?? {};
   // A cutout only parts the avatar from a banner.
-  const hasRing = ring !== 'none' && size >= SMALLEST_RINGED && (ring !== 'cutout' || ringColors);
+  const hasRing =
+    ring !== 'none' &&
+    size >= SMALLEST_RINGED &&
+    (ring !== 'cutout' || ringColors);
   const inner = hasRing ? (size * 5) / 6 : size;
-  const picture = <Picture {...props} size={inner} radius={shape === 'circle' ? inner / 2 : 0} />;
+  const picture = (
+    <Picture
+      {...props}
+      size={inner}
+      radius={shape === 'circle' ? inner / 2 : 0}
+    />
+  );
   const shaped =
-    shape === 'circle' ? picture : <ShapeMask shape={shape} size={inner}>{picture}</ShapeMask>;
+    shape === 'circle' ? (
+      picture
+    ) : (
+      <ShapeMask shape={shape} size={inner}>
+        {picture}
+      </ShapeMask>
+    );
   if (!hasRing) return shaped;
   return (
     <View aria-hidden style={{ ...CENTRE, width: size, height: size }}>
-      <AvatarRing ring={ring} shape={shape} size={size} color={color} colors={ringColors} />
+      <AvatarRing
+        ring={ring}
+        shape={shape}
+        size={size}
+        color={color}
+        colors={ringColors}
+      />
       {shaped}
     </View>
   );

@@ -6,7 +6,13 @@ import { SHAPES } from '@/domain/look/shapes';
 import { useSvgId } from '@/hooks/use-svg-id';
 import { useColors } from '@/styles/theme';
 
-type Stroke = { paint: 'main' | 'second' | 'ground' | 'blend'; width: number; dash?: string; opacity?: number; shift?: number };
+type Stroke = {
+  paint: 'main' | 'second' | 'ground' | 'blend';
+  width: number;
+  dash?: string;
+  opacity?: number;
+  shift?: number;
+};
 
 const gap = (width: number): Stroke => ({ paint: 'ground', width });
 
@@ -14,7 +20,12 @@ const gap = (width: number): Stroke => ({ paint: 'ground', width });
 const STROKES: Record<Exclude<Ring, 'none'>, Stroke[]> = {
   cutout: [gap(11)],
   line: [{ paint: 'main', width: 14 }, gap(7)],
-  double: [{ paint: 'main', width: 18 }, gap(15), { paint: 'main', width: 10 }, gap(6)],
+  double: [
+    { paint: 'main', width: 18 },
+    gap(15),
+    { paint: 'main', width: 10 },
+    gap(6),
+  ],
   dashes: [{ paint: 'main', width: 15, dash: '10 7' }, gap(9)],
   beads: [gap(15), { paint: 'second', width: 12, dash: '0 13' }],
   petals: [{ paint: 'second', width: 20, dash: '0 17' }, gap(6)],
@@ -28,15 +39,32 @@ const SPARKLES = twinkle(98, 4, 11) + twinkle(2, 94, 8) + twinkle(103, 88, 5);
 
 export type RingColors = { second: string; ground: string };
 
-type Props = { ring: Exclude<Ring, 'none'>; shape: ShapeId; size: number; color: string; colors?: RingColors };
+type Props = {
+  ring: Exclude<Ring, 'none'>;
+  shape: ShapeId;
+  size: number;
+  color: string;
+  colors?: RingColors;
+};
 
 /** Lies behind a picture that takes the middle five sixths of `size`. */
 export function AvatarRing({ ring, shape, size, color, colors }: Props) {
   const id = useSvgId();
   const { background } = useColors();
-  const paints = { main: color, second: companionOf(color), ground: background, blend: `url(#${id})`, ...colors };
+  const paints = {
+    main: color,
+    second: companionOf(color),
+    ground: background,
+    blend: `url(#${id})`,
+    ...colors,
+  };
   return (
-    <Svg width={size} height={size} viewBox="-10 -10 120 120" style={{ position: 'absolute' }}>
+    <Svg
+      width={size}
+      height={size}
+      viewBox="-10 -10 120 120"
+      style={{ position: 'absolute' }}
+    >
       {ring === 'blend' && (
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">
@@ -45,20 +73,22 @@ export function AvatarRing({ ring, shape, size, color, colors }: Props) {
           </LinearGradient>
         </Defs>
       )}
-      {STROKES[ring].map(({ paint, width, dash, opacity, shift = 0 }, index) => (
-        <G key={index} transform={`translate(${shift} ${shift})`}>
-          <Path
-            d={SHAPES[shape]}
-            fill={paint === 'ground' ? paints.ground : 'none'}
-            stroke={paints[paint]}
-            strokeWidth={width}
-            strokeOpacity={opacity}
-            strokeDasharray={dash}
-            strokeLinecap={dash?.startsWith('0') ? 'round' : 'butt'}
-            strokeLinejoin="round"
-          />
-        </G>
-      ))}
+      {STROKES[ring].map(
+        ({ paint, width, dash, opacity, shift = 0 }, index) => (
+          <G key={index} transform={`translate(${shift} ${shift})`}>
+            <Path
+              d={SHAPES[shape]}
+              fill={paint === 'ground' ? paints.ground : 'none'}
+              stroke={paints[paint]}
+              strokeWidth={width}
+              strokeOpacity={opacity}
+              strokeDasharray={dash}
+              strokeLinecap={dash?.startsWith('0') ? 'round' : 'butt'}
+              strokeLinejoin="round"
+            />
+          </G>
+        ),
+      )}
       {ring === 'sparkles' && <Path d={SPARKLES} fill={color} />}
     </Svg>
   );

@@ -4,7 +4,13 @@ import { useAlter } from '@/stores/alters';
 import { AvatarFace } from './avatar-face';
 
 /** An alter's image, emoji or initial, in their own colour and shape. */
-export const Avatar = memo(function Avatar({ alterId, size = 40 }: { alterId: string; size?: number }) {
+export const Avatar = memo(function Avatar({
+  alterId,
+  size = 40,
+}: {
+  alterId: string;
+  size?: number;
+}) {
   const found = useAlter(alterId);
   const alter = found?.deletedAt === null ? found : undefined;
   return (

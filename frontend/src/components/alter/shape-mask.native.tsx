@@ -4,7 +4,11 @@ import type { ShapeId } from '@/domain/look/options';
 import { SHAPES } from '@/domain/look/shapes';
 import { MaskedView } from './masked-view';
 
-export type ShapeMaskProps = { shape: ShapeId; size: number; children: ReactNode };
+export type ShapeMaskProps = {
+  shape: ShapeId;
+  size: number;
+  children: ReactNode;
+};
 
 /** Cuts live views to a shape. An SVG clip would stop a GIF. */
 export function ShapeMask({ shape, size, children }: ShapeMaskProps) {

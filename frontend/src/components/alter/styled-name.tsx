@@ -14,7 +14,14 @@ type Props = TextProps & {
 };
 
 /** Text in a look's name font and effect. */
-export function StyledName({ font: fontId, effect, paint, size, style, ...text }: Props) {
+export function StyledName({
+  font: fontId,
+  effect,
+  paint,
+  size,
+  style,
+  ...text
+}: Props) {
   const font = useFont(fontId);
   const variant = useTextStyle(text.variant);
   const points = size ?? variant.fontSize ?? 16;
@@ -22,7 +29,9 @@ export function StyledName({ font: fontId, effect, paint, size, style, ...text }
   const type: TextStyle = {
     color: paint.from,
     fontSize,
-    lineHeight: size ? Math.max(size, fontSize * 0.85) * 1.35 : variant.lineHeight,
+    lineHeight: size
+      ? Math.max(size, fontSize * 0.85) * 1.35
+      : variant.lineHeight,
     // Each font comes in one weight, which a faked bold would smear.
     ...(font && { fontFamily: font.family, fontWeight: '400' }),
     ...(effect === 'outline' && { letterSpacing: points / 24 }),
@@ -30,7 +39,15 @@ export function StyledName({ font: fontId, effect, paint, size, style, ...text }
     ...(effect === 'shadow' && shadowStyle(paint.edge, points / 14, 0)),
   };
   const props = { ...text, style: [type, style] };
-  if (effect === 'gradient') return <GradientText {...props} from={paint.from} to={paint.to} />;
-  if (effect === 'outline') return <OutlinedText {...props} edge={paint.edge} width={Math.max(1, points / 22)} />;
+  if (effect === 'gradient')
+    return <GradientText {...props} from={paint.from} to={paint.to} />;
+  if (effect === 'outline')
+    return (
+      <OutlinedText
+        {...props}
+        edge={paint.edge}
+        width={Math.max(1, points / 22)}
+      />
+    );
   return <Text {...props} />;
 }

@@ -7,17 +7,33 @@ import { MaskedView } from './masked-view';
 export type GradientTextProps = TextProps & { from: string; to: string };
 export type OutlinedTextProps = TextProps & { edge: string; width: number };
 
-export const shadowStyle = (color: string, offset: number, blur: number): TextStyle => ({
+export const shadowStyle = (
+  color: string,
+  offset: number,
+  blur: number,
+): TextStyle => ({
   textShadowColor: color,
   textShadowOffset: { width: offset, height: offset },
   // Android draws no shadow at a radius of zero.
   textShadowRadius: Math.max(blur, 0.1),
 });
 
-export function GradientText({ from, to, className, ...text }: GradientTextProps) {
+export function GradientText({
+  from,
+  to,
+  className,
+  ...text
+}: GradientTextProps) {
   return (
-    <View className={className} style={{ flexDirection: 'row', flexShrink: 1, maxWidth: '100%' }}>
-      <MaskedView androidRenderingMode="software" style={{ flexShrink: 1 }} maskElement={<Text {...text} aria-hidden />}>
+    <View
+      className={className}
+      style={{ flexDirection: 'row', flexShrink: 1, maxWidth: '100%' }}
+    >
+      <MaskedView
+        androidRenderingMode="software"
+        style={{ flexShrink: 1 }}
+        maskElement={<Text {...text} aria-hidden />}
+      >
         {/* Sizes the mask and is read aloud. The gradient covers it. */}
         <Text {...text} />
         <GradientFill from={from} to={to} across />
@@ -27,7 +43,12 @@ export function GradientText({ from, to, className, ...text }: GradientTextProps
 }
 
 /** Phones have no text stroke, so shifted copies lie under the letters. */
-export function OutlinedText({ edge, width, className, ...text }: OutlinedTextProps) {
+export function OutlinedText({
+  edge,
+  width,
+  className,
+  ...text
+}: OutlinedTextProps) {
   return (
     <View className={className}>
       {around(8, () => width, [0, 0]).map(([translateX, translateY], index) => (
@@ -35,7 +56,11 @@ export function OutlinedText({ edge, width, className, ...text }: OutlinedTextPr
           {...text}
           key={index}
           aria-hidden
-          style={[text.style, StyleSheet.absoluteFill, { color: edge, transform: [{ translateX }, { translateY }] }]}
+          style={[
+            text.style,
+            StyleSheet.absoluteFill,
+            { color: edge, transform: [{ translateX }, { translateY }] },
+          ]}
         />
       ))}
       <Text {...text} />

@@ -1,7 +1,10 @@
 import type { TextStyle } from 'react-native';
 import { around } from '@/domain/look/paths';
 import { Text } from '../text';
-import type { GradientTextProps, OutlinedTextProps } from './text-effects.native';
+import type {
+  GradientTextProps,
+  OutlinedTextProps,
+} from './text-effects.native';
 
 export const shadowStyle = (color: string, offset: number, blur: number) =>
   ({ textShadow: `${offset}px ${offset}px ${blur}px ${color}` }) as TextStyle;
@@ -16,9 +19,19 @@ export function GradientText({ from, to, style, ...text }: GradientTextProps) {
   return <Text {...text} style={[style, gradient]} />;
 }
 
-export function OutlinedText({ edge, width, style, ...text }: OutlinedTextProps) {
+export function OutlinedText({
+  edge,
+  width,
+  style,
+  ...text
+}: OutlinedTextProps) {
   const textShadow = around(16, () => width, [0, 0])
     .map(([x, y]) => `${x.toFixed(2)}px ${y.toFixed(2)}px 0 ${edge}`)
     .join();
-  return <Text {...text} style={[style, { textShadow, paddingHorizontal: width } as TextStyle]} />;
+  return (
+    <Text
+      {...text}
+      style={[style, { textShadow, paddingHorizontal: width } as TextStyle]}
+    />
+  );
 }

@@ -24,8 +24,13 @@ function conditionsOn(table: SQLiteTable, id: string) {
     .filter(({ foreignTable }) => foreignTable === assets)
     .flatMap((reference) => reference.columns);
   const documents = columns.filter((column) => {
-    const { fieldConfig } = (column as unknown as { config: { fieldConfig?: JsonColumnConfig } }).config;
-    return column === drafts.value || (fieldConfig && fieldConfig.schema() !== stringListSchema);
+    const { fieldConfig } = (
+      column as unknown as { config: { fieldConfig?: JsonColumnConfig } }
+    ).config;
+    return (
+      column === drafts.value ||
+      (fieldConfig && fieldConfig.schema() !== stringListSchema)
+    );
   });
   return [
     ...keys.map((column) => eq(column, id)),
@@ -34,7 +39,10 @@ function conditionsOn(table: SQLiteTable, id: string) {
 }
 
 /** Everywhere that an image is used. It derives from the schema, so a new table cannot be forgotten. */
-export async function listAssetUses(db: Db, { id }: { id: string }): Promise<AssetUse[]> {
+export async function listAssetUses(
+  db: Db,
+  { id }: { id: string },
+): Promise<AssetUse[]> {
   const uses: AssetUse[] = [];
   for (const { table, columns, inBackup } of TABLES.values()) {
     const isSearched = table === drafts || (inBackup && table !== assetImages);
@@ -45,19 +53,34 @@ export async function listAssetUses(db: Db, { id }: { id: string }): Promise<Ass
       return found ? sql.identifier(found) : sql`null`;
     };
     const [name, owner] =
-      table === alters ? [firstOf(), firstOf('id')] : [firstOf('title', 'name', 'label'), firstOf('alterId', 'authorAlterId')];
+      table === alters
+        ? [firstOf(), firstOf('id')]
+        : [
+            firstOf('title', 'name', 'label'),
+            firstOf('alterId', 'authorAlterId'),
+          ];
     const rows = await db.values<[string | null, string | null, number]>(
       sql`select ${name}, ${owner}, count(*) over () from ${table} where ${or(...conditions)} limit ${EXAMPLES}`,
     );
     if (rows[0]) {
-      uses.push({ table: getTableName(table), count: rows[0][2], examples: rows.map((row) => ({ name: row[0], alterId: row[1] })) });
+      uses.push({
+        table: getTableName(table),
+        count: rows[0][2],
+        examples: rows.map((row) => ({ name: row[0], alterId: row[1] })),
+      });
     }
   }
   return uses;
 }
 
-export async function setAvatars(db: Db, { matches }: { matches: AvatarMatch[] }): Promise<void> {
+export async function setAvatars(
+  db: Db,
+  { matches }: { matches: AvatarMatch[] },
+): Promise<void> {
   for (const { alterId, assetId } of matches) {
-    await db.update(alters).set({ avatarAssetId: assetId }).where(eq(alters.id, alterId));
+    await db
+      .update(alters)
+      .set({ avatarAssetId: assetId })
+      .where(eq(alters.id, alterId));
   }
 }

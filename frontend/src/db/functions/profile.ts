@@ -7,14 +7,24 @@ import { Refusal } from '@/domain/refusal';
 import type { Block } from '@/domain/schemas/block';
 import type { Look } from '@/domain/schemas/look';
 import type { Db } from '../connection';
-import { alters, profileBlocks, profiles, savedLooks, type Alter, type SavedLook } from '../schema';
+import {
+  alters,
+  profileBlocks,
+  profiles,
+  savedLooks,
+  type Alter,
+  type SavedLook,
+} from '../schema';
 import { findAssetIds } from './asset';
 import { addPreset } from './preset';
 
 export type Profile = { alter: Alter; look: Look | null; blocks: Block[] };
 
 /** Undefined for a former member, whose page is shown to nobody. */
-export async function readProfile(db: Db, { id }: { id: string }): Promise<Profile | undefined> {
+export async function readProfile(
+  db: Db,
+  { id }: { id: string },
+): Promise<Profile | undefined> {
   const found = await db
     .select({ alter: alters, look: profiles.look })
     .from(alters)
@@ -27,7 +37,13 @@ export async function readProfile(db: Db, { id }: { id: string }): Promise<Profi
     .from(profileBlocks)
     .where(eq(profileBlocks.alterId, id))
     .orderBy(profileBlocks.position, profileBlocks.id);
-  return { ...found, blocks: completeBlocks(id, rows.map((row) => ({ ...row.block, id: row.id }))) };
+  return {
+    ...found,
+    blocks: completeBlocks(
+      id,
+      rows.map((row) => ({ ...row.block, id: row.id })),
+    ),
+  };
 }
 
 async function saveBlocks(db: Db, alterId: string, blocks: Block[]) {
@@ -39,7 +55,10 @@ async function saveBlocks(db: Db, alterId: string, blocks: Block[]) {
         target: profileBlocks.id,
         set: { position, block },
         // An untouched block keeps its time, so it cannot win a merge against a real edit.
-        setWhere: or(ne(profileBlocks.position, position), ne(profileBlocks.block, block)),
+        setWhere: or(
+          ne(profileBlocks.position, position),
+          ne(profileBlocks.block, block),
+        ),
       });
   }
 }
@@ -47,39 +66,72 @@ async function saveBlocks(db: Db, alterId: string, blocks: Block[]) {
 /** Stores the studio's edits, and the badge that carries them into chips, lists and posts. */
 export async function saveDesign(
   db: Db,
-  { alterId, look, blocks = [], removedBlockIds = [], color, avatarAssetId, emoji, crop }: DesignEdits & { alterId: string },
+  {
+    alterId,
+    look,
+    blocks = [],
+    removedBlockIds = [],
+    color,
+    avatarAssetId,
+    emoji,
+    crop,
+  }: DesignEdits & { alterId: string },
 ): Promise<void> {
   const alter = (await readProfile(db, { id: alterId }))?.alter;
   if (!alter) throw new Refusal('That {alter} is no longer here.');
-  if (avatarAssetId && (await findAssetIds(db, { ids: [avatarAssetId] })).length === 0)
-    throw new Refusal('The avatar has been deleted from the images. Choose another, or remove it.');
+  if (
+    avatarAssetId &&
+    (await findAssetIds(db, { ids: [avatarAssetId] })).length === 0
+  )
+    throw new Refusal(
+      'The avatar has been deleted from the images. Choose another, or remove it.',
+    );
 
   if (look) {
-    await db.insert(profiles).values({ alterId, look }).onConflictDoUpdate({ target: profiles.alterId, set: { look } });
+    await db
+      .insert(profiles)
+      .values({ alterId, look })
+      .onConflictDoUpdate({ target: profiles.alterId, set: { look } });
   }
-  if (removedBlockIds.length > 0) await db.delete(profileBlocks).where(inArray(profileBlocks.id, removedBlockIds));
+  if (removedBlockIds.length > 0)
+    await db
+      .delete(profileBlocks)
+      .where(inArray(profileBlocks.id, removedBlockIds));
   await saveBlocks(db, alterId, blocks);
 
   const badge = { ...alter.badge, ...(look && badgeOf(look)) };
   if (emoji !== undefined) badge.emoji = emoji || undefined;
   if (crop !== undefined) badge.crop = crop ?? undefined;
-  await db.update(alters).set({ badge, color, avatarAssetId }).where(eq(alters.id, alterId));
+  await db
+    .update(alters)
+    .set({ badge, color, avatarAssetId })
+    .where(eq(alters.id, alterId));
 }
 
-export const listSavedLooks = (db: Db): Promise<SavedLook[]> => db.select().from(savedLooks).orderBy(savedLooks.name);
+export const listSavedLooks = (db: Db): Promise<SavedLook[]> =>
+  db.select().from(savedLooks).orderBy(savedLooks.name);
 
-export async function addSavedLook(db: Db, saved: Pick<SavedLook, 'name' | 'look'>): Promise<void> {
+export async function addSavedLook(
+  db: Db,
+  saved: Pick<SavedLook, 'name' | 'look'>,
+): Promise<void> {
   await db.insert(savedLooks).values(saved);
 }
 
 export async function updateSavedLook(
   db: Db,
-  { id, ...changes }: { id: string } & Partial<Pick<SavedLook, 'name' | 'look'>>,
+  {
+    id,
+    ...changes
+  }: { id: string } & Partial<Pick<SavedLook, 'name' | 'look'>>,
 ): Promise<void> {
   await db.update(savedLooks).set(changes).where(eq(savedLooks.id, id));
 }
 
-export async function deleteSavedLook(db: Db, { id }: { id: string }): Promise<void> {
+export async function deleteSavedLook(
+  db: Db,
+  { id }: { id: string },
+): Promise<void> {
   await db.delete(savedLooks).where(eq(savedLooks.id, id));
 }
 

@@ -1,6 +1,11 @@
 import { foldText } from '../text';
 
-type Candidate = { id: string; name: string; alias: string | null; avatarAssetId: string | null };
+type Candidate = {
+  id: string;
+  name: string;
+  alias: string | null;
+  avatarAssetId: string | null;
+};
 
 export type AvatarMatch = {
   assetId: string;
@@ -15,7 +20,10 @@ const keyOf = (name: string) => foldText(name).replace(/[\s_.-]+/g, '');
 const FILE_SUFFIX = /([\s_.-]+(avatar|icon|pfp|profile|\d+)|\s*\(\d+\))+$/i;
 
 /** Pairs images with the alters whose name or alias their file's name is. An alter gets one at most. */
-export function matchAvatars(images: { id: string; name: string }[], alters: Candidate[]): AvatarMatch[] {
+export function matchAvatars(
+  images: { id: string; name: string }[],
+  alters: Candidate[],
+): AvatarMatch[] {
   const byKey = new Map<string, Candidate[]>();
   for (const alter of alters) {
     for (const key of new Set([alter.name, alter.alias ?? ''].map(keyOf))) {
@@ -31,7 +39,12 @@ export function matchAvatars(images: { id: string; name: string }[], alters: Can
   for (const { id: assetId, name } of [...exact, ...near]) {
     const found = byKey.get(keyOf(name)) ?? [];
     for (const { id: alterId, avatarAssetId } of found) {
-      if (!matches.has(alterId)) matches.set(alterId, { assetId, alterId, isSure: found.length === 1 && !avatarAssetId });
+      if (!matches.has(alterId))
+        matches.set(alterId, {
+          assetId,
+          alterId,
+          isSure: found.length === 1 && !avatarAssetId,
+        });
     }
   }
   return [...matches.values()];

@@ -4,10 +4,26 @@ import type { Block, BlockKind } from '../schemas/block';
 import { fillTerms, type Terms } from '../terms';
 
 /** These show records kept elsewhere. Every profile has one of each, shown or hidden. */
-export const LINKED_KINDS = ['about', 'fields', 'groups', 'relationships', 'lifecycle', 'frontHistory', 'figures'] as const;
+export const LINKED_KINDS = [
+  'about',
+  'fields',
+  'groups',
+  'relationships',
+  'lifecycle',
+  'frontHistory',
+  'figures',
+] as const;
 
 /** These hold their own content, and a profile can have any number. */
-export const OWN_KINDS = ['text', 'gallery', 'quote', 'likes', 'care', 'meters', 'swatches'] as const;
+export const OWN_KINDS = [
+  'text',
+  'gallery',
+  'quote',
+  'likes',
+  'care',
+  'meters',
+  'swatches',
+] as const;
 export type OwnKind = (typeof OWN_KINDS)[number];
 
 export const METER_STEPS = 10;
@@ -56,29 +72,45 @@ export function newBlock(kind: OwnKind): Block {
 
 /** A whole page: the given blocks in order, with exactly one of each linked kind, even after a merge. */
 export function completeBlocks(alterId: string, blocks: Block[]): Block[] {
-  const firstOf = (kind: BlockKind) => blocks.find((block) => block.kind === kind);
+  const firstOf = (kind: BlockKind) =>
+    blocks.find((block) => block.kind === kind);
   return [
-    ...blocks.filter((block) => !isLinked(block) || firstOf(block.kind) === block),
-    ...LINKED_KINDS.filter((kind) => !firstOf(kind)).map((kind) => ({ ...FRAME, kind, id: `${alterId}:${kind}` })),
+    ...blocks.filter(
+      (block) => !isLinked(block) || firstOf(block.kind) === block,
+    ),
+    ...LINKED_KINDS.filter((kind) => !firstOf(kind)).map((kind) => ({
+      ...FRAME,
+      kind,
+      id: `${alterId}:${kind}`,
+    })),
   ];
 }
 
 /** A new block goes under what is already written, above the records. */
 export function insertBlock(blocks: Block[], added: Block): Block[] {
-  const found = blocks.findIndex((block) => isLinked(block) && block.kind !== 'about');
+  const found = blocks.findIndex(
+    (block) => isLinked(block) && block.kind !== 'about',
+  );
   const index = found < 0 ? blocks.length : found;
   return [...blocks.slice(0, index), added, ...blocks.slice(index)];
 }
 
 /** The list with one item moved by some places, stopping at either end. */
-export function moveItem<Item>(items: Item[], index: number, by: number): Item[] {
+export function moveItem<Item>(
+  items: Item[],
+  index: number,
+  by: number,
+): Item[] {
   const moved = [...items];
   moved.splice(Math.max(0, index + by), 0, ...moved.splice(index, 1));
   return moved;
 }
 
 export const linesOf = (text: string): string[] =>
-  text.split('\n').map((line) => line.trim()).filter(Boolean);
+  text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
 
 export const titleOf = ({ title, kind }: Block, terms: Terms): string =>
   title.trim() || fillTerms(BLOCK_TITLES[kind], terms);

@@ -20,9 +20,20 @@ export type DesignEdits = Partial<Design> & { removedBlockIds?: string[] };
 
 export const studioDraftKey = (alterId: string): string => `studio:${alterId}`;
 
-export function applyEdits(alterId: string, stored: Design, { removedBlockIds = [], ...edits }: DesignEdits): Design {
+export function applyEdits(
+  alterId: string,
+  stored: Design,
+  { removedBlockIds = [], ...edits }: DesignEdits,
+): Design {
   if (!edits.blocks) return { ...stored, ...edits };
-  const known = new Set([...edits.blocks.map(({ id }) => id), ...removedBlockIds]);
+  const known = new Set([
+    ...edits.blocks.map(({ id }) => id),
+    ...removedBlockIds,
+  ]);
   const arrived = stored.blocks.filter(({ id }) => !known.has(id));
-  return { ...stored, ...edits, blocks: completeBlocks(alterId, [...edits.blocks, ...arrived]) };
+  return {
+    ...stored,
+    ...edits,
+    blocks: completeBlocks(alterId, [...edits.blocks, ...arrived]),
+  };
 }

@@ -8,7 +8,11 @@ export type History<State> = {
   key?: string;
 };
 
-export const startHistory = <State>(present: State): History<State> => ({ past: [], present, future: [] });
+export const startHistory = <State>(present: State): History<State> => ({
+  past: [],
+  present,
+  future: [],
+});
 
 export const pushHistory = <State>(
   { past, present, key: lastKey }: History<State>,
@@ -24,10 +28,18 @@ export const pushHistory = <State>(
 export function stepBack<State>(history: History<State>): History<State> {
   const { past, present, future } = history;
   const previous = past.at(-1);
-  return previous === undefined ? history : { past: past.slice(0, -1), present: previous, future: [present, ...future] };
+  return previous === undefined
+    ? history
+    : {
+        past: past.slice(0, -1),
+        present: previous,
+        future: [present, ...future],
+      };
 }
 
 export function stepForward<State>(history: History<State>): History<State> {
   const [next, ...future] = history.future;
-  return next === undefined ? history : { past: [...history.past, history.present], present: next, future };
+  return next === undefined
+    ? history
+    : { past: [...history.past, history.present], present: next, future };
 }

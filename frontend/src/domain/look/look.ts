@@ -1,7 +1,16 @@
 import { clamp } from '../assets/crop';
 import { newId } from '../id';
 import type { Badge, Look, Sticker } from '../schemas/look';
-import { BANNERS, COLOR_ROLES, DIVIDERS, NAME_EFFECTS, PATTERNS, RINGS, type Palette, type ShapeId } from './options';
+import {
+  BANNERS,
+  COLOR_ROLES,
+  DIVIDERS,
+  NAME_EFFECTS,
+  PATTERNS,
+  RINGS,
+  type Palette,
+  type ShapeId,
+} from './options';
 
 /** The look of someone who has not chosen one. */
 export const baseLook = (colors: Palette): Look => ({
@@ -24,7 +33,12 @@ export const baseLook = (colors: Palette): Look => ({
   stickers: [],
 });
 
-export const badgeOf = ({ shape, ring, nameFont, nameEffect }: Look): Badge => ({ shape, ring, nameFont, nameEffect });
+export const badgeOf = ({
+  shape,
+  ring,
+  nameFont,
+  nameEffect,
+}: Look): Badge => ({ shape, ring, nameFont, nameEffect });
 
 export const isSamePalette = (first: Palette, second: Palette): boolean =>
   COLOR_ROLES.every((role) => first[role] === second[role]);
@@ -33,7 +47,8 @@ export const isSamePalette = (first: Palette, second: Palette): boolean =>
 export const isWearing = (current: Look, other: Look): boolean =>
   isSamePalette(current.colors, other.colors) &&
   Object.entries(other).every(
-    ([key, value]) => typeof value !== 'string' || value === current[key as keyof Look],
+    ([key, value]) =>
+      typeof value !== 'string' || value === current[key as keyof Look],
   );
 
 /** Marks the stickers that came with a built-in look. */
@@ -45,15 +60,39 @@ export const tryOn = (current: Look, next: Look): Look => ({
   backgroundAssetId: current.backgroundAssetId,
   bannerAssetId: current.bannerAssetId,
   bannerFocus: current.bannerFocus,
-  stickers: [...next.stickers, ...current.stickers.filter(({ id }) => !id.startsWith(BUILT_IN_STICKER))],
+  stickers: [
+    ...next.stickers,
+    ...current.stickers.filter(({ id }) => !id.startsWith(BUILT_IN_STICKER)),
+  ],
 });
 
 /** Shapes that leave room for a face. */
-const PORTRAIT_SHAPES: ShapeId[] = ['circle', 'squircle', 'arch', 'leaf', 'pebble', 'hexagon', 'seal', 'flower', 'daisy', 'heart', 'shield', 'cat', 'bear', 'ghost', 'ticket'];
+const PORTRAIT_SHAPES: ShapeId[] = [
+  'circle',
+  'squircle',
+  'arch',
+  'leaf',
+  'pebble',
+  'hexagon',
+  'seal',
+  'flower',
+  'daisy',
+  'heart',
+  'shield',
+  'cat',
+  'bear',
+  'ghost',
+  'ticket',
+];
 
 /** Keeps one look's layout and pairing of type, which are hard to get right by chance, and shuffles the rest. */
-export function surprise(looks: Look[], palettes: Palette[], random: () => number): Look {
-  const pick = <Item>(items: readonly Item[]) => items[Math.floor(random() * items.length)] as Item;
+export function surprise(
+  looks: Look[],
+  palettes: Palette[],
+  random: () => number,
+): Look {
+  const pick = <Item>(items: readonly Item[]) =>
+    items[Math.floor(random() * items.length)] as Item;
   return {
     ...pick(looks),
     colors: pick(palettes),
@@ -76,7 +115,11 @@ export type StickerArt =
   | { kind: 'shape'; shape: ShapeId; color: string };
 
 /** Lands in view, `top` points down the page, and beside the one before it. */
-export const newSticker = (art: StickerArt, count: number, top: number): Sticker => ({
+export const newSticker = (
+  art: StickerArt,
+  count: number,
+  top: number,
+): Sticker => ({
   ...art,
   id: newId(),
   x: 0.8 - (count % 4) * 0.2,
@@ -103,9 +146,15 @@ export const moveSticker = (
 });
 
 /** The scale and turn that make a sticker's lower right corner follow a drag. */
-export function pullCorner({ size, degrees }: Sticker, { dx = 0, dy = 0 }: Move): Move {
+export function pullCorner(
+  { size, degrees }: Sticker,
+  { dx = 0, dy = 0 }: Move,
+): Move {
   const reach = size / Math.SQRT2;
   const angle = ((degrees + 45) * Math.PI) / 180;
   const [x, y] = [reach * Math.cos(angle) + dx, reach * Math.sin(angle) + dy];
-  return { scale: Math.hypot(x, y) / reach, turn: ((Math.atan2(y, x) - angle) * 180) / Math.PI };
+  return {
+    scale: Math.hypot(x, y) / reach,
+    turn: ((Math.atan2(y, x) - angle) * 180) / Math.PI,
+  };
 }

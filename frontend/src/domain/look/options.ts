@@ -1,29 +1,167 @@
 /** Every choice that a look can make. The stored value is also its label, once split into words. */
 
-export const HEADERS = ['classic', 'centred', 'poster', 'idCard', 'snapshot', 'masthead'] as const;
+export const HEADERS = [
+  'classic',
+  'centred',
+  'poster',
+  'idCard',
+  'snapshot',
+  'masthead',
+] as const;
 export const BACKGROUNDS = ['colour', 'gradient', 'pattern', 'image'] as const;
-export const PATTERNS = ['dots', 'grid', 'stripes', 'lines', 'gingham', 'diamonds', 'waves', 'stars', 'hearts', 'confetti'] as const;
-export const BANNERS = ['none', 'wash', 'hills', 'night', 'clouds', 'sea', 'pines', 'peaks', 'sunset', 'city', 'rainbow', 'rays', 'checks', 'arches', 'bunting'] as const;
-export const RINGS = ['none', 'cutout', 'line', 'double', 'dashes', 'beads', 'petals', 'halo', 'blend', 'shadow', 'sparkles'] as const;
-export const NAME_EFFECTS = ['none', 'colour', 'gradient', 'outline', 'glow', 'shadow'] as const;
+export const PATTERNS = [
+  'dots',
+  'grid',
+  'stripes',
+  'lines',
+  'gingham',
+  'diamonds',
+  'waves',
+  'stars',
+  'hearts',
+  'confetti',
+] as const;
+export const BANNERS = [
+  'none',
+  'wash',
+  'hills',
+  'night',
+  'clouds',
+  'sea',
+  'pines',
+  'peaks',
+  'sunset',
+  'city',
+  'rainbow',
+  'rays',
+  'checks',
+  'arches',
+  'bunting',
+] as const;
+export const RINGS = [
+  'none',
+  'cutout',
+  'line',
+  'double',
+  'dashes',
+  'beads',
+  'petals',
+  'halo',
+  'blend',
+  'shadow',
+  'sparkles',
+] as const;
+export const NAME_EFFECTS = [
+  'none',
+  'colour',
+  'gradient',
+  'outline',
+  'glow',
+  'shadow',
+] as const;
 export const CORNERS = ['square', 'soft', 'round', 'pillow', 'leaf'] as const;
-export const BORDERS = ['none', 'thin', 'bold', 'dashed', 'double', 'lifted', 'glow', 'block'] as const;
-export const DIVIDERS = ['none', 'line', 'dots', 'wave', 'zigzag', 'stars', 'hearts'] as const;
+export const BORDERS = [
+  'none',
+  'thin',
+  'bold',
+  'dashed',
+  'double',
+  'lifted',
+  'glow',
+  'block',
+] as const;
+export const DIVIDERS = [
+  'none',
+  'line',
+  'dots',
+  'wave',
+  'zigzag',
+  'stars',
+  'hearts',
+] as const;
 
 export const FONT_IDS = [
-  'device', 'openDyslexic', 'atkinson', 'lexend', 'nunito', 'quicksand', 'fredoka', 'spaceGrotesk',
-  'lora', 'garamond', 'playfair', 'patrickHand', 'caveat', 'spaceMono', 'specialElite', 'vt323',
-  'dmSerif', 'cinzel', 'pacifico', 'dancingScript', 'permanentMarker', 'bangers', 'righteous', 'bebasNeue', 'orbitron', 'pressStart',
+  'device',
+  'openDyslexic',
+  'atkinson',
+  'lexend',
+  'nunito',
+  'quicksand',
+  'fredoka',
+  'spaceGrotesk',
+  'lora',
+  'garamond',
+  'playfair',
+  'patrickHand',
+  'caveat',
+  'spaceMono',
+  'specialElite',
+  'vt323',
+  'dmSerif',
+  'cinzel',
+  'pacifico',
+  'dancingScript',
+  'permanentMarker',
+  'bangers',
+  'righteous',
+  'bebasNeue',
+  'orbitron',
+  'pressStart',
 ] as const;
 
 export const SHAPE_IDS = [
-  'circle', 'rounded', 'square', 'squircle', 'arch', 'leaf', 'drop', 'egg', 'pebble', 'splat',
-  'diamond', 'triangle', 'pentagon', 'hexagon', 'octagon', 'star', 'sparkle', 'burst', 'seal', 'flower',
-  'daisy', 'clover', 'heart', 'cloud', 'moon', 'shield', 'gem', 'ticket', 'speech', 'cat',
-  'bear', 'bunny', 'ghost', 'butterfly', 'mushroom', 'cog', 'plus', 'house', 'bookmark', 'pixel', 'crown', 'bolt', 'tape',
+  'circle',
+  'rounded',
+  'square',
+  'squircle',
+  'arch',
+  'leaf',
+  'drop',
+  'egg',
+  'pebble',
+  'splat',
+  'diamond',
+  'triangle',
+  'pentagon',
+  'hexagon',
+  'octagon',
+  'star',
+  'sparkle',
+  'burst',
+  'seal',
+  'flower',
+  'daisy',
+  'clover',
+  'heart',
+  'cloud',
+  'moon',
+  'shield',
+  'gem',
+  'ticket',
+  'speech',
+  'cat',
+  'bear',
+  'bunny',
+  'ghost',
+  'butterfly',
+  'mushroom',
+  'cog',
+  'plus',
+  'house',
+  'bookmark',
+  'pixel',
+  'crown',
+  'bolt',
+  'tape',
 ] as const;
 
-export const COLOR_ROLES = ['background', 'card', 'text', 'accent', 'second'] as const;
+export const COLOR_ROLES = [
+  'background',
+  'card',
+  'text',
+  'accent',
+  'second',
+] as const;
 
 export type Header = (typeof HEADERS)[number];
 export type Pattern = (typeof PATTERNS)[number];

@@ -4,10 +4,13 @@ export type Point = [x: number, y: number];
 
 const at = ([x, y]: Point) => `${+x.toFixed(1)} ${+y.toFixed(1)}`;
 
-export const times = <Item>(count: number, make: (index: number) => Item): Item[] =>
-  Array.from({ length: count }, (_, index) => make(index));
+export const times = <Item>(
+  count: number,
+  make: (index: number) => Item,
+): Item[] => Array.from({ length: count }, (_, index) => make(index));
 
-export const outline = (points: Point[]): string => `M${points.map(at).join('L')}Z`;
+export const outline = (points: Point[]): string =>
+  `M${points.map(at).join('L')}Z`;
 
 /** A polygon whose corners are rounded over a share of each side. */
 export function rounded(points: Point[], share: number): string {
@@ -33,14 +36,22 @@ export const around = (
     return [x + reach * Math.sin(angle), y - reach * Math.cos(angle)];
   });
 
-export const starPoints = (tips: number, outer: number, inner: number, centre?: Point): Point[] =>
-  around(tips * 2, (index) => (index % 2 ? inner : outer), centre);
+export const starPoints = (
+  tips: number,
+  outer: number,
+  inner: number,
+  centre?: Point,
+): Point[] => around(tips * 2, (index) => (index % 2 ? inner : outer), centre);
 
 export const disc = (x: number, y: number, radius: number): string =>
   `M${at([x - radius, y])}a${radius} ${radius} 0 1 0 ${radius * 2} 0a${radius} ${radius} 0 1 0 ${-radius * 2} 0Z`;
 
-export const box = (x: number, y: number, width: number, height: number): string =>
-  `M${at([x, y])}v${height}h${width}v${-height}Z`;
+export const box = (
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+): string => `M${at([x, y])}v${height}h${width}v${-height}Z`;
 
 export const twinkle = (x: number, y: number, radius: number): string =>
   `M${at([x, y - radius])}q0 ${radius} ${radius} ${radius}q${-radius} 0 ${-radius} ${radius}q0 ${-radius} ${-radius} ${-radius}q${radius} 0 ${radius} ${-radius}Z`;

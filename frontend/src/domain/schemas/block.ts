@@ -12,19 +12,29 @@ const frame = {
   contentNote: z.string(),
 };
 
-const block = <Kind extends string, Content extends z.ZodRawShape>(kind: Kind, content: Content) =>
-  z.object({ ...frame, kind: z.literal(kind), ...content });
+const block = <Kind extends string, Content extends z.ZodRawShape>(
+  kind: Kind,
+  content: Content,
+) => z.object({ ...frame, kind: z.literal(kind), ...content });
 
 /** One card of a profile. Lists of words are kept as typed, an item a line. */
 export const blockSchema = z.discriminatedUnion('kind', [
   z.object({ ...frame, kind: z.enum(LINKED_KINDS) }),
   block('text', { body: richTextSchema }),
-  block('gallery', { items: z.array(z.object({ assetId: z.string(), label: z.string() })) }),
+  block('gallery', {
+    items: z.array(z.object({ assetId: z.string(), label: z.string() })),
+  }),
   block('quote', { words: z.string(), source: z.string() }),
   block('likes', { likes: z.string(), dislikes: z.string() }),
   block('care', { boundaries: z.string(), help: z.string() }),
-  block('meters', { items: z.array(z.object({ label: z.string(), value: z.int().min(0).max(METER_STEPS) })) }),
-  block('swatches', { items: z.array(z.object({ label: z.string(), color: hexColorSchema })) }),
+  block('meters', {
+    items: z.array(
+      z.object({ label: z.string(), value: z.int().min(0).max(METER_STEPS) }),
+    ),
+  }),
+  block('swatches', {
+    items: z.array(z.object({ label: z.string(), color: hexColorSchema })),
+  }),
 ]);
 
 export type Block = z.infer<typeof blockSchema>;

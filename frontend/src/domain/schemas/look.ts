@@ -1,7 +1,18 @@
 import { z } from 'zod';
 import { MAX_ZOOM } from '../assets/crop';
 import {
-  BACKGROUNDS, BANNERS, BORDERS, COLOR_ROLES, CORNERS, DIVIDERS, FONT_IDS, HEADERS, NAME_EFFECTS, PATTERNS, RINGS, SHAPE_IDS,
+  BACKGROUNDS,
+  BANNERS,
+  BORDERS,
+  COLOR_ROLES,
+  CORNERS,
+  DIVIDERS,
+  FONT_IDS,
+  HEADERS,
+  NAME_EFFECTS,
+  PATTERNS,
+  RINGS,
+  SHAPE_IDS,
 } from '../look/options';
 import { hexColorSchema } from './common';
 
@@ -63,7 +74,12 @@ export const badgeSchema = z
     ...signature,
     emoji: z.string(),
     /** Names its image, so that another avatar starts uncropped. */
-    crop: z.object({ assetId: z.string(), x: share, y: share, zoom: z.number().min(1).max(MAX_ZOOM) }),
+    crop: z.object({
+      assetId: z.string(),
+      x: share,
+      y: share,
+      zoom: z.number().min(1).max(MAX_ZOOM),
+    }),
   })
   .partial();
 export type Badge = z.infer<typeof badgeSchema>;

@@ -6,7 +6,12 @@ import { FormField } from '@/components/form-field';
 import { Loaded } from '@/components/loaded';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
-import { deleteAsset, labelAsset, readAsset, type AssetSummary } from '@/db/functions/asset';
+import {
+  deleteAsset,
+  labelAsset,
+  readAsset,
+  type AssetSummary,
+} from '@/db/functions/asset';
 import { listAssetUses } from '@/db/functions/asset-use';
 import { lineSchema } from '@/domain/schemas/common';
 import { countOf } from '@/domain/text';
@@ -21,31 +26,72 @@ const labelsSchema = z.object({ name: lineSchema, tags: z.string() });
 async function deleteWithWarning(id: string): Promise<boolean> {
   const uses = await readOnce(listAssetUses, { id });
   const count = uses.reduce((sum, use) => sum + use.count, 0);
-  const places = uses.map(describeUse).map(({ title, subtitle }) => `${title}: ${subtitle}`);
+  const places = uses
+    .map(describeUse)
+    .map(({ title, subtitle }) => `${title}: ${subtitle}`);
   const isSure = await confirm({
     title: 'Delete this image?',
-    message: count > 0 ? [`It will disappear from ${countOf(count, 'place')}.`, ...places].join('\n') : 'It is not used anywhere.',
+    message:
+      count > 0
+        ? [
+            `It will disappear from ${countOf(count, 'place')}.`,
+            ...places,
+          ].join('\n')
+        : 'It is not used anywhere.',
     action: 'Delete',
     destructive: true,
   });
-  return isSure && (await write(deleteAsset, { id }, { done: 'Image deleted', undoable: true })) !== null;
+  return (
+    isSure &&
+    (await write(
+      deleteAsset,
+      { id },
+      { done: 'Image deleted', undoable: true },
+    )) !== null
+  );
 }
 
-function AssetDetails({ asset, onClose }: { asset: AssetSummary; onClose: () => void }) {
+function AssetDetails({
+  asset,
+  onClose,
+}: {
+  asset: AssetSummary;
+  onClose: () => void;
+}) {
   const { id } = asset;
   const uses = useRead(listAssetUses, { id });
-  const form = useDraftForm(`asset:${id}`, labelsSchema, { name: asset.name, tags: asset.tags.join(', ') });
+  const form = useDraftForm(`asset:${id}`, labelsSchema, {
+    name: asset.name,
+    tags: asset.tags.join(', '),
+  });
   const save = form.submit(async ({ name, tags }) => {
-    const list = [...new Set(tags.split(/[,،、，]/).map((tag) => tag.trim()))].filter(Boolean);
+    const list = [
+      ...new Set(tags.split(/[,،、，]/).map((tag) => tag.trim())),
+    ].filter(Boolean);
     const stored = await write(labelAsset, { id, name, tags: list });
     if (stored) onClose();
     return stored;
   });
   return (
-    <Sheet title="Image" onClose={onClose} footer={<Button label="Save" onPress={save} />}>
-      <AssetImage assetId={id} label={asset.name || 'Image'} fit="contain" className="h-52 rounded-2xl bg-surface" />
+    <Sheet
+      title="Image"
+      onClose={onClose}
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <AssetImage
+        assetId={id}
+        label={asset.name || 'Image'}
+        fit="contain"
+        className="h-52 rounded-2xl bg-surface"
+      />
       <FormField control={form.control} name="name" label="Name" />
-      <FormField control={form.control} name="tags" label="Tags" hint="Separate them with commas." autoCapitalize="none" />
+      <FormField
+        control={form.control}
+        name="tags"
+        label="Tags"
+        hint="Separate them with commas."
+        autoCapitalize="none"
+      />
       <Section title="Where it is used">
         <Loaded query={uses}>
           {(found) => (
@@ -58,12 +104,23 @@ function AssetDetails({ asset, onClose }: { asset: AssetSummary; onClose: () => 
           )}
         </Loaded>
       </Section>
-      <Button variant="danger" icon="trash-outline" label="Delete image" onPress={async () => (await deleteWithWarning(id)) && onClose()} />
+      <Button
+        variant="danger"
+        icon="trash-outline"
+        label="Delete image"
+        onPress={async () => (await deleteWithWarning(id)) && onClose()}
+      />
     </Sheet>
   );
 }
 
-export function AssetSheet({ id, onClose }: { id: string; onClose: () => void }) {
+export function AssetSheet({
+  id,
+  onClose,
+}: {
+  id: string;
+  onClose: () => void;
+}) {
   const query = useRead(readAsset, { id });
   if (query.data) return <AssetDetails asset={query.data} onClose={onClose} />;
   return (

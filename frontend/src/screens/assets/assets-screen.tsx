@@ -18,10 +18,16 @@ export function AssetsScreen() {
     else showToast(`${countOf(added.length, 'image')} added`);
   });
   return (
-    <Screen fill title="Images" fab={{ label: 'Add images', onPress: adder.add }}>
+    <Screen
+      fill
+      title="Images"
+      fab={{ label: 'Add images', onPress: adder.add }}
+    >
       <AssetGrid adder={adder} onPress={setOpenId} />
       {openId && <AssetSheet id={openId} onClose={() => setOpenId(null)} />}
-      {matches.length > 0 && <AvatarOfferSheet matches={matches} onClose={() => setMatches([])} />}
+      {matches.length > 0 && (
+        <AvatarOfferSheet matches={matches} onClose={() => setMatches([])} />
+      )}
     </Screen>
   );
 }

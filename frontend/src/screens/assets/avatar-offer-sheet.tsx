@@ -17,31 +17,70 @@ type Props = { matches: AvatarMatch[]; onClose: () => void };
 /** Offers new images as avatars, where a file was named after someone. */
 export function AvatarOfferSheet({ matches, onClose }: Props) {
   const { byId } = altersStore();
-  const [chosen, setChosen] = useState(() => matches.filter(({ isSure }) => isSure));
+  const [chosen, setChosen] = useState(() =>
+    matches.filter(({ isSure }) => isSure),
+  );
   const amount = countOf(chosen.length, 'avatar');
-  const apply = async () => (await write(setAvatars, { matches: chosen }, { done: `${amount} set`, undoable: true })) && onClose();
+  const apply = async () =>
+    (await write(
+      setAvatars,
+      { matches: chosen },
+      { done: `${amount} set`, undoable: true },
+    )) && onClose();
 
   function renderItem({ match }: { match: AvatarMatch }) {
     const alter = byId.get(match.alterId);
-    const facts = [alter?.pronouns, alter?.alias && `@${alter.alias}`, alter?.avatarAssetId && 'Replaces their avatar'];
+    const facts = [
+      alter?.pronouns,
+      alter?.alias && `@${alter.alias}`,
+      alter?.avatarAssetId && 'Replaces their avatar',
+    ];
     return (
       <CheckRow
         card
-        leading={<AssetImage small assetId={match.assetId} className="h-11 w-11 rounded-full" />}
+        leading={
+          <AssetImage
+            small
+            assetId={match.assetId}
+            className="h-11 w-11 rounded-full"
+          />
+        }
         title={<AlterName alterId={match.alterId} />}
         subtitle={facts.filter(Boolean).join(' · ')}
         value={chosen.includes(match)}
-        onChange={(isOn) => setChosen(isOn ? [...chosen, match] : chosen.filter((other) => other !== match))}
+        onChange={(isOn) =>
+          setChosen(
+            isOn
+              ? [...chosen, match]
+              : chosen.filter((other) => other !== match),
+          )
+        }
       />
     );
   }
 
   return (
-    <Sheet fill title="Use as avatars?" onClose={onClose} footer={<Button label={`Set ${amount}`} disabled={chosen.length === 0} onPress={apply} />}>
+    <Sheet
+      fill
+      title="Use as avatars?"
+      onClose={onClose}
+      footer={
+        <Button
+          label={`Set ${amount}`}
+          disabled={chosen.length === 0}
+          onPress={apply}
+        />
+      }
+    >
       <List
         items={matches.map((match) => ({ id: match.alterId, match }))}
         renderItem={renderItem}
-        header={<Text tone="muted" className="pb-3">These files were named after someone here. They stay in your images either way.</Text>}
+        header={
+          <Text tone="muted" className="pb-3">
+            These files were named after someone here. They stay in your images
+            either way.
+          </Text>
+        }
         empty={{ icon: 'images-outline', title: 'No names match' }}
       />
     </Sheet>

@@ -12,11 +12,21 @@ const PLACES: Record<string, string> = {
 };
 
 /** A place that has no name above is called after its table. */
-export function describeUse({ table, count, examples }: AssetUse): { title: string; subtitle: string } {
-  const names = examples.map(({ name, alterId }) => name || (alterId && alterNameOf(alterId))).filter(Boolean);
+export function describeUse({ table, count, examples }: AssetUse): {
+  title: string;
+  subtitle: string;
+} {
+  const names = examples
+    .map(({ name, alterId }) => name || (alterId && alterNameOf(alterId)))
+    .filter(Boolean);
   const rest = count - names.length;
   return {
     title: PLACES[table] ?? capitalize(table.replaceAll('_', ' ')),
-    subtitle: names.length === 0 ? countOf(count, 'place') : [...new Set(names), rest > 0 && `${rest} more`].filter(Boolean).join(', '),
+    subtitle:
+      names.length === 0
+        ? countOf(count, 'place')
+        : [...new Set(names), rest > 0 && `${rest} more`]
+            .filter(Boolean)
+            .join(', '),
   };
 }

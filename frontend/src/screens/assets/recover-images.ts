@@ -9,6 +9,12 @@ import { withoutAutoLock } from '@/stores/session';
 export const recoverImages = (): Promise<void> =>
   withoutAutoLock(async () => {
     const { added, problems } = await storeImages(await recoverPickedImages());
-    if (problems.length > 0) throw new Refusal(`${countOf(problems.length, 'image')} from earlier could not be added. Please choose again.`);
-    if (added.length > 0) showToast(`${countOf(added.length, 'image')} from earlier added to Images`);
+    if (problems.length > 0)
+      throw new Refusal(
+        `${countOf(problems.length, 'image')} from earlier could not be added. Please choose again.`,
+      );
+    if (added.length > 0)
+      showToast(
+        `${countOf(added.length, 'image')} from earlier added to Images`,
+      );
   }).catch(showError);

@@ -25,7 +25,18 @@ import { WithProfile } from './with-profile';
 function usePlainLook(): Look {
   const { background, surface, ink, accent } = useAppTheme().colors;
   return useMemo(
-    () => ({ ...baseLook({ background, card: surface, text: ink, accent, second: accent }), header: 'idCard', banner: 'none', ring: 'none' }),
+    () => ({
+      ...baseLook({
+        background,
+        card: surface,
+        text: ink,
+        accent,
+        second: accent,
+      }),
+      header: 'idCard',
+      banner: 'none',
+      ring: 'none',
+    }),
     [background, surface, ink, accent],
   );
 }
@@ -40,16 +51,27 @@ function DrawnProfile({ profile }: { profile: Profile }) {
   const plainLook = usePlainLook();
   const look = isPlain ? plainLook : stored.look;
   const { textScale } = useAppTheme();
-  const theme = useMemo(() => ({ ...surfaceOn(look.colors, [look.colors.background]), textScale }), [look.colors, textScale]);
+  const theme = useMemo(
+    () => ({ ...surfaceOn(look.colors, [look.colors.background]), textScale }),
+    [look.colors, textScale],
+  );
   const openStudio = () => go('Studio', { id });
 
   return (
     <ThemeScope theme={theme} className="flex-1">
-      {isFocused && <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />}
+      {isFocused && (
+        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      )}
       <Screen
         fill
         title={alter.name}
-        actions={<IconButton icon="pencil-outline" label={`Edit ${alter.name}`} onPress={() => go('AlterEdit', { id })} />}
+        actions={
+          <IconButton
+            icon="pencil-outline"
+            label={`Edit ${alter.name}`}
+            onPress={() => go('AlterEdit', { id })}
+          />
+        }
         menu={[
           {
             label: isPlain ? 'Show decorations' : 'Plain view',
@@ -60,12 +82,21 @@ function DrawnProfile({ profile }: { profile: Profile }) {
         ]}
         top={
           draftOf(studioDraftKey(id)) !== undefined && (
-            <LinkRow card icon="brush-outline" title="Unsaved changes in the studio" onPress={openStudio} />
+            <LinkRow
+              card
+              icon="brush-outline"
+              title="Unsaved changes in the studio"
+              onPress={openStudio}
+            />
           )
         }
         fab={{ icon: 'brush', label: 'Open the studio', onPress: openStudio }}
       >
-        <ProfilePage alter={alter} design={{ ...stored, look }} footer={{ title: 'Privacy', content: <SeenByFriends alterId={id} /> }} />
+        <ProfilePage
+          alter={alter}
+          design={{ ...stored, look }}
+          footer={{ title: 'Privacy', content: <SeenByFriends alterId={id} /> }}
+        />
       </Screen>
     </ThemeScope>
   );

@@ -17,19 +17,29 @@ export function BlockCard({ dress, block, children }: Props) {
   const [isUnfolded, setUnfolded] = useState(false);
   const note = block.contentNote.trim();
   return (
-    <LookCard dress={dress} title={block.kind === 'quote' ? block.title : titleOf(block, t)}>
+    <LookCard
+      dress={dress}
+      title={block.kind === 'quote' ? block.title : titleOf(block, t)}
+    >
       {note ? (
         <Touchable
           aria-expanded={isUnfolded}
           onPress={() => setUnfolded(!isUnfolded)}
           className="min-h-12 flex-row items-center gap-3 rounded-xl bg-raised px-3 py-2"
         >
-          <Icon name={isUnfolded ? 'eye-outline' : 'eye-off-outline'} tone="muted" />
+          <Icon
+            name={isUnfolded ? 'eye-outline' : 'eye-off-outline'}
+            tone="muted"
+          />
           <View className="flex-1">
-            <Text variant="caption" tone="muted">Content note</Text>
+            <Text variant="caption" tone="muted">
+              Content note
+            </Text>
             <Text>{note}</Text>
           </View>
-          <Text variant="label" tone="accent-ink" bold>{isUnfolded ? 'Fold' : 'Show'}</Text>
+          <Text variant="label" tone="accent-ink" bold>
+            {isUnfolded ? 'Fold' : 'Show'}
+          </Text>
         </Touchable>
       ) : null}
       {(!note || isUnfolded) && children}

@@ -10,7 +10,12 @@ import type { Theme } from '@/styles/theme';
 export type Ground = Theme & Surface & { scrim: number };
 
 /** A look, worked out into a readable theme for each ground that text can lie on. */
-export type Dress = { look: Look; card: Ground; backdrop: Ground; banner: Ground };
+export type Dress = {
+  look: Look;
+  card: Ground;
+  backdrop: Ground;
+  banner: Ground;
+};
 
 export function useDress(look: Look): Dress {
   const appScale = useAppTheme().textScale;
@@ -18,7 +23,10 @@ export function useDress(look: Look): Dress {
   const { colors } = look;
   const behind = backdropColors(look).join();
   const grounds = useMemo(() => {
-    const type = { textScale: appScale * (font?.scale ?? 1), fontFamily: font?.family };
+    const type = {
+      textScale: appScale * (font?.scale ?? 1),
+      fontFamily: font?.family,
+    };
     return {
       card: { ...type, ...surfaceOn(colors, [colors.card]), scrim: 0 },
       backdrop: { ...type, ...surfaceOver(colors, behind.split(',')) },

@@ -12,19 +12,31 @@ import { ThemeScope } from '@/styles/theme';
 import type { Dress, Ground } from './dress';
 
 /** Who a header shows. */
-export type Person = Pick<Alter, 'name' | 'pronouns' | 'role' | 'alias' | 'tags' | 'status'> &
+export type Person = Pick<
+  Alter,
+  'name' | 'pronouns' | 'role' | 'alias' | 'tags' | 'status'
+> &
   Pick<Design, 'avatarAssetId' | 'emoji' | 'crop'>;
 
 export type HeaderProps = { dress: Dress; person: Person };
 
-export function Portrait({ dress: { look }, person, size }: HeaderProps & { size: number }) {
+export function Portrait({
+  dress: { look },
+  person,
+  size,
+}: HeaderProps & { size: number }) {
   const { shape, ring, colors } = look;
   return (
     <AvatarFace
       name={person.name}
       color={colors.accent}
       assetId={person.avatarAssetId}
-      badge={{ shape, ring, emoji: person.emoji, crop: person.crop ?? undefined }}
+      badge={{
+        shape,
+        ring,
+        emoji: person.emoji,
+        crop: person.crop ?? undefined,
+      }}
       ringColors={{ second: colors.second, ground: colors.card }}
       fontFamily={useFont(look.nameFont)?.family}
       size={size}
@@ -35,28 +47,56 @@ export function Portrait({ dress: { look }, person, size }: HeaderProps & { size
 /** Names are held to the contrast of large text, which starts here. */
 const SMALLEST_NAME = 24;
 
-type IdentityProps = HeaderProps & { ground: Ground; size: number; isCentred?: boolean };
+type IdentityProps = HeaderProps & {
+  ground: Ground;
+  size: number;
+  isCentred?: boolean;
+};
 
 /** The name in its style, with pronouns, role, alias and tags. */
-export function Identity({ dress: { look, card }, person, ground, size, isCentred }: IdentityProps) {
+export function Identity({
+  dress: { look, card },
+  person,
+  ground,
+  size,
+  isCentred,
+}: IdentityProps) {
   const { name, pronouns, role, alias, tags, status } = person;
   const { textScale } = useAppTheme();
   const fontScale = useFont(look.nameFont)?.scale ?? 1;
   const longestWord = Math.max(...name.split(/\s+/).map((word) => word.length));
-  const fitted = size * Math.sqrt(textScale) * Math.min(1, 8 / Math.max(longestWord, name.length / 2));
+  const fitted =
+    size *
+    Math.sqrt(textScale) *
+    Math.min(1, 8 / Math.max(longestWord, name.length / 2));
   const points = Math.max(SMALLEST_NAME, fitted);
   const paint = paintName(
     look.nameEffect,
     { ...look.colors, ink: ground.colors.ink, grounds: ground.grounds },
     points * fontScale >= SMALLEST_NAME,
   );
-  const facts = [pronouns, role, alias && `@${alias}`].filter(Boolean).join(' · ');
+  const facts = [pronouns, role, alias && `@${alias}`]
+    .filter(Boolean)
+    .join(' · ');
   const labels = status === 'active' ? tags : [capitalize(status), ...tags];
-  const align = { textAlign: isCentred ? 'center' : 'auto', maxWidth: '100%' } as const;
+  const align = {
+    textAlign: isCentred ? 'center' : 'auto',
+    maxWidth: '100%',
+  } as const;
 
   return (
-    <ThemeScope theme={ground} className={`max-w-full shrink gap-0.5 ${isCentred ? 'items-center' : 'items-start'}`}>
-      <StyledName bold font={look.nameFont} effect={look.nameEffect} paint={paint} size={points} style={align}>
+    <ThemeScope
+      theme={ground}
+      className={`max-w-full shrink gap-0.5 ${isCentred ? 'items-center' : 'items-start'}`}
+    >
+      <StyledName
+        bold
+        font={look.nameFont}
+        effect={look.nameEffect}
+        paint={paint}
+        size={points}
+        style={align}
+      >
         {name}
       </StyledName>
       {facts ? (
@@ -65,9 +105,16 @@ export function Identity({ dress: { look, card }, person, ground, size, isCentre
         </Text>
       ) : null}
       {labels.length > 0 && (
-        <ThemeScope theme={card} className={`max-w-full flex-row flex-wrap gap-1.5 pt-2 ${isCentred ? 'justify-center' : ''}`}>
+        <ThemeScope
+          theme={card}
+          className={`max-w-full flex-row flex-wrap gap-1.5 pt-2 ${isCentred ? 'justify-center' : ''}`}
+        >
           {labels.map((label, index) => (
-            <View key={index} className="max-w-full bg-accent-soft px-2.5 py-1" style={{ borderRadius: look.corner === 'square' ? 0 : 12 }}>
+            <View
+              key={index}
+              className="max-w-full bg-accent-soft px-2.5 py-1"
+              style={{ borderRadius: look.corner === 'square' ? 0 : 12 }}
+            >
               <Text variant="caption">{label}</Text>
             </View>
           ))}

@@ -17,14 +17,32 @@ export function Gallery({ items }: BlockOf<'gallery'>) {
   return (
     <View className="-m-1 flex-row flex-wrap">
       {items.map(({ assetId, label }, index) => (
-        <Touchable key={index} aria-label={label || `Picture ${index + 1}`} onPress={() => setOpenIndex(index)} className={`gap-1 p-1 ${width}`}>
-          <AssetImage assetId={assetId} small={items.length > 9} className="aspect-square rounded-lg" />
-          {label ? <Text variant="caption" tone="muted" numberOfLines={2}>{label}</Text> : null}
+        <Touchable
+          key={index}
+          aria-label={label || `Picture ${index + 1}`}
+          onPress={() => setOpenIndex(index)}
+          className={`gap-1 p-1 ${width}`}
+        >
+          <AssetImage
+            assetId={assetId}
+            small={items.length > 9}
+            className="aspect-square rounded-lg"
+          />
+          {label ? (
+            <Text variant="caption" tone="muted" numberOfLines={2}>
+              {label}
+            </Text>
+          ) : null}
         </Touchable>
       ))}
       {open && (
         <Sheet title={open.label || 'Picture'} onClose={() => setOpenIndex(-1)}>
-          <AssetImage assetId={open.assetId} label={open.label || 'Picture'} fit="contain" className="rounded-xl" />
+          <AssetImage
+            assetId={open.assetId}
+            label={open.label || 'Picture'}
+            fit="contain"
+            className="rounded-xl"
+          />
         </Sheet>
       )}
     </View>
@@ -34,26 +52,48 @@ export function Gallery({ items }: BlockOf<'gallery'>) {
 export function Quote({ words, source }: BlockOf<'quote'>) {
   return (
     <View className="items-center gap-2 px-2 py-2">
-      <Text selectable variant="title" bold={false} tone="accent-ink" className="text-center">
+      <Text
+        selectable
+        variant="title"
+        bold={false}
+        tone="accent-ink"
+        className="text-center"
+      >
         “{words.trim()}”
       </Text>
-      {source ? <Text variant="label" tone="muted" className="text-center">{source}</Text> : null}
+      {source ? (
+        <Text variant="label" tone="muted" className="text-center">
+          {source}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
-function WordList({ title, icon, text }: { title: string; icon: IconName; text: string }) {
+function WordList({
+  title,
+  icon,
+  text,
+}: {
+  title: string;
+  icon: IconName;
+  text: string;
+}) {
   const lines = linesOf(text);
   if (lines.length === 0) return null;
   return (
     <View className="min-w-32 shrink grow gap-1.5">
-      <Text variant="label" tone="muted" bold>{title}</Text>
+      <Text variant="label" tone="muted" bold>
+        {title}
+      </Text>
       {lines.map((line, index) => (
         <View key={index} className="flex-row gap-2">
           <View className="pt-1">
             <Icon name={icon} size={16} tone="accent-ink" />
           </View>
-          <Text selectable className="shrink">{line}</Text>
+          <Text selectable className="shrink">
+            {line}
+          </Text>
         </View>
       ))}
     </View>
@@ -83,11 +123,16 @@ export function Meters({ items }: BlockOf<'meters'>) {
     <View key={index} className="gap-1">
       <View className="flex-row justify-between gap-2">
         <Text className="shrink">{label}</Text>
-        <Text tone="muted">{value} of {METER_STEPS}</Text>
+        <Text tone="muted">
+          {value} of {METER_STEPS}
+        </Text>
       </View>
       <View aria-hidden className="flex-row gap-1">
         {times(METER_STEPS, (step) => (
-          <View key={step} className={`h-2.5 flex-1 rounded-sm ${step < value ? 'bg-accent' : 'bg-raised'}`} />
+          <View
+            key={step}
+            className={`h-2.5 flex-1 rounded-sm ${step < value ? 'bg-accent' : 'bg-raised'}`}
+          />
         ))}
       </View>
     </View>
@@ -99,8 +144,13 @@ export function Swatches({ items }: BlockOf<'swatches'>) {
     <View className="flex-row flex-wrap gap-3">
       {items.map(({ label, color }, index) => (
         <View key={index} className="min-w-16 max-w-32 items-center gap-1">
-          <View className="h-14 w-14 rounded-full border border-line" style={{ backgroundColor: color }} />
-          <Text variant="caption" className="text-center">{label || color}</Text>
+          <View
+            className="h-14 w-14 rounded-full border border-line"
+            style={{ backgroundColor: color }}
+          />
+          <Text variant="caption" className="text-center">
+            {label || color}
+          </Text>
         </View>
       ))}
     </View>

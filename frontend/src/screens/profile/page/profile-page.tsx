@@ -1,4 +1,10 @@
-import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Alter } from '@/db/schema';
 import type { Size } from '@/domain/assets/image';
@@ -28,7 +34,11 @@ type Props = {
   preview?: Preview;
 };
 
-const INERT = { inert: true, 'aria-hidden': true, pointerEvents: 'none' } as const;
+const INERT = {
+  inert: true,
+  'aria-hidden': true,
+  pointerEvents: 'none',
+} as const;
 
 /** About a screenful. The rest follows after the first frame. */
 const FIRST_BLOCKS = 2;
@@ -51,9 +61,13 @@ export function ProfilePage({ alter, design, footer, preview }: Props) {
   }, []);
 
   useEffect(() => {
-    const scrollTo = (y: number) => scroller.current?.scrollTo({ y, animated: false });
+    const scrollTo = (y: number) =>
+      scroller.current?.scrollTo({ y, animated: false });
     if (focusId === null) scrollTo(0);
-    else if (page.current) focused.current?.measureLayout(page.current, (_, y) => scrollTo(Math.max(0, y - 24)));
+    else if (page.current)
+      focused.current?.measureLayout(page.current, (_, y) =>
+        scrollTo(Math.max(0, y - 24)),
+      );
   }, [focusId, focusIndex]);
 
   return (
@@ -64,28 +78,54 @@ export function ProfilePage({ alter, design, footer, preview }: Props) {
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) => preview?.onScroll(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) =>
+          preview?.onScroll(nativeEvent.contentOffset.y)
+        }
         className="web:outline-none"
         contentContainerClassName="grow"
       >
-        <View ref={page} collapsable={false} className="grow" onLayout={({ nativeEvent }) => preview?.onSize(nativeEvent.layout)}>
-          <StickerLayer look={look} isBehind renderSticker={preview?.renderSticker} />
+        <View
+          ref={page}
+          collapsable={false}
+          className="grow"
+          onLayout={({ nativeEvent }) => preview?.onSize(nativeEvent.layout)}
+        >
+          <StickerLayer
+            look={look}
+            isBehind
+            renderSticker={preview?.renderSticker}
+          />
           <View {...(preview && INERT)} className="gap-4 pb-24">
             <ProfileHeader dress={dress} person={{ ...alter, ...design }} />
             {(isWhole ? blocks : blocks.slice(0, FIRST_BLOCKS)).map((block) => (
-              <View key={block.id} ref={block.id === focusId ? focused : undefined} collapsable={false} className="px-4">
+              <View
+                key={block.id}
+                ref={block.id === focusId ? focused : undefined}
+                collapsable={false}
+                className="px-4"
+              >
                 <BlockCard dress={dress} block={block}>
-                  <BlockContent alterId={alter.id} description={alter.description} block={block} />
+                  <BlockContent
+                    alterId={alter.id}
+                    description={alter.description}
+                    block={block}
+                  />
                 </BlockCard>
               </View>
             ))}
             {footer && isWhole && (
               <View className="px-4">
-                <LookCard dress={dress} title={footer.title}>{footer.content}</LookCard>
+                <LookCard dress={dress} title={footer.title}>
+                  {footer.content}
+                </LookCard>
               </View>
             )}
           </View>
-          <StickerLayer look={look} isBehind={false} renderSticker={preview?.renderSticker} />
+          <StickerLayer
+            look={look}
+            isBehind={false}
+            renderSticker={preview?.renderSticker}
+          />
         </View>
       </ScrollView>
     </View>

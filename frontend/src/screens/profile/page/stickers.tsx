@@ -10,19 +10,56 @@ import { ShapeArt } from './art';
 export const stickerColor = (color: string, palette: Palette): string =>
   color.startsWith('#') ? color : palette[color as ColorRole];
 
-export function StickerPicture({ art, size, palette }: { art: StickerArt; size: number; palette: Palette }) {
+export function StickerPicture({
+  art,
+  size,
+  palette,
+}: {
+  art: StickerArt;
+  size: number;
+  palette: Palette;
+}) {
   const image = useThumbnail(art.kind === 'image' ? art.assetId : null);
-  if (art.kind === 'shape') return <ShapeArt shape={art.shape} size={size} color={stickerColor(art.color, palette)} />;
-  if (art.kind === 'image') return image && <AssetImage assetId={image.id} fit="contain" style={{ width: size, height: size }} />;
+  if (art.kind === 'shape')
+    return (
+      <ShapeArt
+        shape={art.shape}
+        size={size}
+        color={stickerColor(art.color, palette)}
+      />
+    );
+  if (art.kind === 'image')
+    return (
+      image && (
+        <AssetImage
+          assetId={image.id}
+          fit="contain"
+          style={{ width: size, height: size }}
+        />
+      )
+    );
   return (
-    <Text allowFontScaling={false} selectable={false} style={{ fontSize: size * 0.78, lineHeight: size, width: size * 1.2, textAlign: 'center', color: palette.accent }}>
+    <Text
+      allowFontScaling={false}
+      selectable={false}
+      style={{
+        fontSize: size * 0.78,
+        lineHeight: size,
+        width: size * 1.2,
+        textAlign: 'center',
+        color: palette.accent,
+      }}
+    >
       {art.emoji}
     </Text>
   );
 }
 
 /** A box of `side` points around a sticker's centre, turned with it. */
-export const placeSticker = ({ x, y, degrees }: Sticker, side: number): ViewStyle => ({
+export const placeSticker = (
+  { x, y, degrees }: Sticker,
+  side: number,
+): ViewStyle => ({
   position: 'absolute',
   left: `${x * 100}%`,
   top: y,
@@ -40,16 +77,28 @@ export type RenderSticker = (sticker: Sticker) => ReactNode;
 type Props = { look: Look; isBehind: boolean; renderSticker?: RenderSticker };
 
 /** Lets every touch through, unless the studio draws the stickers. */
-export function StickerLayer({ look: { stickers, colors }, isBehind, renderSticker }: Props) {
+export function StickerLayer({
+  look: { stickers, colors },
+  isBehind,
+  renderSticker,
+}: Props) {
   const layer = stickers.filter((sticker) => sticker.isBehind === isBehind);
   if (layer.length === 0) return null;
   return (
-    <View aria-hidden pointerEvents={renderSticker ? 'box-none' : 'none'} style={[StyleSheet.absoluteFill, { overflow: 'hidden' }]}>
+    <View
+      aria-hidden
+      pointerEvents={renderSticker ? 'box-none' : 'none'}
+      style={[StyleSheet.absoluteFill, { overflow: 'hidden' }]}
+    >
       {layer.map((sticker) => (
         <Fragment key={sticker.id}>
           {renderSticker?.(sticker) ?? (
             <View testID="sticker" style={placeSticker(sticker, sticker.size)}>
-              <StickerPicture art={sticker} size={sticker.size} palette={colors} />
+              <StickerPicture
+                art={sticker}
+                size={sticker.size}
+                palette={colors}
+              />
             </View>
           )}
         </Fragment>

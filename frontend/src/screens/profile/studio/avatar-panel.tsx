@@ -29,12 +29,22 @@ const VIEWS = [
   { value: 'ring', label: 'Frame' },
 ] as const;
 
-const AVATAR_SHAPES = SHAPE_IDS.filter((shape) => !['tape', 'bolt', 'moon'].includes(shape));
+const AVATAR_SHAPES = SHAPE_IDS.filter(
+  (shape) => !['tape', 'bolt', 'moon'].includes(shape),
+);
 
-function CropEditor({ studio: { design, look, alter, edit }, image }: PanelProps & { image: Thumbnail }) {
+function CropEditor({
+  studio: { design, look, alter, edit },
+  image,
+}: PanelProps & { image: Thumbnail }) {
   const [move, setMove] = useState<Move | null>(null);
   const cropAfter = (by: Move) => ({
-    ...moveCrop(design.crop?.assetId === image.id ? design.crop : CENTRED, image, CROP_SIDE, by),
+    ...moveCrop(
+      design.crop?.assetId === image.id ? design.crop : CENTRED,
+      image,
+      CROP_SIDE,
+      by,
+    ),
     assetId: image.id,
   });
   const apply = (by: Move) => edit({ crop: cropAfter(by) });
@@ -43,7 +53,13 @@ function CropEditor({ studio: { design, look, alter, edit }, image }: PanelProps
       <GestureHandlerRootView style={{ alignSelf: 'center' }}>
         <Movable onMove={setMove} onDrop={apply}>
           <View collapsable={false}>
-            <AvatarFace name={alter.name} color={design.color} assetId={image.id} badge={{ shape: look.shape, crop: cropAfter(move ?? {}) }} size={CROP_SIDE} />
+            <AvatarFace
+              name={alter.name}
+              color={design.color}
+              assetId={image.id}
+              badge={{ shape: look.shape, crop: cropAfter(move ?? {}) }}
+              size={CROP_SIDE}
+            />
           </View>
         </Movable>
       </GestureHandlerRootView>
@@ -60,10 +76,22 @@ function PictureControls({ studio }: PanelProps) {
   const image = useThumbnail(design.avatarAssetId);
   return (
     <>
-      <AssetField noun="avatar image" value={design.avatarAssetId} onChange={(avatarAssetId) => edit({ avatarAssetId })} />
+      <AssetField
+        noun="avatar image"
+        value={design.avatarAssetId}
+        onChange={(avatarAssetId) => edit({ avatarAssetId })}
+      />
       {image && <CropEditor studio={studio} image={image} />}
-      {image === null && <EmojiTiles value={design.emoji} onPick={(emoji) => edit({ emoji })} />}
-      {image === null && design.emoji ? <Button variant="plain" label="Use my initial" onPress={() => edit({ emoji: '' })} /> : null}
+      {image === null && (
+        <EmojiTiles value={design.emoji} onPick={(emoji) => edit({ emoji })} />
+      )}
+      {image === null && design.emoji ? (
+        <Button
+          variant="plain"
+          label="Use my initial"
+          onPress={() => edit({ emoji: '' })}
+        />
+      ) : null}
     </>
   );
 }
@@ -74,10 +102,22 @@ export function AvatarPanel({ studio }: PanelProps) {
   const { muted } = useColors();
   return (
     <>
-      <Segmented label="Part of the avatar" options={VIEWS} value={view} onChange={setView} />
+      <Segmented
+        label="Part of the avatar"
+        options={VIEWS}
+        value={view}
+        onChange={setView}
+      />
       {view === 'picture' && <PictureControls studio={studio} />}
       {view === 'shape' && (
-        <LookTiles hideNames studio={studio} choice="shape" label="Shape" options={AVATAR_SHAPES} minWidth={56}>
+        <LookTiles
+          hideNames
+          studio={studio}
+          choice="shape"
+          label="Shape"
+          options={AVATAR_SHAPES}
+          minWidth={56}
+        >
           {({ shape }, width) => (
             <View style={{ padding: width * 0.15 }}>
               <ShapeArt shape={shape} size={width * 0.7} color={muted} />
@@ -86,10 +126,23 @@ export function AvatarPanel({ studio }: PanelProps) {
         </LookTiles>
       )}
       {view === 'ring' && (
-        <LookTiles studio={studio} choice="ring" label="Frame" options={RINGS} minWidth={80}>
+        <LookTiles
+          studio={studio}
+          choice="ring"
+          label="Frame"
+          options={RINGS}
+          minWidth={80}
+        >
           {(look) => (
-            <View className="items-center self-stretch py-2" style={{ backgroundColor: look.colors.background }}>
-              <Portrait dress={{ ...dress, look }} person={studio.person} size={60} />
+            <View
+              className="items-center self-stretch py-2"
+              style={{ backgroundColor: look.colors.background }}
+            >
+              <Portrait
+                dress={{ ...dress, look }}
+                person={studio.person}
+                size={60}
+              />
             </View>
           )}
         </LookTiles>

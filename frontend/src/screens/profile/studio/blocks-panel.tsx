@@ -6,23 +6,44 @@ import { Field } from '@/components/field';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
-import { BLOCK_TITLES, insertBlock, isLinked, moveItem, newBlock, OWN_KINDS, titleOf, type OwnKind } from '@/domain/look/blocks';
+import {
+  BLOCK_TITLES,
+  insertBlock,
+  isLinked,
+  moveItem,
+  newBlock,
+  OWN_KINDS,
+  titleOf,
+  type OwnKind,
+} from '@/domain/look/blocks';
 import type { Block } from '@/domain/schemas/block';
 import { MAX_LINE_LENGTH } from '@/domain/schemas/common';
 import { useTerms } from '@/stores/settings';
 import { BlockFields } from './block-fields';
 import type { SelectionProps } from './stickers-panel';
 
-type Props = SelectionProps & { isEditing: boolean; setEditing: (isEditing: boolean) => void };
+type Props = SelectionProps & {
+  isEditing: boolean;
+  setEditing: (isEditing: boolean) => void;
+};
 
-export function BlocksPanel({ studio, selectedId, select, isEditing, setEditing }: Props) {
+export function BlocksPanel({
+  studio,
+  selectedId,
+  select,
+  isEditing,
+  setEditing,
+}: Props) {
   const t = useTerms();
   const { blocks } = studio.design;
   const edited = isEditing && blocks.find(({ id }) => id === selectedId);
 
   /** `field` groups a run of typing into one step of undo. */
   const change = (next: Block, field?: string) =>
-    studio.edit({ blocks: blocks.map((block) => (block.id === next.id ? next : block)) }, field && `${next.id}:${field}`);
+    studio.edit(
+      { blocks: blocks.map((block) => (block.id === next.id ? next : block)) },
+      field && `${next.id}:${field}`,
+    );
 
   function open(id: string) {
     select(id);
@@ -45,11 +66,29 @@ export function BlocksPanel({ studio, selectedId, select, isEditing, setEditing 
     return (
       <>
         <View className="-my-2 flex-row items-center justify-between gap-2">
-          <Text role="heading" aria-level={2} variant="heading" className="shrink">{kindTitle}</Text>
-          <Button variant="plain" label="Done" onPress={() => setEditing(false)} className="-mr-4" />
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            className="shrink"
+          >
+            {kindTitle}
+          </Text>
+          <Button
+            variant="plain"
+            label="Done"
+            onPress={() => setEditing(false)}
+            className="-mr-4"
+          />
         </View>
         <BlockFields key={edited.id} block={edited} onChange={change} />
-        <TextField label="Title" placeholder={kindTitle} maxLength={MAX_LINE_LENGTH} value={edited.title} onChange={(title) => change({ ...edited, title }, 'title')} />
+        <TextField
+          label="Title"
+          placeholder={kindTitle}
+          maxLength={MAX_LINE_LENGTH}
+          value={edited.title}
+          onChange={(title) => change({ ...edited, title }, 'title')}
+        />
         <TextField
           label="Content note"
           hint="With a note, the block stays folded until someone chooses to see it."
@@ -77,7 +116,13 @@ export function BlocksPanel({ studio, selectedId, select, isEditing, setEditing 
       <Field label="Add a block">
         <ChipRow>
           {OWN_KINDS.map((kind) => (
-            <Chip key={kind} icon="add" label={BLOCK_TITLES[kind]} aria-label={`Add ${BLOCK_TITLES[kind]}`} onPress={() => add(kind)} />
+            <Chip
+              key={kind}
+              icon="add"
+              label={BLOCK_TITLES[kind]}
+              aria-label={`Add ${BLOCK_TITLES[kind]}`}
+              onPress={() => add(kind)}
+            />
           ))}
         </ChipRow>
       </Field>
@@ -91,12 +136,26 @@ export function BlocksPanel({ studio, selectedId, select, isEditing, setEditing 
                 key={id}
                 title={title}
                 tone={isHidden ? 'muted' : undefined}
-                subtitle={isHidden ? 'Hidden' : contentNote && `Content note: ${contentNote}`}
+                subtitle={
+                  isHidden
+                    ? 'Hidden'
+                    : contentNote && `Content note: ${contentNote}`
+                }
                 onPress={() => open(id)}
                 actions={
                   <>
-                    <IconButton icon="arrow-up" label={`Move ${title} up`} disabled={index === 0} onPress={() => move(block, -1)} />
-                    <IconButton icon="arrow-down" label={`Move ${title} down`} disabled={index === blocks.length - 1} onPress={() => move(block, 1)} />
+                    <IconButton
+                      icon="arrow-up"
+                      label={`Move ${title} up`}
+                      disabled={index === 0}
+                      onPress={() => move(block, -1)}
+                    />
+                    <IconButton
+                      icon="arrow-down"
+                      label={`Move ${title} down`}
+                      disabled={index === blocks.length - 1}
+                      onPress={() => move(block, 1)}
+                    />
                     <IconButton
                       icon={isHidden ? 'eye-off-outline' : 'eye-outline'}
                       label={`${isHidden ? 'Show' : 'Hide'} ${title}`}

@@ -22,7 +22,15 @@ type Props = {
 const TOUCH_POINTS = 44;
 
 /** A sticker in the preview. It follows the fingers by itself, and reports once they lift. */
-export function EditableSticker({ sticker, palette, page, pageScale, isSelected, onSelect, onChange }: Props) {
+export function EditableSticker({
+  sticker,
+  palette,
+  page,
+  pageScale,
+  isSelected,
+  onSelect,
+  onChange,
+}: Props) {
   const [inHand, setInHand] = useState<Sticker | null>(null);
   const shown = inHand ?? sticker;
   const touch = TOUCH_POINTS / pageScale;
@@ -30,7 +38,11 @@ export function EditableSticker({ sticker, palette, page, pageScale, isSelected,
 
   function handlers(interpret: (move: Move) => Move) {
     const apply = ({ dx = 0, dy = 0, ...rest }: Move) =>
-      moveSticker(sticker, interpret({ ...rest, dx: dx / pageScale, dy: dy / pageScale }), page);
+      moveSticker(
+        sticker,
+        interpret({ ...rest, dx: dx / pageScale, dy: dy / pageScale }),
+        page,
+      );
     return {
       onMove: (move: Move | null) => setInHand(move && apply(move)),
       onDrop: (move: Move) => onChange(apply(move)),
@@ -40,7 +52,11 @@ export function EditableSticker({ sticker, palette, page, pageScale, isSelected,
   // The handle sits outside the corner, so that it never covers a small sticker.
   const reach = side / Math.SQRT2 + touch / 5;
   const angle = ((shown.degrees + 45) * Math.PI) / 180;
-  const handle = { ...shown, x: shown.x + (reach * Math.cos(angle)) / page.width, y: shown.y + reach * Math.sin(angle) };
+  const handle = {
+    ...shown,
+    x: shown.x + (reach * Math.cos(angle)) / page.width,
+    y: shown.y + reach * Math.sin(angle),
+  };
 
   return (
     <>
@@ -48,14 +64,24 @@ export function EditableSticker({ sticker, palette, page, pageScale, isSelected,
         <View
           testID="editable-sticker"
           collapsable={false}
-          style={[placeSticker(shown, side), isSelected && { borderRadius: 8, boxShadow: '0 0 0 2px #ffffff, 0 0 0 4px #000000aa' }]}
+          style={[
+            placeSticker(shown, side),
+            isSelected && {
+              borderRadius: 8,
+              boxShadow: '0 0 0 2px #ffffff, 0 0 0 4px #000000aa',
+            },
+          ]}
         >
           <StickerPicture art={shown} size={shown.size} palette={palette} />
         </View>
       </Movable>
       {isSelected && (
         <Movable {...handlers((move) => pullCorner(sticker, move))}>
-          <View testID="sticker-handle" collapsable={false} style={placeSticker(handle, touch)}>
+          <View
+            testID="sticker-handle"
+            collapsable={false}
+            style={placeSticker(handle, touch)}
+          >
             <View className="h-8 w-8 items-center justify-center rounded-full bg-accent">
               <Icon name="sync" size={18} tone="on-accent" />
             </View>

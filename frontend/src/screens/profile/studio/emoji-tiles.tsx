@@ -26,14 +26,28 @@ export function EmojiTiles({ value, onPick }: Props) {
         minWidth={48}
       >
         {(emoji, width) => (
-          <Text allowFontScaling={false} style={{ fontSize: 24, lineHeight: width }}>{emoji}</Text>
+          <Text
+            allowFontScaling={false}
+            style={{ fontSize: 24, lineHeight: width }}
+          >
+            {emoji}
+          </Text>
         )}
       </Tiles>
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
-          <TextField label="Another emoji or symbol" value={typed} onChange={setTyped} />
+          <TextField
+            label="Another emoji or symbol"
+            value={typed}
+            onChange={setTyped}
+          />
         </View>
-        <Button variant="tonal" label="Use" disabled={!typed.trim()} onPress={pickTyped} />
+        <Button
+          variant="tonal"
+          label="Use"
+          disabled={!typed.trim()}
+          onPress={pickTyped}
+        />
       </View>
     </>
   );

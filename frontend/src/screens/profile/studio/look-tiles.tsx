@@ -3,10 +3,15 @@ import type { Look } from '@/domain/schemas/look';
 import { Tiles } from './tiles';
 import type { PanelProps } from './use-studio';
 
-type Choice = { [Key in keyof Look]: Look[Key] extends string ? Key : never }[keyof Look];
+type Choice = {
+  [Key in keyof Look]: Look[Key] extends string ? Key : never;
+}[keyof Look];
 
 type Props<Key extends Choice> = PanelProps &
-  Pick<ComponentProps<typeof Tiles<Look[Key]>>, 'label' | 'options' | 'minWidth' | 'nameOf' | 'hideNames'> & {
+  Pick<
+    ComponentProps<typeof Tiles<Look[Key]>>,
+    'label' | 'options' | 'minWidth' | 'nameOf' | 'hideNames'
+  > & {
     choice: Key;
     /** Changes that go with any of the options. */
     also?: Partial<Look>;
@@ -15,11 +20,25 @@ type Props<Key extends Choice> = PanelProps &
   };
 
 /** Tiles for one choice of the look being edited. */
-export function LookTiles<Key extends Choice>({ studio: { look, setLook }, choice, also = {}, children, ...tiles }: Props<Key>) {
-  const isInUse = Object.entries(also).every(([key, value]) => look[key as keyof Look] === value);
+export function LookTiles<Key extends Choice>({
+  studio: { look, setLook },
+  choice,
+  also = {},
+  children,
+  ...tiles
+}: Props<Key>) {
+  const isInUse = Object.entries(also).every(
+    ([key, value]) => look[key as keyof Look] === value,
+  );
   return (
-    <Tiles<Look[Key]> {...tiles} isChosen={(option) => isInUse && option === look[choice]} onPress={(option) => setLook({ ...also, [choice]: option })}>
-      {(option, width) => children({ ...look, ...also, [choice]: option }, width)}
+    <Tiles<Look[Key]>
+      {...tiles}
+      isChosen={(option) => isInUse && option === look[choice]}
+      onPress={(option) => setLook({ ...also, [choice]: option })}
+    >
+      {(option, width) =>
+        children({ ...look, ...also, [choice]: option }, width)
+      }
     </Tiles>
   );
 }

@@ -5,7 +5,11 @@ import { Card } from '@/components/card';
 import { Row } from '@/components/row';
 import { LOOKS } from '@/content/looks';
 import { PALETTES } from '@/content/palettes';
-import { addLinkedPreset, listSavedLooks, saveDesign } from '@/db/functions/profile';
+import {
+  addLinkedPreset,
+  listSavedLooks,
+  saveDesign,
+} from '@/db/functions/profile';
 import { DEFAULT_ALTER_COLOR } from '@/domain/color';
 import { isWearing, surprise, tryOn } from '@/domain/look/look';
 import type { Look } from '@/domain/schemas/look';
@@ -21,12 +25,21 @@ import { Tiles } from './tiles';
 import type { PanelProps, Studio } from './use-studio';
 
 function makePreset({ alter, look: { colors } }: Studio) {
-  const linked = presetsStore.getState().presets.find(({ id }) => id === alter.uiPresetId);
+  const linked = presetsStore
+    .getState()
+    .presets.find(({ id }) => id === alter.uiPresetId);
   const { textScale, layout } = linked ?? settingsStore.getState().appearance;
   const { scheme } = surfaceOn(colors, [colors.background]);
   return write(
     addLinkedPreset,
-    { alterId: alter.id, name: alter.name, theme: scheme, accent: colors.accent, textScale, layout },
+    {
+      alterId: alter.id,
+      name: alter.name,
+      theme: scheme,
+      accent: colors.accent,
+      textScale,
+      layout,
+    },
     { done: `Preset made and linked to ${alter.name}`, undoable: true },
   );
 }
@@ -41,10 +54,17 @@ export function LooksPanel({ studio }: PanelProps) {
   const wear = (next: Look) =>
     studio.edit({
       look: next,
-      ...(alter.color === DEFAULT_ALTER_COLOR && [DEFAULT_ALTER_COLOR, look.colors.accent].includes(person.color) && { color: next.colors.accent }),
+      ...(alter.color === DEFAULT_ALTER_COLOR &&
+        [DEFAULT_ALTER_COLOR, look.colors.accent].includes(person.color) && {
+          color: next.colors.accent,
+        }),
     });
 
-  function gallery(label: string, entries: { id: string; name: string; look: Look }[], adapt: (next: Look) => Look) {
+  function gallery(
+    label: string,
+    entries: { id: string; name: string; look: Look }[],
+    adapt: (next: Look) => Look,
+  ) {
     const byId = new Map(entries.map((entry) => [entry.id, entry]));
     const lookOf = (id: string) => byId.get(id)?.look ?? look;
     return (
@@ -62,7 +82,12 @@ export function LooksPanel({ studio }: PanelProps) {
   }
 
   const copyTo = (alterId: string | null) =>
-    alterId && write(saveDesign, { alterId, look }, { done: `${alterNameOf(alterId)} now has this look`, undoable: true });
+    alterId &&
+    write(
+      saveDesign,
+      { alterId, look },
+      { done: `${alterNameOf(alterId)} now has this look`, undoable: true },
+    );
 
   return (
     <>
@@ -70,27 +95,71 @@ export function LooksPanel({ studio }: PanelProps) {
         variant="tonal"
         icon="dice-outline"
         label="Surprise me"
-        onPress={() => wear(tryOn(look, surprise(Object.values(LOOKS), Object.values(PALETTES), Math.random)))}
+        onPress={() =>
+          wear(
+            tryOn(
+              look,
+              surprise(
+                Object.values(LOOKS),
+                Object.values(PALETTES),
+                Math.random,
+              ),
+            ),
+          )
+        }
       />
       {saved.length > 0 && gallery('Saved looks', saved, (next) => next)}
       {gallery(
         'Ready-made looks',
-        Object.entries(LOOKS).map(([name, entry]) => ({ id: name, name, look: entry })),
+        Object.entries(LOOKS).map(([name, entry]) => ({
+          id: name,
+          name,
+          look: entry,
+        })),
         (next) => tryOn(look, next),
       )}
       <Card flush>
-        <Row icon="bookmark-outline" title="Keep this look" subtitle="Save it by name, or tidy your saved looks" onPress={() => setSheet('saved')} />
-        <Row icon="copy-outline" title={`Copy to another ${t.alter}`} subtitle="The style and stickers, without the words" onPress={() => setSheet('copy')} />
+        <Row
+          icon="bookmark-outline"
+          title="Keep this look"
+          subtitle="Save it by name, or tidy your saved looks"
+          onPress={() => setSheet('saved')}
+        />
+        <Row
+          icon="copy-outline"
+          title={`Copy to another ${t.alter}`}
+          subtitle="The style and stickers, without the words"
+          onPress={() => setSheet('copy')}
+        />
         <Row
           icon="contrast-outline"
           title="Make a preset from this look"
           subtitle={`The whole app takes these colours while ${alter.name} is primary`}
           onPress={() => makePreset(studio)}
         />
-        {studio.isEdited && <Row icon="refresh-outline" title="Back to the saved profile" onPress={studio.revert} />}
+        {studio.isEdited && (
+          <Row
+            icon="refresh-outline"
+            title="Back to the saved profile"
+            onPress={studio.revert}
+          />
+        )}
       </Card>
-      {sheet === 'saved' && <SavedLooksSheet look={look} saved={saved} onClose={() => setSheet(null)} />}
-      {sheet === 'copy' && <AlterPicker title="Copy this look to" excludeIds={[alter.id]} onPick={copyTo} onClose={() => setSheet(null)} />}
+      {sheet === 'saved' && (
+        <SavedLooksSheet
+          look={look}
+          saved={saved}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'copy' && (
+        <AlterPicker
+          title="Copy this look to"
+          excludeIds={[alter.id]}
+          onPick={copyTo}
+          onClose={() => setSheet(null)}
+        />
+      )}
     </>
   );
 }

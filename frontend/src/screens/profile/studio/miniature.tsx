@@ -10,16 +10,38 @@ import { StickerLayer } from '../page/stickers';
 
 const PAGE = { width: 340, height: 380 };
 
-type Props = Pick<Person, 'name' | 'avatarAssetId' | 'emoji' | 'crop'> & { look: Look; width: number };
+type Props = Pick<Person, 'name' | 'avatarAssetId' | 'emoji' | 'crop'> & {
+  look: Look;
+  width: number;
+};
 
 /** The top of a real page, shrunk to a tile. */
-export const Miniature = memo(function Miniature({ look, width, ...face }: Props) {
+export const Miniature = memo(function Miniature({
+  look,
+  width,
+  ...face
+}: Props) {
   const dress = useDress(look);
   const scale = width / PAGE.width;
-  const person: Person = { ...face, pronouns: '', role: '', alias: null, tags: [], status: 'active' };
+  const person: Person = {
+    ...face,
+    pronouns: '',
+    role: '',
+    alias: null,
+    tags: [],
+    status: 'active',
+  };
   return (
     <View style={{ width, height: PAGE.height * scale }}>
-      <View style={{ ...PAGE, position: 'absolute', left: 0, transformOrigin: 'top left', transform: [{ scale }] }}>
+      <View
+        style={{
+          ...PAGE,
+          position: 'absolute',
+          left: 0,
+          transformOrigin: 'top left',
+          transform: [{ scale }],
+        }}
+      >
         <Backdrop look={look} />
         <StickerLayer look={look} isBehind />
         <ProfileHeader dress={dress} person={person} />
@@ -39,6 +61,10 @@ export const Miniature = memo(function Miniature({ look, width, ...face }: Props
 });
 
 /** A Miniature of someone, which renders again only when what it shows has changed. */
-export function miniatureOf({ name, avatarAssetId, emoji, crop }: Person, look: Look, width: number) {
+export function miniatureOf(
+  { name, avatarAssetId, emoji, crop }: Person,
+  look: Look,
+  width: number,
+) {
   return <Miniature {...{ name, avatarAssetId, emoji, crop, look, width }} />;
 }

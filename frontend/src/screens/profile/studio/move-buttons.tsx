@@ -18,18 +18,38 @@ const MOVES: [label: string, icon: IconName, move: Move][] = [
 ];
 
 /** What the gestures do, for those who cannot or would rather not make them. */
-export function MoveButtons({ canTurn, onMove }: { canTurn?: boolean; onMove: (move: Move) => void }) {
+export function MoveButtons({
+  canTurn,
+  onMove,
+}: {
+  canTurn?: boolean;
+  onMove: (move: Move) => void;
+}) {
   return (
     <View className="flex-row flex-wrap justify-center rounded-2xl bg-raised">
       {MOVES.map(([label, icon, move]) => (
-        <IconButton key={label} icon={icon} label={label} onPress={() => onMove(move)} />
+        <IconButton
+          key={label}
+          icon={icon}
+          label={label}
+          onPress={() => onMove(move)}
+        />
       ))}
       {canTurn && (
         <View className="flex-row">
-          <Touchable aria-label="Turn left" onPress={() => onMove({ turn: -TURN })} className="h-11 w-11 items-center justify-center" style={{ transform: [{ scaleX: -1 }] }}>
+          <Touchable
+            aria-label="Turn left"
+            onPress={() => onMove({ turn: -TURN })}
+            className="h-11 w-11 items-center justify-center"
+            style={{ transform: [{ scaleX: -1 }] }}
+          >
             <Icon name="refresh" />
           </Touchable>
-          <IconButton icon="refresh" label="Turn right" onPress={() => onMove({ turn: TURN })} />
+          <IconButton
+            icon="refresh"
+            label="Turn right"
+            onPress={() => onMove({ turn: TURN })}
+          />
         </View>
       )}
     </View>

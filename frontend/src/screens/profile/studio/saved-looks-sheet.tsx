@@ -6,7 +6,11 @@ import { FormField } from '@/components/form-field';
 import { MenuButton } from '@/components/menu';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
-import { addSavedLook, deleteSavedLook, updateSavedLook } from '@/db/functions/profile';
+import {
+  addSavedLook,
+  deleteSavedLook,
+  updateSavedLook,
+} from '@/db/functions/profile';
 import type { SavedLook } from '@/db/schema';
 import { requiredLine } from '@/domain/schemas/common';
 import type { Look } from '@/domain/schemas/look';
@@ -15,10 +19,17 @@ import { write } from '@/hooks/write';
 
 const nameSchema = z.object({ name: requiredLine('Give the look a name.') });
 
-type NameFormProps = { saved?: SavedLook; action: string; onSave: (name: string) => Promise<unknown>; onDone: () => void };
+type NameFormProps = {
+  saved?: SavedLook;
+  action: string;
+  onSave: (name: string) => Promise<unknown>;
+  onDone: () => void;
+};
 
 function NameForm({ saved, action, onSave, onDone }: NameFormProps) {
-  const form = useDraftForm(`look-name:${saved?.id ?? 'new'}`, nameSchema, { name: saved?.name ?? '' });
+  const form = useDraftForm(`look-name:${saved?.id ?? 'new'}`, nameSchema, {
+    name: saved?.name ?? '',
+  });
   const submit = form.submit(async ({ name }) => {
     const stored = await onSave(name);
     if (stored) onDone();
@@ -26,7 +37,12 @@ function NameForm({ saved, action, onSave, onDone }: NameFormProps) {
   });
   return (
     <>
-      <FormField control={form.control} name="name" label="Name of the look" onSubmitEditing={submit} />
+      <FormField
+        control={form.control}
+        name="name"
+        label="Name of the look"
+        onSubmitEditing={submit}
+      />
       <Button label={action} onPress={submit} />
     </>
   );
@@ -39,7 +55,13 @@ export function SavedLooksSheet({ look, saved, onClose }: Props) {
   const stopRenaming = () => setRenamed(null);
   return (
     <Sheet title="Keep this look" onClose={onClose}>
-      <NameForm action="Save look" onSave={(name) => write(addSavedLook, { name, look }, { done: 'Look saved' })} onDone={onClose} />
+      <NameForm
+        action="Save look"
+        onSave={(name) =>
+          write(addSavedLook, { name, look }, { done: 'Look saved' })
+        }
+        onDone={onClose}
+      />
       {saved.length > 0 && (
         <Section title="Saved looks">
           <Card flush>
@@ -47,17 +69,45 @@ export function SavedLooksSheet({ look, saved, onClose }: Props) {
               const { id, name } = entry;
               const items = [
                 { label: 'Rename', onPress: () => setRenamed(entry) },
-                { label: 'Replace with this look', onPress: () => write(updateSavedLook, { id, look }, { done: 'Look replaced', undoable: true }) },
-                { label: 'Delete', destructive: true, onPress: () => write(deleteSavedLook, { id }, { done: 'Look deleted', undoable: true }) },
+                {
+                  label: 'Replace with this look',
+                  onPress: () =>
+                    write(
+                      updateSavedLook,
+                      { id, look },
+                      { done: 'Look replaced', undoable: true },
+                    ),
+                },
+                {
+                  label: 'Delete',
+                  destructive: true,
+                  onPress: () =>
+                    write(
+                      deleteSavedLook,
+                      { id },
+                      { done: 'Look deleted', undoable: true },
+                    ),
+                },
               ];
-              return <Row key={id} title={name} actions={<MenuButton title={name} items={items} />} />;
+              return (
+                <Row
+                  key={id}
+                  title={name}
+                  actions={<MenuButton title={name} items={items} />}
+                />
+              );
             })}
           </Card>
         </Section>
       )}
       {renamed && (
         <Sheet title="Rename look" onClose={stopRenaming}>
-          <NameForm saved={renamed} action="Rename" onSave={(name) => write(updateSavedLook, { id: renamed.id, name })} onDone={stopRenaming} />
+          <NameForm
+            saved={renamed}
+            action="Rename"
+            onSave={(name) => write(updateSavedLook, { id: renamed.id, name })}
+            onDone={stopRenaming}
+          />
         </Sheet>
       )}
     </Sheet>

@@ -28,8 +28,14 @@ function Workbench({ profile }: { profile: Profile }) {
   const view = useRef<PageView>({ width: 390, height: 844, top: 0 }).current;
   const { alter, design, look } = studio;
   const selection = { studio, selectedId, select };
-  const firstBlockId = design.blocks.find(({ isHidden }) => !isHidden)?.id ?? null;
-  const focusId = tool === 'Blocks' ? (selectedId ?? firstBlockId) : tool === 'Cards' ? firstBlockId : null;
+  const firstBlockId =
+    design.blocks.find(({ isHidden }) => !isHidden)?.id ?? null;
+  const focusId =
+    tool === 'Blocks'
+      ? (selectedId ?? firstBlockId)
+      : tool === 'Cards'
+        ? firstBlockId
+        : null;
 
   function open(next: Tool) {
     setTool(next);
@@ -47,7 +53,9 @@ function Workbench({ profile }: { profile: Profile }) {
           onPress={async () => (await studio.save()) && goBack()}
           className="mr-2 min-h-11 justify-center rounded-2xl bg-accent px-4"
         >
-          <Text bold tone="on-accent" numberOfLines={1}>Save</Text>
+          <Text bold tone="on-accent" numberOfLines={1}>
+            Save
+          </Text>
         </Touchable>
       }
     >
@@ -69,15 +77,29 @@ function Workbench({ profile }: { profile: Profile }) {
                     isSelected={sticker.id === selectedId}
                     onSelect={() => select(sticker.id)}
                     onChange={(moved) =>
-                      studio.setLook({ stickers: look.stickers.map((other) => (other.id === moved.id ? moved : other)) })
+                      studio.setLook({
+                        stickers: look.stickers.map((other) =>
+                          other.id === moved.id ? moved : other,
+                        ),
+                      })
                     }
                   />
                 )
               : undefined,
         }}
       >
-        <IconButton icon="arrow-undo" label="Undo change" disabled={!studio.canUndo} onPress={studio.undo} />
-        <IconButton icon="arrow-redo" label="Redo change" disabled={!studio.canRedo} onPress={studio.redo} />
+        <IconButton
+          icon="arrow-undo"
+          label="Undo change"
+          disabled={!studio.canUndo}
+          onPress={studio.undo}
+        />
+        <IconButton
+          icon="arrow-redo"
+          label="Redo change"
+          disabled={!studio.canRedo}
+          onPress={studio.redo}
+        />
       </StudioPreview>
       <ToolTabs value={tool} onChange={open} />
       <ScrollView
@@ -90,7 +112,13 @@ function Workbench({ profile }: { profile: Profile }) {
           {tool === 'Colours' && <ColorsPanel studio={studio} />}
           {tool === 'Avatar' && <AvatarPanel studio={studio} />}
           {tool === 'Stickers' && <StickersPanel {...selection} view={view} />}
-          {tool === 'Blocks' && <BlocksPanel {...selection} isEditing={isEditingBlock} setEditing={setEditingBlock} />}
+          {tool === 'Blocks' && (
+            <BlocksPanel
+              {...selection}
+              isEditing={isEditingBlock}
+              setEditing={setEditingBlock}
+            />
+          )}
           {tool === 'Header' && <HeaderPanel studio={studio} />}
           {tool === 'Background' && <BackgroundPanel studio={studio} />}
           {tool === 'Fonts' && <TypePanel studio={studio} />}

@@ -1,7 +1,14 @@
 import { View } from 'react-native';
 import { AssetField } from '@/components/asset/asset-field';
 import { Stepper } from '@/components/stepper';
-import { BANNERS, BORDERS, CORNERS, DIVIDERS, HEADERS, PATTERNS } from '@/domain/look/options';
+import {
+  BANNERS,
+  BORDERS,
+  CORNERS,
+  DIVIDERS,
+  HEADERS,
+  PATTERNS,
+} from '@/domain/look/options';
 import { patternInk } from '@/domain/look/palette';
 import type { Look } from '@/domain/schemas/look';
 import { Backdrop, BannerScene, DividerLine } from '../page/art';
@@ -15,10 +22,22 @@ export function HeaderPanel({ studio }: PanelProps) {
   const { look, setLook, person } = studio;
   return (
     <>
-      <LookTiles studio={studio} choice="header" label="Layout" options={HEADERS} minWidth={96}>
-        {(tried, width) => miniatureOf(person, { ...tried, stickers: [] }, width)}
+      <LookTiles
+        studio={studio}
+        choice="header"
+        label="Layout"
+        options={HEADERS}
+        minWidth={96}
+      >
+        {(tried, width) =>
+          miniatureOf(person, { ...tried, stickers: [] }, width)
+        }
       </LookTiles>
-      <AssetField noun="banner image" value={look.bannerAssetId} onChange={(bannerAssetId) => setLook({ bannerAssetId })} />
+      <AssetField
+        noun="banner image"
+        value={look.bannerAssetId}
+        onChange={(bannerAssetId) => setLook({ bannerAssetId })}
+      />
       {look.bannerAssetId && (
         <Stepper
           label="Slide the image"
@@ -30,7 +49,14 @@ export function HeaderPanel({ studio }: PanelProps) {
           onChange={(bannerFocus) => setLook({ bannerFocus }, 'bannerFocus')}
         />
       )}
-      <LookTiles studio={studio} choice="banner" also={{ bannerAssetId: null }} label="Banner" options={BANNERS} minWidth={96}>
+      <LookTiles
+        studio={studio}
+        choice="banner"
+        also={{ bannerAssetId: null }}
+        label="Banner"
+        options={BANNERS}
+        minWidth={96}
+      >
         {({ banner, colors }) => (
           <View className="h-14 self-stretch">
             <BannerScene art={banner} colors={colors} />
@@ -54,12 +80,30 @@ export function BackgroundPanel({ studio }: PanelProps) {
       <AssetField
         noun="background image"
         value={look.background === 'image' ? look.backgroundAssetId : null}
-        onChange={(backgroundAssetId) => setLook({ backgroundAssetId, background: backgroundAssetId ? 'image' : 'colour' })}
+        onChange={(backgroundAssetId) =>
+          setLook({
+            backgroundAssetId,
+            background: backgroundAssetId ? 'image' : 'colour',
+          })
+        }
       />
-      <LookTiles studio={studio} choice="background" label="Fill" options={['colour', 'gradient']} minWidth={80}>
+      <LookTiles
+        studio={studio}
+        choice="background"
+        label="Fill"
+        options={['colour', 'gradient']}
+        minWidth={80}
+      >
         {backdropSample}
       </LookTiles>
-      <LookTiles studio={studio} choice="pattern" also={{ background: 'pattern' }} label="Pattern" options={PATTERNS} minWidth={80}>
+      <LookTiles
+        studio={studio}
+        choice="pattern"
+        also={{ background: 'pattern' }}
+        label="Pattern"
+        options={PATTERNS}
+        minWidth={80}
+      >
         {backdropSample}
       </LookTiles>
     </>
@@ -70,21 +114,48 @@ export function CardsPanel({ studio }: PanelProps) {
   const dress = useDress(studio.look);
   const { colors } = studio.look;
   const cardSample = (look: Look) => (
-    <View className="h-20 self-stretch overflow-hidden" style={{ backgroundColor: patternInk(colors) }}>
-      <View className="-mr-8 ml-4 mt-4 h-24" style={cardStyle({ ...dress, look })} />
+    <View
+      className="h-20 self-stretch overflow-hidden"
+      style={{ backgroundColor: patternInk(colors) }}
+    >
+      <View
+        className="-mr-8 ml-4 mt-4 h-24"
+        style={cardStyle({ ...dress, look })}
+      />
     </View>
   );
   return (
     <>
-      <LookTiles studio={studio} choice="corner" label="Corners" options={CORNERS} minWidth={80}>
+      <LookTiles
+        studio={studio}
+        choice="corner"
+        label="Corners"
+        options={CORNERS}
+        minWidth={80}
+      >
         {cardSample}
       </LookTiles>
-      <LookTiles studio={studio} choice="border" label="Border" options={BORDERS} minWidth={80}>
+      <LookTiles
+        studio={studio}
+        choice="border"
+        label="Border"
+        options={BORDERS}
+        minWidth={80}
+      >
         {cardSample}
       </LookTiles>
-      <LookTiles studio={studio} choice="divider" label="Divider" options={DIVIDERS} minWidth={80}>
+      <LookTiles
+        studio={studio}
+        choice="divider"
+        label="Divider"
+        options={DIVIDERS}
+        minWidth={80}
+      >
         {({ divider }) => (
-          <View className="h-11 justify-center self-stretch px-1" style={{ backgroundColor: colors.card }}>
+          <View
+            className="h-11 justify-center self-stretch px-1"
+            style={{ backgroundColor: colors.card }}
+          >
             <DividerLine divider={divider} color={dress.card.colors.accent} />
           </View>
         )}

@@ -26,15 +26,29 @@ type Props<Value> = {
 };
 
 /** A grid of options, each shown as a picture of itself. */
-export function Tiles<Value extends string>({ label, options, isChosen, onPress, minWidth, children, nameOf = labelOf, hideNames }: Props<Value>) {
-  const room = Math.min(useWindowDimensions().width, COLUMN) - PANEL_PADDING * 2;
+export function Tiles<Value extends string>({
+  label,
+  options,
+  isChosen,
+  onPress,
+  minWidth,
+  children,
+  nameOf = labelOf,
+  hideNames,
+}: Props<Value>) {
+  const room =
+    Math.min(useWindowDimensions().width, COLUMN) - PANEL_PADDING * 2;
   const { textScale } = useTheme();
   const least = hideNames ? minWidth : Math.max(minWidth, 76 * textScale);
   const columns = Math.max(1, Math.floor(room / least));
   const width = Math.floor(room / columns);
   return (
     <Field label={label}>
-      <View role={isChosen ? 'radiogroup' : 'group'} aria-label={label} className="-mx-1 flex-row flex-wrap">
+      <View
+        role={isChosen ? 'radiogroup' : 'group'}
+        aria-label={label}
+        className="-mx-1 flex-row flex-wrap"
+      >
         {options.map((option) => {
           const isOn = isChosen?.(option);
           return (
@@ -47,13 +61,23 @@ export function Tiles<Value extends string>({ label, options, isChosen, onPress,
               style={{ width }}
               className={hideNames ? '' : 'pb-1.5'}
             >
-              <View aria-hidden pointerEvents="none" className={`rounded-2xl border-[3px] p-0.5 ${isOn ? 'border-accent' : 'border-transparent'}`}>
+              <View
+                aria-hidden
+                pointerEvents="none"
+                className={`rounded-2xl border-[3px] p-0.5 ${isOn ? 'border-accent' : 'border-transparent'}`}
+              >
                 <View className="min-h-9 items-center justify-center overflow-hidden rounded-[11px] bg-surface">
                   {children(option, width - TILE_EDGE * 2)}
                 </View>
               </View>
               {!hideNames && (
-                <Text variant="caption" tone={isOn ? 'accent-ink' : 'muted'} bold={isOn} numberOfLines={2} className="text-center">
+                <Text
+                  variant="caption"
+                  tone={isOn ? 'accent-ink' : 'muted'}
+                  bold={isOn}
+                  numberOfLines={2}
+                  className="text-center"
+                >
                   {nameOf(option)}
                 </Text>
               )}

@@ -1,7 +1,17 @@
 import { useRef, useState } from 'react';
 import { saveDesign, type Profile } from '@/db/functions/profile';
-import { applyEdits, studioDraftKey, type DesignEdits } from '@/domain/look/design';
-import { pushHistory, startHistory, stepBack, stepForward, type History } from '@/domain/look/history';
+import {
+  applyEdits,
+  studioDraftKey,
+  type DesignEdits,
+} from '@/domain/look/design';
+import {
+  pushHistory,
+  startHistory,
+  stepBack,
+  stepForward,
+  type History,
+} from '@/domain/look/history';
 import type { Look } from '@/domain/schemas/look';
 import { write } from '@/hooks/write';
 import { discardDraft, draftOf, keepDraft } from '@/stores/drafts';
@@ -18,7 +28,10 @@ export function useStudio(profile: Profile) {
   const key = studioDraftKey(alter.id);
   const stored = useStoredDesign(profile);
   const [history, setHistory] = useState(() => {
-    const [fresh, draft] = [startHistory<DesignEdits>({}), draftOf<DesignEdits>(key)];
+    const [fresh, draft] = [
+      startHistory<DesignEdits>({}),
+      draftOf<DesignEdits>(key),
+    ];
     // So that undo leads from a draft back to what is saved.
     return draft ? pushHistory(fresh, draft) : fresh;
   });
@@ -35,7 +48,13 @@ export function useStudio(profile: Profile) {
 
   /** Edits in a row with the same `stepKey` are undone as one. */
   const edit = (edits: DesignEdits, stepKey?: string) =>
-    show(pushHistory(latest.current, { ...latest.current.present, ...edits }, stepKey));
+    show(
+      pushHistory(
+        latest.current,
+        { ...latest.current.present, ...edits },
+        stepKey,
+      ),
+    );
 
   return {
     alter,
@@ -46,7 +65,8 @@ export function useStudio(profile: Profile) {
     canUndo: history.past.length > 0,
     canRedo: history.future.length > 0,
     edit,
-    setLook: (changes: Partial<Look>, stepKey?: string) => edit({ look: { ...design.look, ...changes } }, stepKey),
+    setLook: (changes: Partial<Look>, stepKey?: string) =>
+      edit({ look: { ...design.look, ...changes } }, stepKey),
     removeBlock: (id: string) =>
       edit({
         blocks: design.blocks.filter((block) => block.id !== id),
