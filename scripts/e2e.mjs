@@ -1,3 +1,4 @@
+import './build-relay.mjs';
 import './build-web.mjs';
 import { findBrowser } from './find-browser.mjs';
 import { frontend, run } from './run.mjs';

@@ -1,0 +1,50 @@
+import { CODE_PATTERN } from '@plural/protocol/code';
+import { isRefusal } from './api';
+import type { Calls } from './calls';
+import { acceptBlob, clearStatus } from './inbox';
+import { readPeers, type Peer } from './peers';
+import { CALLS_AT_ONCE } from './publish';
+
+export const isPending = ({ keyPublic, channel }: Peer): boolean =>
+  !keyPublic || Boolean(channel?.mustPairAgain);
+
+/** Reads friends' blobs. False if the relay could not be reached, which leaves their last statuses on show. */
+export async function readFriends(
+  calls: Calls,
+  isWanted: (peer: Peer) => boolean,
+): Promise<boolean> {
+  const caller = await calls.caller();
+  if (caller?.step !== 'publish') return true;
+  const { api, identity } = caller;
+  const { database } = calls;
+
+  async function readOne({ code, friend }: Peer): Promise<boolean> {
+    if (!friend || !CODE_PATTERN.test(code)) return true;
+    const outcome = await api.read(code);
+    if (outcome.is === 'done') {
+      await database.write((db) =>
+        acceptBlob(db, {
+          identity,
+          friendId: friend.id,
+          code,
+          body: outcome.body,
+        }),
+      );
+    } else if (isRefusal(outcome, 404)) {
+      await database.write((db) => clearStatus(db, { code }));
+    } else {
+      if (outcome.is === 'refused') await calls.enterErrorState();
+      return false;
+    }
+    return true;
+  }
+
+  const peers = (await database.read(readPeers)).filter(isWanted);
+  for (let start = 0; start < peers.length; start += CALLS_AT_ONCE) {
+    const results = await Promise.all(
+      peers.slice(start, start + CALLS_AT_ONCE).map(readOne),
+    );
+    if (results.includes(false)) return false;
+  }
+  return true;
+}

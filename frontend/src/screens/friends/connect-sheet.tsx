@@ -1,0 +1,136 @@
+import { Platform, View } from 'react-native';
+import { z } from 'zod';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { FormField } from '@/components/form-field';
+import { Icon, type IconName } from '@/components/icon';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { isLoopback, parseRelayAddress } from '@/domain/relay-address';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { useSetting, useTerms } from '@/stores/settings';
+import { connectTo } from './relay-actions';
+import { hostOf } from './wording';
+
+/** Where `npm start` puts its relay, unless told otherwise. */
+const LOCAL_RELAY = 'http://127.0.0.1:4681';
+
+const schema = z.object({
+  address: z
+    .string()
+    .refine(
+      parseRelayAddress,
+      'Enter an HTTPS address, like https://relay.example.org.',
+    ),
+});
+
+function Fact({
+  icon,
+  who,
+  children,
+}: {
+  icon: IconName;
+  who: string;
+  children: string;
+}) {
+  return (
+    <View className="flex-row gap-3">
+      <Icon name={icon} tone="accent-ink" />
+      <Text variant="label" className="flex-1">
+        <Text variant="label" bold>
+          {who}
+        </Text>{' '}
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+type Props = {
+  /** The relay that an invite names. It can be accepted but not edited. */
+  invitedTo?: string;
+  onConnected?: () => unknown;
+  onClose: () => void;
+};
+
+/** The one way to turn the relay on or change its address, so that the explanation is always seen. */
+export function ConnectSheet({ invitedTo, onConnected, onClose }: Props) {
+  const t = useTerms();
+  const isOn = useSetting('relayOn');
+  const knownAddress =
+    useSetting('relayAddress') || process.env.EXPO_PUBLIC_RELAY_URL || '';
+  const { control, submit, setValue } = useDraftForm(
+    `relay-address:${invitedTo ?? ''}`,
+    schema,
+    {
+      address: invitedTo ?? knownAddress,
+    },
+  );
+  const connect = submit(async ({ address }) => {
+    const isConnected = await connectTo(parseRelayAddress(address) ?? '');
+    if (isConnected) {
+      onClose();
+      await onConnected?.();
+    }
+    return isConnected;
+  });
+
+  return (
+    <Sheet
+      title={isOn ? 'Use another relay' : 'Turn on Friends'}
+      onClose={onClose}
+      footer={
+        <Button label={isOn ? 'Use this relay' : 'Turn on'} onPress={connect} />
+      }
+    >
+      <Card>
+        <Fact icon="heart-outline" who="Friends see">
+          {`the name and colour of the ${t.alters} you choose, while they are ${t.fronting}.`}
+        </Fact>
+        <Fact icon="server-outline" who="The relay sees">
+          codes, who is paired with whom, when updates are sent, and network
+          addresses.
+        </Fact>
+        <Fact icon="lock-closed-outline" who="Nobody sees">
+          {`private ${t.alters}, statuses, history, or anything else in this app.`}
+        </Fact>
+      </Card>
+      {invitedTo ? (
+        <Banner
+          icon="link-outline"
+          title={`This invite uses ${hostOf(invitedTo)}`}
+          message="Go on only if you know who sent it. Whoever runs that relay will see your network address."
+        />
+      ) : (
+        <FormField
+          control={control}
+          name="address"
+          label="Relay address"
+          hint="You and your friends must use the same relay."
+          placeholder="https://"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={connect}
+        />
+      )}
+      {!invitedTo && !knownAddress && (
+        <Banner
+          title="No address yet?"
+          message="This copy of the app comes without a relay. A friend’s invite link brings theirs with it, or anyone with a server can run one: it is part of this app’s source code."
+        >
+          {Platform.OS === 'web' && isLoopback(location.hostname) && (
+            <Button
+              variant="plain"
+              label="Use this computer’s relay"
+              onPress={() =>
+                setValue('address', LOCAL_RELAY, { shouldValidate: true })
+              }
+            />
+          )}
+        </Banner>
+      )}
+    </Sheet>
+  );
+}

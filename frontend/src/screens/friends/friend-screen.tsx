@@ -1,0 +1,141 @@
+import { useState } from 'react';
+import { Button } from '@/components/button';
+import { Card, Section } from '@/components/card';
+import { Loaded } from '@/components/loaded';
+import { LinkRow, Row } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { removeFriend } from '@/db/functions/friend';
+import type { Friend } from '@/db/schema';
+import { missingFrom } from '@/domain/shown-list';
+import { useRead } from '@/hooks/use-read';
+import { write } from '@/hooks/write';
+import { go, goBack } from '@/navigation/navigate';
+import { formatCode } from '@/relay/invite';
+import { readPeers, type Peer } from '@/relay/peers';
+import { isPending } from '@/relay/read-friends';
+import { relayStore } from '@/relay/service';
+import { confirm } from '@/stores/overlays';
+import { useSetting, useTerms } from '@/stores/settings';
+import { CodeSheet } from './code-sheet';
+import { FriendStatus } from './friend-status';
+import { NameChips } from './name-chips';
+import { RelayNotices } from './relay-notices';
+import { RenameSheet } from './rename-sheet';
+import { SafetySheet } from './safety-sheet';
+import { useFriendReading } from './use-friend-reading';
+import { VisibilityEditor } from './visibility-editor';
+import { listNames } from './wording';
+
+async function askToRemove({ id, displayLabel }: Friend) {
+  const isSure = await confirm({
+    title: `Remove ${displayLabel}?`,
+    message: 'They will see nobody, and are not told that you removed them.',
+    action: 'Remove',
+    destructive: true,
+  });
+  if (isSure && (await write(removeFriend, { id }, { done: 'Friend removed' })))
+    goBack();
+}
+
+function SeenNow({ peer: { list, channel } }: { peer: Peer }) {
+  const [isOn, isRefused] = [useSetting('relayOn'), useSetting('relayRefused')];
+  const isStalled = relayStore((activity) => activity.isStalled);
+  const lingering = missingFrom(list, channel?.onRelay ?? []).map(
+    ({ displayName }) => displayName,
+  );
+  return (
+    <Section title="What they see now">
+      <Card role="group" aria-label="Seen now">
+        <NameChips list={list} />
+        {lingering.length > 0 && (!isOn || isRefused || isStalled) && (
+          <Text variant="label" tone="danger">
+            Until the relay is reached, they may still see{' '}
+            {listNames(lingering)}.
+          </Text>
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+function FriendPage({ friend, peer }: { friend: Friend; peer: Peer }) {
+  const t = useTerms();
+  const isOn = useSetting('relayOn');
+  const [sheet, setSheet] = useState<'code' | 'label' | 'safety' | null>(null);
+  const close = () => setSheet(null);
+  const { keyPublic } = peer;
+  return (
+    <>
+      <RelayNotices />
+      <Section title={`Their ${t.front}`}>
+        <Card role="group" aria-label="Their status">
+          <FriendStatus peer={peer} max={100} />
+          {isOn && isPending(peer) && (
+            <Button
+              variant="tonal"
+              icon="qr-code-outline"
+              label="Show your code"
+              onPress={() => setSheet('code')}
+            />
+          )}
+        </Card>
+      </Section>
+      <SeenNow peer={peer} />
+      <VisibilityEditor friend={friend} />
+      <Card flush>
+        {keyPublic && (
+          <LinkRow
+            icon={
+              friend.safetyNumberCompared
+                ? 'shield-checkmark-outline'
+                : 'shield-outline'
+            }
+            title="Safety number"
+            subtitle={
+              friend.safetyNumberCompared ? 'Compared' : 'Not compared yet'
+            }
+            onPress={() => setSheet('safety')}
+          />
+        )}
+        <LinkRow
+          icon="pencil-outline"
+          title="Change label"
+          onPress={() => setSheet('label')}
+        />
+        <LinkRow
+          icon="key-outline"
+          title="Replace their code"
+          subtitle={formatCode(friend.code)}
+          onPress={() => go('AddFriend', { friendId: friend.id })}
+        />
+        <Row
+          icon="person-remove-outline"
+          tone="danger"
+          title="Remove friend"
+          onPress={() => askToRemove(friend)}
+        />
+      </Card>
+      {sheet === 'code' && <CodeSheet onClose={close} />}
+      {sheet === 'label' && <RenameSheet friend={friend} onClose={close} />}
+      {sheet === 'safety' && keyPublic && (
+        <SafetySheet friend={friend} keyPublic={keyPublic} onClose={close} />
+      )}
+    </>
+  );
+}
+
+export function FriendScreen({ id }: { id: string }) {
+  useFriendReading();
+  const { data: peers, error } = useRead(readPeers);
+  const peer = peers && (peers.find(({ friend }) => friend?.id === id) ?? null);
+  return (
+    <Screen title={peer?.friend?.displayLabel ?? 'Friend'}>
+      <Loaded query={{ data: peer, error }}>
+        {(found) =>
+          found.friend && <FriendPage friend={found.friend} peer={found} />
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { Button } from '@/components/button';
+import { List } from '@/components/list';
+import { CheckRow } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import { setOverride } from '@/db/functions/friend';
+import type { Friend } from '@/db/schema';
+import type { SharedGroup } from '@/domain/visibility';
+import { write } from '@/hooks/write';
+
+type Props = { friend: Friend; groups: SharedGroup[]; onClose: () => void };
+
+export function HiddenGroupsSheet({ friend, groups, onClose }: Props) {
+  const nameById = new Map(groups.map(({ id, name }) => [id, name]));
+  return (
+    <Sheet
+      fill
+      title={`Hide groups from ${friend.displayLabel}`}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
+      <List
+        items={groups}
+        extraData={friend}
+        renderItem={({ id, name, parentId }) => (
+          <CheckRow
+            card
+            title={name}
+            subtitle={parentId ? `In ${nameById.get(parentId)}` : undefined}
+            value={friend.overrides.hiddenGroupIds.includes(id)}
+            onChange={(isHidden) =>
+              write(setOverride, {
+                id: friend.id,
+                list: 'hiddenGroupIds',
+                targetId: id,
+                isHidden,
+              })
+            }
+          />
+        )}
+        empty={{
+          icon: 'folder-outline',
+          title: 'No groups yet',
+          message: 'Hiding a group also hides its subgroups.',
+        }}
+      />
+    </Sheet>
+  );
+}

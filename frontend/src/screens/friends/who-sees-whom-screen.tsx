@@ -1,0 +1,60 @@
+import { Button } from '@/components/button';
+import { List } from '@/components/list';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { go, goBack } from '@/navigation/navigate';
+import { useSetting, useTerms } from '@/stores/settings';
+import { FriendCard } from './friend-card';
+import { NameChips } from './name-chips';
+import { setPaused } from './relay-actions';
+import { useSharing } from './use-sharing';
+
+/** Every friend with everyone whom they could see. It is also the review that follows a restore. */
+export function WhoSeesWhomScreen() {
+  const t = useTerms();
+  const { data: sharing, error } = useSharing();
+  const isReviewDue = useSetting('relayPause') === 'review';
+  const isOn = useSetting('relayOn');
+  const resume = async () => (await setPaused(false)) && goBack();
+
+  return (
+    <Screen
+      fill
+      title="Who sees whom"
+      footer={
+        isOn &&
+        isReviewDue && (
+          <Button label="This is right: resume sharing" onPress={resume} />
+        )
+      }
+    >
+      <List
+        items={sharing?.friends}
+        error={error}
+        extraData={sharing}
+        header={
+          <Text tone="muted" className="pb-4">
+            {isReviewDue
+              ? 'A backup can bring back a friend you removed, or someone you have hidden since. '
+              : ''}
+            Each friend can see these names while they are {t.fronting}.
+          </Text>
+        }
+        renderItem={(friend) => (
+          <FriendCard friend={friend}>
+            <NameChips
+              list={sharing?.couldSee(friend) ?? []}
+              max={60}
+              empty="Nobody"
+            />
+          </FriendCard>
+        )}
+        empty={{
+          icon: 'eye-off-outline',
+          title: 'Nobody sees anyone',
+          action: { label: 'Add a friend', onPress: () => go('AddFriend') },
+        }}
+      />
+    </Screen>
+  );
+}
