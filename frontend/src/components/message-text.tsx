@@ -26,10 +26,15 @@ function Mention({ alterId }: { alterId: string }) {
 }
 
 export function LinkSpan({ href, text }: { href: string; text: string }) {
+  // A browser gives the Enter key only to real anchors, whose addresses it may look up unasked.
+  const onEnter = {
+    onKeyDown: ({ key }: { key: string }) => key === 'Enter' && openLink(href),
+  };
   return (
     <Span
       role="link"
       onPress={() => openLink(href)}
+      {...onEnter}
       style={{
         color: useColors()['accent-ink'],
         textDecorationLine: 'underline',

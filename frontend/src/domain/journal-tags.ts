@@ -3,7 +3,7 @@ import { foldText } from './text';
 /** Typed tags, each once, and spelled as a known tag is if they differ only in case or accents. */
 export function readTags(typed: string, known: string[]): string[] {
   const tags = typed
-    .split(/[,，、]/)
+    .split(/[,،，、]/)
     .map((tag) => tag.trim().replace(/^#+\s*/, ''))
     .filter(Boolean);
   const spellings = new Map(

@@ -20,30 +20,24 @@ export function MentionNotice() {
     { alterIds, isRaised: true },
     { enabled: alterIds.length > 0 },
   );
-  return data?.map(({ alterId, count }) => {
-    const clear = () => write(clearMentionAlerts, { alterId });
-    return (
-      <Banner
-        key={alterId}
-        icon="at"
-        message={`${alterNameOf(alterId)}, you have ${countOf(count, 'new mention')}.`}
-      >
-        <Button
-          variant="plain"
-          label="Dismiss"
-          aria-label="Dismiss mentions"
-          onPress={clear}
-        />
-        <Button
-          variant="plain"
-          label="Read"
-          aria-label="Read mentions"
-          onPress={() => {
-            go('Mentions', { alterId });
-            return clear();
-          }}
-        />
-      </Banner>
-    );
-  });
+  return data?.map(({ alterId, count }) => (
+    <Banner
+      key={alterId}
+      icon="at"
+      message={`${alterNameOf(alterId)}, you have ${countOf(count, 'new mention')}.`}
+    >
+      <Button
+        variant="plain"
+        label="Dismiss"
+        aria-label="Dismiss mentions"
+        onPress={() => write(clearMentionAlerts, { alterId })}
+      />
+      <Button
+        variant="plain"
+        label="Read"
+        aria-label="Read mentions"
+        onPress={() => go('Mentions', { alterId })}
+      />
+    </Banner>
+  ));
 }

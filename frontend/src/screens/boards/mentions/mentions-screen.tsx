@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AlterField } from '@/components/alter/alter-field';
 import { Card } from '@/components/card';
 import { List } from '@/components/list';
 import { Screen } from '@/components/screen';
 import { listMentions } from '@/db/functions/away';
+import { clearMentionAlerts } from '@/db/functions/mention-alert';
 import { usePages } from '@/hooks/use-read';
+import { write } from '@/hooks/write';
 import { go } from '@/navigation/navigate';
 import { primaryAlterId } from '@/stores/front';
 import { useTerms } from '@/stores/settings';
@@ -13,6 +15,10 @@ import { MentionRow } from './mention-row';
 export function MentionsScreen({ alterId: firstId }: { alterId?: string }) {
   const t = useTerms();
   const [alterId, setAlterId] = useState(firstId ?? primaryAlterId());
+  // Opened from the alert, which has then done its job.
+  useEffect(() => {
+    if (firstId) void write(clearMentionAlerts, { alterId: firstId });
+  }, [firstId]);
   return (
     <Screen
       fill
