@@ -1,5 +1,7 @@
 import { addAlter } from '@/db/functions/alter';
 import { saveGroup } from '@/db/functions/group-edit';
+import { addPreset } from '@/db/functions/preset';
+import { DEFAULT_APPEARANCE } from '@/domain/appearance';
 import { seedAlters, withDatabase } from './support/database';
 import {
   button,
@@ -141,4 +143,54 @@ test('custom fields are filled in, ordered, and retyped without losing an answer
     .poll(async () => (await topOf(/^Birthday/)) < (await topOf(/^Age/)))
     .toBe(true);
   await expect(heading(page, 'Ash’s fields')).toBeVisible();
+});
+
+test('a fusion shows on both profiles, and the status follows it', async ({
+  page,
+}) => {
+  const [id] = await seedAlters(page, 'Ash', 'Bee');
+  await openScreen(page, 'AlterProfile', { id });
+  await tap(page, 'Add event');
+  await page.getByRole('radio', { name: 'Fusion' }).click();
+  await page.getByLabel('Date').fill('2020-03-14');
+  await tap(page, 'Formed from: Nobody');
+  await page.getByRole('checkbox', { name: 'Bee' }).click();
+  await tap(page, 'Done');
+  await tap(page, 'Save');
+
+  await tap(page, 'Bee');
+  await expect(button(page, 'Edit Bee')).toBeVisible();
+  await expect(shown(page, /Fused/)).toBeVisible();
+  await tap(page, 'Edit fusion of 14 Mar 2020');
+  await tap(page, 'Delete');
+  await expect(shown(page, /Fused/)).toBeHidden();
+});
+
+test('acceptance 3: with a dark preset linked to A, making A primary turns the theme dark', async ({
+  page,
+}) => {
+  const id = await withDatabase(page, async (db) => {
+    await addPreset(db, {
+      ...DEFAULT_APPEARANCE,
+      name: 'Night',
+      theme: 'dark',
+    });
+    await addAlter(db, { name: 'Bee' });
+    return addAlter(db, { name: 'Ash' });
+  });
+  await openScreen(page, 'AlterEdit', { id });
+  await page.getByRole('radio', { name: 'Night' }).click();
+  await tap(page, 'Save');
+  await expect(shown(page, 'Saved')).toBeVisible();
+
+  await openScreen(page, 'FrontPanel');
+  const screen = page.getByRole('main').filter({ visible: true });
+  await tap(page, 'Join: Bee');
+  await tap(page, 'Join: Ash');
+  await expect(page.getByLabel('Primary: Ash')).toBeVisible();
+  await expect(screen).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  await page.getByLabel('Primary: Ash').click();
+  await expect(screen).toHaveCSS('background-color', 'rgb(33, 33, 33)');
+  await page.getByLabel('Primary: Bee').click();
+  await expect(screen).toHaveCSS('background-color', 'rgb(255, 255, 255)');
 });

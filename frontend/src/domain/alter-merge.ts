@@ -1,6 +1,7 @@
 import { amend, endOf, fill, rangeOf, type Span } from './front/spans';
 import { stricterLevel, type PrivacyLevel } from './privacy';
 import type { RichText } from './rich-text/document';
+import type { Badge } from './schemas/look';
 
 type Mergeable = {
   alias: string | null;
@@ -9,6 +10,7 @@ type Mergeable = {
   friendName: string;
   tags: string[];
   avatarAssetId: string | null;
+  badge: Badge | null;
   uiPresetId: string | null;
   pinned: boolean;
   privacyLevel: PrivacyLevel;
@@ -43,6 +45,7 @@ export const mergedDetails = (
   friendName: kept.friendName || duplicate.friendName,
   tags: [...new Set([...kept.tags, ...duplicate.tags])],
   avatarAssetId: kept.avatarAssetId ?? duplicate.avatarAssetId,
+  badge: kept.badge ?? duplicate.badge,
   uiPresetId: kept.uiPresetId ?? duplicate.uiPresetId,
   pinned: kept.pinned || duplicate.pinned,
   privacyLevel: stricterLevel(kept.privacyLevel, duplicate.privacyLevel),

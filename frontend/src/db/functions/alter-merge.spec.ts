@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { flattenRun } from '@/domain/alter-merge';
 import { asAlter, endOf, newSpan } from '@/domain/front/spans';
+import { completeBlocks, newBlock } from '@/domain/look/blocks';
 import { PRIVACY_LEVELS } from '@/domain/privacy';
 import {
   richTextFromPlain,
@@ -16,12 +17,19 @@ import {
   seedLivedInSystem,
   tablesHolding,
 } from '../../../test/lived-in-system';
-import { checkIns, friends, frontSessions, posts } from '../schema';
+import {
+  checkIns,
+  friends,
+  frontSessions,
+  posts,
+  profileBlocks,
+} from '../schema';
 import { readAlter, updateAlter } from './alter';
 import { mergeAlters } from './alter-merge';
 import { readCurrentFront } from './current-front';
 import { listFields } from './field';
 import { saveGroup } from './group-edit';
+import { readProfile, saveDesign } from './profile';
 import { readSharing } from './sharing';
 
 let connection;
@@ -76,6 +84,26 @@ test('both descriptions and both answers to a field are kept', async () => {
     { name: 'Age', value: { value: 1 } },
     { name: 'Age (ash)', value: { value: 0 } },
   ]);
+});
+
+test('profile pages are joined, and a content note is not dropped', async () => {
+  for (const [alterId, contentNote] of [
+    [ASH, 'Heavy'],
+    [BEE, ''],
+  ]) {
+    const blocks = completeBlocks(alterId, [
+      { ...newBlock('quote'), title: alterId },
+    ]);
+    await run(saveDesign, {
+      alterId,
+      blocks: blocks.map((block) => ({ ...block, contentNote })),
+    });
+  }
+  await run(mergeAlters, ASH_INTO_BEE);
+  const { blocks } = await run(readProfile, { id: BEE });
+  expect([blocks[0].title, blocks.at(-1).title]).toEqual([BEE, ASH]);
+  expect(blocks.find(({ kind }) => kind === 'about').contentNote).toBe('Heavy');
+  expect(await rowsOf(profileBlocks)).toHaveLength(blocks.length);
 });
 
 test('two who are in front together become one primary, and the merge can be undone', async () => {

@@ -6,6 +6,7 @@ import {
 } from '@/domain/alter-merge';
 import { newId } from '@/domain/id';
 import { affectedBy } from '@/domain/lifecycle';
+import { isLinked } from '@/domain/look/blocks';
 import { Refusal } from '@/domain/refusal';
 import type { Db } from '../connection';
 import { isAmong } from '../id-list';
@@ -23,6 +24,7 @@ import {
   lifecycleEvents,
   mapEdges,
   mapNodes,
+  profileBlocks,
   switchLogs,
   type Alter,
 } from '../schema';
@@ -47,6 +49,30 @@ async function keepBothAnswers(db: Db, duplicate: Alter, alterId: string) {
       choices,
     });
     await setFieldValue(db, { alterId, fieldId, value });
+  }
+}
+
+/** The duplicate's own blocks go after the kept alter's. Of those that every page has, one stays, with either content note. */
+async function joinProfilePages(db: Db, duplicateId: string, keptId: string) {
+  const blocksOf = (id: string) =>
+    db.select().from(profileBlocks).where(eq(profileBlocks.alterId, id));
+  const keptRows = await blocksOf(keptId);
+  for (const { id, block, position } of await blocksOf(duplicateId)) {
+    const twin =
+      isLinked(block) && keptRows.find((row) => row.block.kind === block.kind);
+    if (!twin) {
+      await db
+        .update(profileBlocks)
+        .set({ position: position + keptRows.length })
+        .where(eq(profileBlocks.id, id));
+      continue;
+    }
+    const contentNote = twin.block.contentNote || block.contentNote;
+    await db
+      .update(profileBlocks)
+      .set({ block: { ...twin.block, contentNote } })
+      .where(eq(profileBlocks.id, twin.id));
+    await db.delete(profileBlocks).where(eq(profileBlocks.id, id));
   }
 }
 
@@ -165,6 +191,7 @@ export async function mergeAlters(
 
   await updateAlter(db, { ...mergedDetails(kept, duplicate), id: keptId });
   await keepBothAnswers(db, duplicate, keptId);
+  await joinProfilePages(db, duplicateId, keptId);
   await joinMapNodes(db, duplicateId, keptId);
   await repoint(db, duplicateId, keptId);
   await db.delete(alters).where(eq(alters.id, duplicateId));

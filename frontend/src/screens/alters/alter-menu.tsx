@@ -95,16 +95,7 @@ async function askToDelete(alter: ListedAlter) {
 export function useAlterMenu(id: string, { canEdit = true } = {}): MenuItems {
   const t = useTerms();
   const alter = useAlter(id);
-  if (!alter) return [];
-  if (alter.deletedAt !== null) {
-    return [
-      alter.deletion && {
-        label: 'Restore',
-        icon: 'arrow-undo-outline',
-        onPress: () => restore(alter),
-      },
-    ];
-  }
+  if (alter?.deletedAt !== null) return [];
   const isArchived = alter.status === 'archived';
   return [
     canEdit && {

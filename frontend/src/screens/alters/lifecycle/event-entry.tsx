@@ -19,12 +19,12 @@ type Props = {
 /** Who an event joins. A split or fusion reads from those who were to the one who came of it. */
 function Lineage({ event, viewerId }: Pick<Props, 'event' | 'viewerId'>) {
   const chip = (id: string) => (
-    <AlterChip
-      key={id}
-      alterId={id}
-      className="!self-center"
-      onPress={id === viewerId ? undefined : () => go('AlterProfile', { id })}
-    />
+    <View key={id} className="max-w-full">
+      <AlterChip
+        alterId={id}
+        onPress={id === viewerId ? undefined : () => go('AlterProfile', { id })}
+      />
+    </View>
   );
   const isDescent = event.type === 'split' || event.type === 'fusion';
   return (

@@ -1,94 +1,27 @@
-import { useCallback, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { AlterSearchBar } from '@/components/alter/alter-search-bar';
+import { useMemo, useState } from 'react';
 import { IconButton } from '@/components/button';
-import type { EmptyStateProps } from '@/components/empty-state';
-import { List } from '@/components/list';
 import { Screen } from '@/components/screen';
 import { changeSettings } from '@/hooks/write';
 import { go } from '@/navigation/navigate';
 import { useAlters } from '@/stores/alters';
 import { useSetting, useTerms } from '@/stores/settings';
-import { useTheme } from '@/styles/theme';
-import { AlterItem } from './alter-item';
-import { ListSummary } from './list-summary';
+import { AlterBrowser } from './alter-browser';
 import { NewAlterSheet } from './new-alter-sheet';
 import { SelectionBar } from './selection-bar';
-import { SortSheet } from './sort-sheet';
-import { useAlterList } from './use-alter-list';
-
-const CARD_WIDTH = 112;
-const COLUMN_WIDTH = 640;
-
-function useGridColumns(): number {
-  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 32;
-  return Math.max(2, Math.floor(width / (CARD_WIDTH * useTheme().textScale)));
-}
 
 export function AltersScreen() {
   const t = useTerms();
   const isGrid = useSetting('altersView') === 'grid';
-  const gridColumns = useGridColumns();
-  const everyone = useAlters();
-  const list = useAlterList();
-  const { search, alters } = list;
-  const [sheet, setSheet] = useState<'add' | 'sort' | null>(null);
+  const hasAlters = useAlters().length > 0;
+  const [isAdding, setAdding] = useState(false);
   const [selected, setSelected] = useState<ReadonlySet<string> | null>(null);
-
-  const toggle = useCallback(
-    (id: string) =>
-      setSelected((current) => {
-        const next = new Set(current);
-        if (!next.delete(id)) next.add(id);
-        return next;
-      }),
-    [],
-  );
   const selectedIds = useMemo(() => [...(selected ?? [])], [selected]);
-
-  const add = { label: `Add ${t.anAlter}`, onPress: () => setSheet('add') };
-
-  function emptyState(): EmptyStateProps {
-    if (everyone.length === 0) {
-      return {
-        icon: 'people-outline',
-        title: `No ${t.alters} yet`,
-        message:
-          'A name is enough to start with. It can be changed at any time.',
-        action: add,
-      };
-    }
-    const notFound = {
-      icon: 'search-outline',
-      title: `No ${t.alters} found`,
-    } as const;
-    if (search.groupId !== null || list.tag !== null) {
-      const onPress = () => {
-        search.setGroupId(null);
-        list.setTag(null);
-      };
-      return { ...notFound, action: { label: 'Clear the filter', onPress } };
-    }
-    if (
-      search.showHidden ||
-      everyone.every(({ status }) => status === 'active')
-    )
-      return { ...notFound, action: add };
-    return {
-      ...notFound,
-      message: `Dormant, fused and archived ${t.alters} are hidden.`,
-      action: {
-        label: 'Look there too',
-        onPress: () => search.setShowHidden(true),
-      },
-    };
-  }
+  const add = { label: `Add ${t.anAlter}`, onPress: () => setAdding(true) };
 
   return (
     <Screen
       fill
       title={selected ? `${selected.size.toLocaleString()} selected` : t.Alters}
-      top={everyone.length > 0 && <AlterSearchBar search={search} />}
       actions={
         selected ? (
           <IconButton
@@ -110,7 +43,7 @@ export function AltersScreen() {
         selected
           ? undefined
           : [
-              everyone.length > 0 && {
+              hasAlters && {
                 label: 'Select several',
                 icon: 'checkbox-outline',
                 onPress: () => setSelected(new Set()),
@@ -139,37 +72,13 @@ export function AltersScreen() {
         )
       }
     >
-      {everyone.length > 0 && (
-        <ListSummary
-          list={list}
-          selected={selected}
-          onSelect={setSelected}
-          onSort={() => setSheet('sort')}
-        />
-      )}
-      <List
-        // A new order or filter starts from the top.
-        key={`${isGrid}/${list.sort}/${list.tag}/${search.groupId}`}
-        {...list.scrolling}
-        items={alters}
-        numColumns={isGrid ? gridColumns : 1}
-        drawDistance={120}
-        // Rows are reused by place, so a keystroke changes their text and mounts nothing.
-        keyExtractor={(_, index) => String(index)}
-        renderItem={({ id }) => (
-          <AlterItem
-            id={id}
-            asCard={isGrid}
-            isSelected={selected?.has(id)}
-            onToggle={toggle}
-          />
-        )}
-        empty={emptyState()}
+      <AlterBrowser
+        isGrid={isGrid}
+        add={add}
+        selected={selected}
+        onSelect={setSelected}
       />
-      {sheet === 'add' && <NewAlterSheet onClose={() => setSheet(null)} />}
-      {sheet === 'sort' && (
-        <SortSheet list={list} onClose={() => setSheet(null)} />
-      )}
+      {isAdding && <NewAlterSheet onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export function ListSummary({ list, selected, onSelect, onSort }: Props) {
     );
 
   return (
-    <View className="-mt-1 flex-row items-center gap-2 pl-5 pr-3">
+    <View className="flex-row items-center gap-2 pl-5 pr-3">
       <Text variant="label" tone="muted" numberOfLines={2} className="flex-1">
         {[countOf(alters.length, t.alter, t.alters), group?.name, tag]
           .filter(Boolean)

@@ -22,11 +22,11 @@ const EFFECTS: [IconName, string][] = [
   ],
   [
     'reader-outline',
-    'Descriptions are joined. Where both filled in a field, both answers are kept.',
+    'Descriptions and profile pages are joined. Where both filled in a field, both answers are kept.',
   ],
   [
     'color-palette-outline',
-    'The one you keep holds on to their name, colour, profile page and votes.',
+    'The one you keep holds on to their name, colour, look and votes.',
   ],
   ['lock-closed-outline', 'The stricter privacy of the two applies.'],
 ];
