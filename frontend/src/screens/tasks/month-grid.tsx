@@ -3,6 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/button';
 import { Text } from '@/components/text';
@@ -32,7 +33,16 @@ type Props = { value: number; onChange: (day: number) => void };
 
 /** The month around the chosen day, with a dot for each open task. */
 export function MonthGrid({ value, onChange }: Props) {
-  const days = daysAround(value);
+  const { days, title } = useMemo(
+    () => ({
+      days: daysAround(value),
+      title: new Date(value).toLocaleDateString(undefined, {
+        month: 'long',
+        year: 'numeric',
+      }),
+    }),
+    [value],
+  );
   const counts = useRead(countOpenTasksByDay, { days }).data;
   const today = allDayInstant(now());
   const month = new Date(value).getMonth();
@@ -53,10 +63,7 @@ export function MonthGrid({ value, onChange }: Props) {
           aria-live="polite"
           className="flex-1 text-center"
         >
-          {new Date(value).toLocaleDateString(undefined, {
-            month: 'long',
-            year: 'numeric',
-          })}
+          {title}
         </Text>
         <IconButton
           icon="chevron-forward"
