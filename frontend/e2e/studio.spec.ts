@@ -37,17 +37,19 @@ async function expectAccessible(page: Page) {
   ).toEqual([]);
 }
 
-/** The page once its fonts, images and blocks have all arrived. */
-async function pictureOfProfile(page: Page, id: string) {
+/** The page's markup, styles and images included, once everything has arrived. */
+async function markupOfProfile(page: Page, id: string) {
   await openScreen(page, 'AlterProfile', { id });
-  await expect(shown(page, 'No friend can see them')).toBeAttached();
-  let last = '';
+  const screen = page.getByRole('main').filter({ visible: true });
+  await expect(shown(screen, 'No friend can see them')).toBeAttached();
+  await expect(screen.getByRole('progressbar')).toHaveCount(0);
+  const read = async () =>
+    (await screen.innerHTML()).replace(/svg_\w+/g, 'svg').split('><');
+  let last: string[] = [];
   await expect
-    .poll(
-      async () =>
-        last === (last = (await page.screenshot()).toString('base64')),
-      { intervals: [400] },
-    )
+    .poll(async () => last.join() === (last = await read()).join(), {
+      intervals: [500],
+    })
     .toBe(true);
   return last;
 }
@@ -95,10 +97,10 @@ test('a profile built in the studio is the same after a restart', async ({
   await tap(page, /Hard days/);
   await expect(shown(page, 'Speak slowly')).toBeVisible();
 
-  const before = await pictureOfProfile(page, id);
+  const before = await markupOfProfile(page, id);
   await expectAccessible(page);
   const restarted = await device.restart();
-  expect((await pictureOfProfile(restarted, id)) === before).toBe(true);
+  expect(await markupOfProfile(restarted, id)).toEqual(before);
 
   const { alter, look, blocks } = await withDatabase(restarted, (db) =>
     readProfile(db, { id }),
