@@ -12,7 +12,7 @@ export function extendTrail(trail: string[], layerId: string): string[] {
   return seen < 0 ? [...trail, layerId] : trail.slice(0, seen + 1);
 }
 
-export const NODE_SPACING = 130;
+export const NODE_SPACING = 160;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 /** The first clear spot on a spiral out from `near`. */

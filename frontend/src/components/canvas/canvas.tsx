@@ -31,7 +31,7 @@ import {
 import { IconButton } from '../button';
 import { DETAIL_SCALE, Drawing } from './drawing';
 import { GestureLayer, type CanvasGestures } from './gesture-layer';
-import { useWheel } from './use-wheel';
+import { useBrowserInput } from './use-browser-input';
 
 export type CanvasHandle = {
   /** The point of the drawing in the middle of the view. */
@@ -94,9 +94,10 @@ export function Canvas<Node extends CanvasNode>({
     nodeAt(placed, toDrawing(camera, at), camera.scale);
   const handlers: CanvasGestures = {
     onTouch(at) {
+      // Only a direct hit picks a node up, or a crowded map could not be panned.
       held.current =
         on.onMoveNode && camera.scale >= DETAIL_SCALE
-          ? nodeUnder(at)
+          ? nodeAt(placed, toDrawing(camera, at))
           : undefined;
     },
     onDrag(by, fingers) {
@@ -142,7 +143,7 @@ export function Canvas<Node extends CanvasNode>({
   useLayoutEffect(() => {
     gestures.current = handlers;
   });
-  const wheelRef = useWheel(
+  const inputRef = useBrowserInput(
     useCallback((focus, factor) => gestures.current.onZoom(focus, factor), []),
   );
 
@@ -167,7 +168,7 @@ export function Canvas<Node extends CanvasNode>({
   return (
     <View className="flex-1 overflow-hidden rounded-2xl bg-surface">
       <View
-        ref={wheelRef}
+        ref={inputRef}
         accessible
         role="img"
         aria-label={label}

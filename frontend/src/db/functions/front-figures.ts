@@ -14,7 +14,7 @@ const KIND = sql.raw(`case when alterId is null then ${SPAN.state}
 export async function readFrontSpans(
   db: Db,
   { from, to }: TimeRange,
-): Promise<Spans & { readAt: number }> {
+): Promise<Spans & { range: TimeRange; readAt: number }> {
   // Over all time, one pass in order is quicker than finding the rows first.
   const overlaps =
     from === BEFORE_ANY_RECORD
@@ -26,5 +26,5 @@ export async function readFrontSpans(
     sql`select coalesce(alterId, stateId) who, ${KIND} kinds, startAt starts, endAt ends
         from front_sessions where ${overlaps} order by startAt`,
   );
-  return { ...spans, readAt: now() };
+  return { ...spans, range: { from, to }, readAt: now() };
 }

@@ -11,6 +11,8 @@ export type CanvasLink = {
   opacity: number;
   label?: string;
   hasArrow?: boolean;
+  /** How far its middle lies to the side of the straight line. */
+  bend?: number;
 };
 
 export type Curve = {
@@ -79,7 +81,14 @@ export function curvesOf(
     if (!from || !to || from === to) return [];
     const bundle = bundles.get(pairOf(link))!;
     const place = bundle.indexOf(link) - (bundle.length - 1) / 2;
-    return [curveOf(link, from, to, place * BEND * (from.id < to.id ? 1 : -1))];
+    return [
+      curveOf(
+        link,
+        from,
+        to,
+        (link.bend ?? 0) + place * BEND * (from.id < to.id ? 1 : -1),
+      ),
+    ];
   });
 }
 
@@ -113,11 +122,11 @@ function nearest<Item>(
 const THUMB = 22;
 const NAME_HEIGHT = 22;
 
-/** The node under a point, counting the name beneath it. */
+/** The node under a point, counting the name beneath it. Given the scale, a small node gets a thumb-sized target. */
 export const nodeAt = <Node extends CanvasNode>(
   nodes: readonly Node[],
   point: Point,
-  scale: number,
+  scale = Infinity,
 ): Node | undefined =>
   nearest(
     nodes,
@@ -138,3 +147,40 @@ export const linkAt = (
       distanceToSegment(point, middle, to),
     ),
   )?.link;
+
+const DETOURS = [0, 16, -16, 30, -30, 46, -46];
+const CLEARANCE = 8;
+
+/** The gentlest bend that keeps a link clear of other nodes, since a line that passes under one seems to end there. */
+export function detourFor(
+  from: CanvasNode,
+  to: CanvasNode,
+  nodes: readonly CanvasNode[],
+): number {
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const length = Math.hypot(dx, dy) || 1;
+  const beside = nodes
+    .map((node) => ({
+      node,
+      along: ((node.x - from.x) * dx + (node.y - from.y) * dy) / length ** 2,
+      aside: ((node.y - from.y) * dx - (node.x - from.x) * dy) / length,
+    }))
+    .filter(
+      ({ node, along }) =>
+        node !== from && node !== to && along > 0 && along < 1,
+    );
+  const overlapAt = (bend: number) =>
+    beside.reduce(
+      (sum, { node, along, aside }) =>
+        sum +
+        Math.max(
+          0,
+          node.radius +
+            CLEARANCE -
+            Math.abs(aside - 4 * along * (1 - along) * bend),
+        ),
+      0,
+    );
+  const overlaps = DETOURS.map(overlapAt);
+  return DETOURS[overlaps.indexOf(Math.min(...overlaps))]!;
+}

@@ -34,5 +34,12 @@ export function layOutGraph(links: [string, string][]): Map<string, Point> {
     .force('x', forceX().strength(0.24))
     .force('y', forceY().strength(0.07))
     .tick(ticks);
-  return new Map(bodies.map(({ id, x = 0, y = 0 }) => [id, { x, y }]));
+  // A small graph has room for longer lines, which carry their figures.
+  const spread = Math.max(1, Math.min(2, Math.sqrt(12 / bodies.length)));
+  return new Map(
+    bodies.map(({ id, x = 0, y = 0 }) => [
+      id,
+      { x: x * spread, y: y * spread },
+    ]),
+  );
 }

@@ -12,7 +12,7 @@ import { messageToPlain } from '../mentions/tokens';
 import { richTextToMessage } from '../rich-text/summary';
 import { fillTerms } from '../terms';
 import { countOf } from '../text';
-import { formatDate, formatDuration, formatTime } from '../time';
+import { formatDate, formatDuration, formatTime, wholeDays } from '../time';
 import {
   narrowRecord,
   REPORT_SECTIONS,
@@ -45,6 +45,7 @@ export type Report = {
 type Context = ReportChoices & {
   names: Names;
   figures: FrontTime;
+  madeAt: number;
   isChosen: (alterId: string) => boolean;
 };
 
@@ -102,23 +103,26 @@ function pairRows({ figures, names, isChosen }: Context): ReportRow[] {
   }));
 }
 
+/** An end at midnight belongs to the day before it, so no date outside the range is printed. */
+function describeEnd(startAt: number, endAt: number): string {
+  const day = wholeDays(endAt - 1);
+  const time = endAt === day.to ? 'the end of the day' : formatTime(endAt);
+  return `Until ${time}${startAt < day.from ? ` on ${formatDate(day.from)}` : ''}`;
+}
+
 function recordRow(
   record: DatedRecord,
-  { names, withJournalText }: Context,
+  { names, withJournalText, madeAt }: Context,
 ): ReportRow {
   const row = { when: moment(record.at), ...describeRecord(record, names) };
   if (record.kind === 'stay' && record.endAt !== null) {
-    // An end at midnight belongs to the day before it.
-    const isSameDay = formatDate(record.endAt - 1) === formatDate(record.at);
-    const endsAtMidnight =
-      formatDate(record.endAt - 1) !== formatDate(record.endAt);
-    const time = endsAtMidnight
-      ? 'the end of the day'
-      : formatTime(record.endAt);
     return {
       ...row,
       figure: formatDuration(record.endAt - record.at),
-      detail: `Until ${time}${isSameDay ? '' : ` on ${formatDate(record.endAt - 1)}`}`,
+      detail:
+        record.endAt === madeAt
+          ? 'Still going'
+          : describeEnd(record.at, record.endAt),
     };
   }
   if (record.kind === 'checkIn' && record.frontAlterIds.length > 0) {
@@ -170,6 +174,7 @@ export function composeReport(
     ...choices,
     names,
     figures,
+    madeAt,
     isChosen: (id: string) => chosen.size === 0 || chosen.has(id),
   };
   const shown = records

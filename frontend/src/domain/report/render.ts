@@ -34,7 +34,7 @@ const element = (tag: string, className: string, text?: string) =>
     : '';
 
 const STYLE = `
-@page { margin: 18mm 16mm; }
+@page { margin: 18mm 16mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; color: #585c66; } }
 * { margin: 0; box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 10pt/1.45 -apple-system, system-ui, Roboto, 'Segoe UI', Arial, sans-serif; color: #1b1c1f; overflow-wrap: anywhere; }
 h1 { font-size: 22pt; line-height: 1.2; margin-bottom: 4pt; }

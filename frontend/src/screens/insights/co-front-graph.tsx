@@ -1,24 +1,32 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/alter/avatar';
 import { Button } from '@/components/button';
 import { Canvas } from '@/components/canvas/canvas';
 import { CanvasLabel } from '@/components/canvas/drawing';
 import { Text } from '@/components/text';
-import type { CanvasLink, CanvasNode } from '@/domain/canvas/shapes';
+import {
+  detourFor,
+  type CanvasLink,
+  type CanvasNode,
+} from '@/domain/canvas/shapes';
 import { layOutGraph } from '@/domain/insights/graph-layout';
 import type { Pair } from '@/domain/insights/pairs';
 import { countOf } from '@/domain/text';
 import { formatDuration } from '@/domain/time';
 import { altersStore, displayName, useAlter } from '@/stores/alters';
 import { useTerms } from '@/stores/settings';
-import { useColors } from '@/styles/theme';
+import { useTheme } from '@/styles/theme';
 import { chartColor } from './parts/bar-row';
 
 /** How many of the strongest pairs are drawn at each step. The list holds them all. */
-const STEPS = [20, 40, 80, 160, 320, 640, 1280];
+const STEPS = [10, 20, 40, 80, 160, 320, 640, 1280];
 /** Up to this many lines, each has room for its figure. */
 const LABELLED_LINKS = 6;
+/** Past this many, there is no clear way round the circles to look for. */
+const ROUTED_LINKS = 80;
+/** A shorter window, or larger text, starts with fewer pairs so that names stay readable. */
+const ROOMY_HEIGHT = 640;
 
 function AlterNode({ id, radius }: CanvasNode) {
   return (
@@ -38,9 +46,13 @@ type Props = {
 /** A circle's size is an alter's front time, and a line's weight is the time that two shared. */
 export function CoFrontGraph({ pairs, onOpen }: Props) {
   const t = useTerms();
-  const { surface } = useColors();
+  const {
+    colors: { surface },
+    textScale,
+  } = useTheme();
+  const isRoomy = useWindowDimensions().height / textScale >= ROOMY_HEIGHT;
   const alters = altersStore(({ byId }) => byId);
-  const [step, setStep] = useState(0);
+  const [step, setStep] = useState(isRoomy ? 1 : 0);
   const [focusId, setFocusId] = useState<string>();
   const shown = useMemo(() => pairs.slice(0, STEPS[step]), [pairs, step]);
 
@@ -64,19 +76,19 @@ export function CoFrontGraph({ pairs, onOpen }: Props) {
   }, [shown, places, alters, surface]);
 
   const links = useMemo(() => {
-    const colors = new Map(nodes.map(({ id, color }) => [id, color]));
+    const byId = new Map(nodes.map((node) => [node.id, node]));
     const isInFocus = ({ id, first, second }: Pair) =>
       [id, first.id, second.id].includes(focusId!);
     const hasFocus = shown.some(isInFocus);
     const drawn = shown.map((pair): CanvasLink => {
       const weight = pair.time / shown[0]!.time;
+      const [from, to] = [byId.get(pair.first.id)!, byId.get(pair.second.id)!];
       return {
         id: pair.id,
-        fromId: pair.first.id,
-        toId: pair.second.id,
-        color: colors.get(
-          (pair.first.front < pair.second.front ? pair.first : pair.second).id,
-        )!,
+        fromId: from.id,
+        toId: to.id,
+        bend: shown.length <= ROUTED_LINKS ? detourFor(from, to, nodes) : 0,
+        color: (from.radius < to.radius ? from : to).color,
         width: 2 + 10 * weight,
         opacity: hasFocus ? (isInFocus(pair) ? 0.9 : 0.1) : 0.45 + 0.3 * weight,
         label:
@@ -107,20 +119,16 @@ export function CoFrontGraph({ pairs, onOpen }: Props) {
         onPressBlank={() => setFocusId(undefined)}
       />
       <View className="min-h-12 flex-row items-center pl-1">
-        <Text
-          variant="caption"
-          tone="muted"
-          numberOfLines={2}
-          className="flex-1"
-        >
+        <Text variant="caption" tone="muted" className="flex-1">
           {hasMore
-            ? `Strongest ${shown.length.toLocaleString()} of ${count}`
+            ? `Top ${shown.length.toLocaleString()} of ${count}`
             : `${count}. Tap a circle or a line.`}
         </Text>
         {step > 0 && pairs.length > STEPS[0]! && (
           <Button
             variant="plain"
             label="Fewer"
+            className="px-2"
             aria-label="Show fewer pairs"
             onPress={() => setStep(step - 1)}
           />

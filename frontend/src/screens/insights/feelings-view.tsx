@@ -8,11 +8,12 @@ import { useRead } from '@/hooks/use-read';
 import { go } from '@/navigation/navigate';
 import { MoodCard } from './mood-card';
 import { TrackerCards } from './tracker-cards';
+import { whileStepping } from './use-front-time';
 
 /** Mood and trackers over time. */
 export function FeelingsView({ range }: { range: TimeRange }) {
   return (
-    <Loaded query={useRead(readFeelings, range)}>
+    <Loaded query={useRead(readFeelings, range, whileStepping(range))}>
       {({ moods, logged }) => {
         const first = Math.min(
           moods[0]?.at ?? Infinity,

@@ -1,26 +1,25 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Card } from '@/components/card';
-import { FronterAvatar } from '@/components/fronter-chip';
-import { asState } from '@/domain/front/spans';
 import type { FrontTime } from '@/domain/insights/front-time';
 import { formatShare } from '@/domain/insights/tally';
 import { countOf } from '@/domain/text';
 import { formatDuration } from '@/domain/time';
-import { useFronters } from '@/hooks/use-fronters';
 import { useTerms } from '@/stores/settings';
 import { useColors } from '@/styles/theme';
 import { AlterSheet } from './alter-sheet';
 import { Bar } from './parts/bar';
-import { AlterBarRow, BarRow, faded } from './parts/bar-row';
+import { AlterBarRow, faded } from './parts/bar-row';
 import { FigureGrid } from './parts/figure-grid';
 import { Headline } from './parts/headline';
 import { Ranking } from './parts/ranking';
+import { StateRanking } from './state-ranking';
 
 /** Where the time went: overall, for each alter, and in states. */
 export function FrontTimeView({ figures }: { figures: FrontTime }) {
   const t = useTerms();
   const colors = useColors();
-  const { lookOf } = useFronters();
+  // What lies below the first screen waits for the first frame.
+  const isSettled = useDeferredValue(true, false);
   const [openId, setOpenId] = useState<string>();
   const withShare = (time: number) =>
     `${formatDuration(time)} · ${formatShare(time, figures.length)}`;
@@ -76,7 +75,7 @@ export function FrontTimeView({ figures }: { figures: FrontTime }) {
           />
         )}
       />
-      {nearby.length > 0 && (
+      {isSettled && nearby.length > 0 && (
         <Ranking
           title="Co-conscious"
           note={`This is not counted as ${t.front} time.`}
@@ -93,21 +92,8 @@ export function FrontTimeView({ figures }: { figures: FrontTime }) {
           )}
         />
       )}
-      {figures.states.length > 0 && (
-        <Ranking
-          title="States"
-          items={figures.states}
-          renderItem={({ id, time }) => (
-            <BarRow
-              key={id}
-              leading={<FronterAvatar fronter={asState(id)} size={36} />}
-              title={lookOf(asState(id)).name}
-              figure={withShare(time)}
-              whole={figures.states[0]!.time}
-              segments={[{ value: time, color: lookOf(asState(id)).color }]}
-            />
-          )}
-        />
+      {isSettled && figures.states.length > 0 && (
+        <StateRanking states={figures.states} format={withShare} />
       )}
       {openId && (
         <AlterSheet

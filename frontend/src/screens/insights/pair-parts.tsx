@@ -10,7 +10,8 @@ import { countOf } from '@/domain/text';
 import { formatDuration } from '@/domain/time';
 import { displayName, useAlter } from '@/stores/alters';
 import { useTerms } from '@/stores/settings';
-import { AlterBarRow, BarRow, useChartColor } from './parts/bar-row';
+import { useColors } from '@/styles/theme';
+import { AlterBarRow, BarRow } from './parts/bar-row';
 import { Headline } from './parts/headline';
 
 const usePairNames = ({ first, second }: Pair) => [
@@ -28,10 +29,7 @@ type RowProps = {
 };
 
 export function PairRow({ pair, joiner, value, ...row }: RowProps) {
-  const segments = [
-    useChartColor(pair.first.id),
-    useChartColor(pair.second.id),
-  ].map((color) => ({ value: value / 2, color }));
+  const segments = [{ value, color: useColors().accent }];
   return (
     <BarRow
       {...row}

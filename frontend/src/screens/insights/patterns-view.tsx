@@ -10,6 +10,7 @@ import { useColors } from '@/styles/theme';
 import { PairRow } from './pair-parts';
 import { BarRow } from './parts/bar-row';
 import { Ranking } from './parts/ranking';
+import { whileStepping } from './use-front-time';
 import { useNames } from './use-names';
 import { WeekHoursCard } from './week-hours-card';
 
@@ -44,7 +45,7 @@ export function PatternsView({
           />
         )}
       />
-      <Loaded query={useRead(readTriggerFigures, range)}>
+      <Loaded query={useRead(readTriggerFigures, range, whileStepping(range))}>
         {({ switches, triggered, triggers, around }) => (
           <>
             <Ranking

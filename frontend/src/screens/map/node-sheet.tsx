@@ -4,6 +4,7 @@ import { ChoiceChips } from '@/components/chip';
 import { Field } from '@/components/field';
 import { FormField } from '@/components/form-field';
 import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
 import type { LayerSummary, MapNode, NodeDetails } from '@/db/functions/map';
 import { NEW_LAYER, NO_LAYER, nodeFormSchema } from '@/domain/schemas/map';
 import { useDraftForm } from '@/hooks/use-draft-form';
@@ -20,7 +21,7 @@ type Props = {
 
 export function NodeSheet({ node, layerId, layers, onSave, onClose }: Props) {
   const { kind, alterId } = node;
-  const { control, submit } = useDraftForm(
+  const { control, submit, watch } = useDraftForm(
     `map-node:${node.id ?? kind}`,
     nodeFormSchema,
     {
@@ -86,6 +87,11 @@ export function NodeSheet({ node, layerId, layers, onSave, onClose }: Props) {
               />
             )}
           </FormField>
+          {watch('leadsTo') !== NO_LAYER && (
+            <Text variant="caption" tone="muted" className="-mt-2">
+              To change it later, hold it on the map or find it in the list.
+            </Text>
+          )}
           <FormField control={control} name="assetId">
             {(field) => <AssetField noun="picture" {...field} />}
           </FormField>

@@ -9,7 +9,7 @@ import { reportAsHtml, reportAsText } from '@/domain/report/render';
 import { offerAsPdf } from '@/platform/print';
 import { saveTextFile } from '@/platform/save-text-file';
 import { withoutAutoLock } from '@/stores/session';
-import { useColors } from '@/styles/theme';
+import { useColors, useTheme } from '@/styles/theme';
 import { Bar } from '../parts/bar';
 
 type Block = { id: string } & ({ section: ReportSection } | { row: ReportRow });
@@ -50,6 +50,7 @@ export function ReportPreview({
   report: Report;
   onClose: () => void;
 }) {
+  const hasRoom = useTheme().textScale <= 1.2;
   const blocks = useMemo(
     () =>
       report.sections.flatMap((section, at): Block[] => [
@@ -67,7 +68,8 @@ export function ReportPreview({
         <View className="flex-row flex-wrap gap-2">
           <Button
             variant="tonal"
-            label="Export text"
+            aria-label="Export text"
+            label={hasRoom ? 'Export text' : 'Text'}
             className="grow"
             onPress={() =>
               withoutAutoLock(() =>
@@ -80,7 +82,8 @@ export function ReportPreview({
             }
           />
           <Button
-            label="Export PDF"
+            aria-label="Export PDF"
+            label={hasRoom ? 'Export PDF' : 'PDF'}
             className="grow"
             onPress={() =>
               withoutAutoLock(() => offerAsPdf(reportAsHtml(report)))

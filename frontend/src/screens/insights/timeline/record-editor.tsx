@@ -1,15 +1,28 @@
-import type { DatedRecord } from '@/domain/insights/records';
+import type { RecordKind } from '@/domain/insights/records';
+import { StaySheet } from '../../front/stay-sheet';
+import { SwitchSheet } from '../../front/switch-sheet';
 import { CheckInSheet } from '../../trackers/check-in-sheet';
 import { TrackerEntrySheet } from '../../trackers/entry-sheet';
+
+/** A journal entry has a screen of its own. */
+export type EditedRecord = { id: string; kind: Exclude<RecordKind, 'journal'> };
 
 /** The sheet that a record's own feature edits it with. */
 export function RecordEditor({
   record: { kind, id },
   onClose,
 }: {
-  record: DatedRecord;
+  record: EditedRecord;
   onClose: () => void;
 }) {
-  if (kind === 'checkIn') return <CheckInSheet id={id} onClose={onClose} />;
-  return kind === 'tracker' && <TrackerEntrySheet id={id} onClose={onClose} />;
+  switch (kind) {
+    case 'stay':
+      return <StaySheet sessionId={id} onClose={onClose} />;
+    case 'switch':
+      return <SwitchSheet id={id} onClose={onClose} />;
+    case 'checkIn':
+      return <CheckInSheet id={id} onClose={onClose} />;
+    case 'tracker':
+      return <TrackerEntrySheet id={id} onClose={onClose} />;
+  }
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlterChips } from '@/components/alter/alter-chip';
 import { FronterAvatar } from '@/components/fronter-chip';
@@ -13,11 +14,12 @@ import {
 } from '@/domain/insights/records';
 import { excerptOf } from '@/domain/rich-text/summary';
 import {
+  formatDate,
   formatDuration,
-  formatMoment,
   formatTime,
   wholeDays,
 } from '@/domain/time';
+import { useNow } from '@/hooks/use-now';
 import { moodIcon } from '../../trackers/mood-picker';
 
 const ICONS = {
@@ -46,37 +48,35 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
 });
 
-function lengthOf(
-  { at, endAt }: DatedRecord & { kind: 'stay' },
-  time: number,
-): string {
-  if (endAt === null) return `${formatDuration(time - at)} so far`;
-  return `${formatDuration(endAt - at)}, until ${endAt < wholeDays(at).to ? formatTime(endAt) : formatMoment(endAt)}`;
+const TimeSince = ({ at }: { at: number }) =>
+  `${formatDuration(useNow() - at)} so far`;
+
+function lengthOf({ at, endAt }: DatedRecord & { kind: 'stay' }) {
+  if (endAt === null) return <TimeSince at={at} />;
+  return `${formatDuration(endAt - at)}, until ${endAt < wholeDays(at).to ? formatTime(endAt) : `${formatDate(endAt)}, ${formatTime(endAt)}`}`;
 }
 
 type Props = {
   entry: TimelineEntry;
   names: Names;
-  time: number;
-  onPress: () => unknown;
+  onOpen: (record: DatedRecord) => unknown;
 };
 
-export function TimelineRow({
+export const TimelineRow = memo(function TimelineRow({
   entry: { record, inFront },
   names,
-  time,
-  onPress,
+  onOpen,
 }: Props) {
   const { title, detail, note } = describeRecord(record, names);
   const isStay = record.kind === 'stay';
-  const line = isStay ? lengthOf(record, time) : detail;
+  const line = isStay ? lengthOf(record) : detail;
   const others = isStay
     ? inFront.filter((id) => id !== record.alterId)
     : inFront;
   const { front } = names.terms;
   return (
     <Touchable
-      onPress={onPress}
+      onPress={() => onOpen(record)}
       className="flex-row gap-3 rounded-2xl bg-surface p-3"
     >
       {isStay ? (
@@ -131,4 +131,4 @@ export function TimelineRow({
       </View>
     </Touchable>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { AlterPicker } from '@/components/alter/alter-picker';
 import { AlterChip } from '@/components/alter/alter-chip';
@@ -19,7 +19,7 @@ import { usePages } from '@/hooks/use-read';
 import { go } from '@/navigation/navigate';
 
 import { useNames } from '../use-names';
-import { RecordEditor } from './record-editor';
+import { RecordEditor, type EditedRecord } from './record-editor';
 import { TimelineRow } from './timeline-row';
 
 const EVERYTHING: TimelineFilter = { kind: null, alterId: null };
@@ -38,17 +38,21 @@ function withDayHeadings(entries: TimelineEntry[]): Item[] {
 
 export function TimelineScreen() {
   const [filter, setFilter] = useState(EVERYTHING);
-  const { items: entries, ...pages } = usePages(listTimeline, filter);
+  // Names are asked for first, so that the rows render once.
   const names = useNames();
+  const { items: entries, ...pages } = usePages(listTimeline, filter);
   const t = names.terms;
-  const time = useNow();
+  useNow(); // "Today" becomes "Yesterday" at midnight.
   const [isPicking, setPicking] = useState(false);
-  const [editing, setEditing] = useState<DatedRecord>();
+  const [editing, setEditing] = useState<EditedRecord>();
   const items = useMemo(() => entries && withDayHeadings(entries), [entries]);
-  const open = (record: DatedRecord) =>
-    record.kind === 'journal'
-      ? go('JournalEntry', { id: record.id })
-      : setEditing(record);
+  const open = useCallback(
+    (record: DatedRecord) =>
+      record.kind === 'journal'
+        ? go('JournalEntry', { id: record.id })
+        : setEditing(record),
+    [],
+  );
 
   return (
     <Screen
@@ -133,12 +137,7 @@ export function TimelineScreen() {
               {formatDay(item.day)}
             </Text>
           ) : (
-            <TimelineRow
-              entry={item}
-              names={names}
-              time={time}
-              onPress={() => open(item.record)}
-            />
+            <TimelineRow entry={item} names={names} onOpen={open} />
           )
         }
       />

@@ -1,6 +1,6 @@
 import type { Point } from '@/domain/canvas/camera';
 
 /** A phone has no wheel: it pinches. */
-export const useWheel = (
+export const useBrowserInput = (
   _onZoom: (focus: Point, factor: number) => void,
 ): undefined => undefined;

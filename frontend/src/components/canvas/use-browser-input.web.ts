@@ -1,8 +1,12 @@
 import { useCallback } from 'react';
 import type { Point } from '@/domain/canvas/camera';
 
-/** A ref for a view that zooms under the mouse wheel or a trackpad's pinch. */
-export const useWheel = (
+/** The click would land on the backdrop of the sheet that the tap has just opened, and close it. */
+const dropClick = (event: TouchEvent) =>
+  event.cancelable && event.preventDefault();
+
+/** A ref for the canvas, which handles what only a browser sends: the wheel, and the click after a touch. */
+export const useBrowserInput = (
   onZoom: (focus: Point, factor: number) => void,
 ): ((view: unknown) => () => void) =>
   useCallback(
@@ -23,7 +27,11 @@ export const useWheel = (
       }
       // React's own wheel listener is passive, and could not stop the page from zooming.
       element?.addEventListener('wheel', zoom, { passive: false });
-      return () => element?.removeEventListener('wheel', zoom);
+      element?.addEventListener('touchend', dropClick);
+      return () => {
+        element?.removeEventListener('wheel', zoom);
+        element?.removeEventListener('touchend', dropClick);
+      };
     },
     [onZoom],
   );
