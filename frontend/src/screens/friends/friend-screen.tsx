@@ -40,12 +40,13 @@ async function askToRemove({ id, displayLabel }: Friend) {
 
 function SeenNow({ peer: { list, channel } }: { peer: Peer }) {
   const [isOn, isRefused] = [useSetting('relayOn'), useSetting('relayRefused')];
+  const t = useTerms();
   const isStalled = relayStore((activity) => activity.isStalled);
   const lingering = missingFrom(list, channel?.onRelay ?? []).map(
     ({ displayName }) => displayName,
   );
   return (
-    <Section title="What they see now">
+    <Section title={`What they see of your ${t.front} now`}>
       <Card role="group" aria-label="Seen now">
         <NameChips list={list} />
         {lingering.length > 0 && (!isOn || isRefused || isStalled) && (

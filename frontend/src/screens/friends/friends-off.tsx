@@ -1,7 +1,9 @@
 import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ToggleRow } from '@/components/row';
 import { useRead } from '@/hooks/use-read';
+import { go } from '@/navigation/navigate';
 import { hasUnsentHiding } from '@/relay/peers';
 import { useTerms } from '@/stores/settings';
 
@@ -29,6 +31,12 @@ export function FriendsOff({ onTurnOn }: { onTurnOn: () => void }) {
         title={`Let friends know who is ${t.fronting}`}
         message="Only a name and a colour, only for those you choose, and encrypted so that only your friend can read it."
         action={{ label: 'Set up Friends', onPress: onTurnOn }}
+      />
+      <Button
+        variant="plain"
+        className="-mt-12 self-center"
+        label="I have an invite link"
+        onPress={() => go('AddFriend')}
       />
     </>
   );
