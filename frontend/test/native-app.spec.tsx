@@ -1,16 +1,41 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { appDatabase } from '@/db/app-database';
+import { queryClient } from '@/hooks/query-client';
+import { SCREENS } from '@/navigation/features';
+import { go } from '@/navigation/navigate';
 import { App } from '../App';
+import { ROUTES } from './routes';
+import { seedSampleSystem } from './sample-system';
 
-jest.mock('@/platform/sqlite', () => ({
-  openDatabaseFile: async () =>
-    require('../tools/node-driver').openNodeDriver(),
-}));
+jest.mock('@/vault/this-device', () => {
+  const device = require('./vault-device').createVaultDevice();
+  return { thisDevice: { ...device, biometrics: { ...device.biometrics, isAvailable: () => true } } };
+});
+jest.mock('@/platform/device-privacy', () => ({ shieldFromDevice: async () => {}, sweepCaches() {} }));
 
-it('goes from the first run to Home under the native preset', async () => {
+async function settle() {
+  do await act(() => jest.advanceTimersByTimeAsync(100));
+  while (queryClient.isFetching() > 0);
+}
+
+it('has every route in the list that the screen checks walk', () => {
+  expect([...SCREENS.keys()].sort()).toEqual(Object.keys(ROUTES).sort());
+});
+
+it('gets through the first run and renders every screen under the native preset', async () => {
   jest.useFakeTimers();
   await render(<App />);
-  await fireEvent.press(await screen.findByText('Continue'));
-  await fireEvent.press(await screen.findByText('Continue'));
-  await fireEvent.press(await screen.findByText('Start empty'));
+  for (const label of ['Continue', 'Continue', 'Start empty']) await fireEvent.press(await screen.findByText(label));
   expect(await screen.findByRole('tab', { name: 'Alters' })).toBeOnTheScreen();
-});
+  await act(() => appDatabase().write((db) => seedSampleSystem(db, Date.now())));
+
+  const broken = [];
+  for (const [name, params] of Object.entries(ROUTES)) {
+    await act(async () => go(name, Object.keys(params).length > 0 ? params : undefined));
+    await settle();
+    const failure = screen.queryByText(/records and drafts are safe|Nothing has been changed|no longer here/);
+    if (failure || screen.queryAllByRole('heading').length === 0) broken.push([name, failure?.children]);
+    await act(async () => go('Home'));
+  }
+  expect(broken).toEqual([]);
+}, 600_000);

@@ -1,5 +1,6 @@
 import { FEATURES } from '@/navigation/features';
 import { sweepCaches } from '@/platform/device-privacy';
+import { notifier } from '@/platform/notifier';
 import { showLock, lockStore } from '@/stores/lock';
 import { showError, showToast } from '@/stores/overlays';
 import {
@@ -83,6 +84,7 @@ export async function deleteAllData(): Promise<void> {
   await closeSession({ phase: 'working', message: 'Deleting everything' });
   try {
     await eraseStorage(thisDevice);
+    await notifier.cancelAll();
     sweepCaches();
   } finally {
     await startSession();

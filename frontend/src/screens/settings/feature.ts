@@ -1,6 +1,7 @@
 import type { Feature } from '@/navigation/feature';
 import { SecurityScreen } from '@/screens/security/security-screen';
 import { AppearanceScreen } from './appearance-screen';
+import { LicencesScreen } from './licences-screen';
 import { MoreScreen } from './more-screen';
 import { PresetScreen } from './preset-screen';
 import { PresetsScreen } from './presets-screen';
@@ -27,5 +28,6 @@ export const settingsFeature: Feature<SettingsRoutes> = {
     Presets: () => PresetsScreen,
     Preset: () => PresetScreen,
     Security: () => SecurityScreen,
+    Licences: () => LicencesScreen,
   },
 };
