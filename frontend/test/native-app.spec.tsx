@@ -9,9 +9,24 @@ import { seedSampleSystem } from './sample-system';
 
 jest.mock('@/vault/this-device', () => {
   const device = require('./vault-device').createVaultDevice();
-  return { thisDevice: { ...device, biometrics: { ...device.biometrics, isAvailable: () => true } } };
+  return {
+    thisDevice: {
+      ...device,
+      biometrics: { ...device.biometrics, isAvailable: () => true },
+    },
+  };
 });
-jest.mock('@/platform/device-privacy', () => ({ shieldFromDevice: async () => {}, sweepCaches() {} }));
+jest.mock('@/platform/device-privacy', () => ({
+  shieldFromDevice: async () => {},
+  sweepCaches() {},
+}));
+
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getLastNotificationResponse: () => null,
+  getPermissionsAsync: async () => ({ granted: true, status: 'granted' }),
+  getAllScheduledNotificationsAsync: async () => [],
+}));
 
 async function settle() {
   do await act(() => jest.advanceTimersByTimeAsync(100));
@@ -25,16 +40,24 @@ it('has every route in the list that the screen checks walk', () => {
 it('gets through the first run and renders every screen under the native preset', async () => {
   jest.useFakeTimers();
   await render(<App />);
-  for (const label of ['Continue', 'Continue', 'Start empty']) await fireEvent.press(await screen.findByText(label));
+  for (const label of ['Continue', 'Continue', 'Start empty'])
+    await fireEvent.press(await screen.findByText(label));
   expect(await screen.findByRole('tab', { name: 'Alters' })).toBeOnTheScreen();
-  await act(() => appDatabase().write((db) => seedSampleSystem(db, Date.now())));
+  await act(() =>
+    appDatabase().write((db) => seedSampleSystem(db, Date.now())),
+  );
 
   const broken = [];
   for (const [name, params] of Object.entries(ROUTES)) {
-    await act(async () => go(name, Object.keys(params).length > 0 ? params : undefined));
+    await act(async () =>
+      go(name, Object.keys(params).length > 0 ? params : undefined),
+    );
     await settle();
-    const failure = screen.queryByText(/records and drafts are safe|Nothing has been changed|no longer here/);
-    if (failure || screen.queryAllByRole('heading').length === 0) broken.push([name, failure?.children]);
+    const failure = screen.queryByText(
+      /records and drafts are safe|Nothing has been changed|no longer here/,
+    );
+    if (failure || screen.queryAllByRole('heading').length === 0)
+      broken.push([name, failure?.children]);
     await act(async () => go('Home'));
   }
   expect(broken).toEqual([]);

@@ -27,6 +27,9 @@ export function keepQueriesFresh(connection: Connection): () => void {
 /** Catches up a screen that was out of view when its data changed. */
 export const refreshQueriesInView = (): void =>
   void queryClient.refetchQueries(
-    { type: 'active', stale: true },
+    {
+      type: 'active',
+      predicate: ({ state }) => state.isInvalidated || state.status === 'error',
+    },
     { cancelRefetch: false },
   );

@@ -4,7 +4,6 @@ import { go } from '@/navigation/navigate';
 import { notifier } from '@/platform/notifier';
 import { clearReminders, startReminders } from '@/stores/reminders';
 import { DueReminders } from './due-reminders';
-import { refreshOnReturn } from './refresh-on-return';
 import { RemindersScreen } from './reminders-screen';
 import { TasksCard } from './tasks-card';
 import { TasksScreen } from './tasks-screen';
@@ -20,7 +19,6 @@ export const tasksFeature: Feature<TasksRoutes> = {
   homeNotice: () => DueReminders,
   start() {
     const stopReminders = startReminders();
-    const stopRefreshing = refreshOnReturn();
     const stopOpening = notifier.onOpen(({ screen, params }) => {
       // A notification can outlive the version of the app that scheduled it.
       if (SCREENS.has(screen)) go(screen as RouteName, params);
@@ -28,7 +26,6 @@ export const tasksFeature: Feature<TasksRoutes> = {
     return () => {
       stopReminders();
       stopOpening();
-      stopRefreshing();
     };
   },
   async beforeDataIsReplaced() {
