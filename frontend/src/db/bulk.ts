@@ -1,5 +1,5 @@
 import { getTableColumns, getTableName, sql } from 'drizzle-orm';
-import { getTableConfig, type SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from './connection';
 import { TABLES, type TableInfo } from './tables';
 
@@ -10,23 +10,11 @@ const ROWS_PER_STATEMENT = 4000;
 export const quoted = (names: string[], row = ''): string =>
   names.map((name) => `${row && `${row}.`}"${name}"`).join(', ');
 
-export function infoOf(table: SQLiteTable): TableInfo {
-  const info = TABLES.get(getTableName(table));
-  if (!info) throw new Error('The table is not in the schema.');
+export function tableNamed(name: string): TableInfo {
+  const info = TABLES.get(name);
+  if (!info) throw new Error(`There is no table called ${name}.`);
   return info;
 }
-
-/** A table's foreign keys, each of which is one column. */
-export const linksOf = (table: SQLiteTable) =>
-  getTableConfig(table).foreignKeys.flatMap((link) => {
-    const { columns, foreignColumns, foreignTable } = link.reference();
-    return columns.map((column, index) => ({
-      column: column.name,
-      parent: getTableName(foreignTable),
-      parentColumn: foreignColumns[index]?.name ?? 'id',
-      cascades: link.onDelete === 'cascade' || column.notNull,
-    }));
-  });
 
 export async function scalar(db: Db, query: string): Promise<number> {
   const [row] = await db.values<[number]>(sql.raw(query));

@@ -31,7 +31,7 @@ export function countsOf(system: ImportedSystem, t: Terms): Count[] {
   return counts.map(([label, count]) => ({ label, count })).filter(({ count }, index) => count > 0 || index === 0);
 }
 
-function summaryOf({ added, updated, stillDeleted }: ImportTally) {
+export function summaryOf({ added, updated, stillDeleted }: ImportTally): string {
   const changes = [added > 0 && `${countOf(added, 'record')} added`, updated > 0 && `${countOf(updated, 'record')} updated`].filter(Boolean);
   return [
     changes.length > 0 ? `${changes.join(' and ')}.` : 'Nothing in this file was new, so nothing was added.',

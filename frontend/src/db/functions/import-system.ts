@@ -1,11 +1,13 @@
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { PreparedImage } from '@/domain/assets/image';
 import type { ImportedSystem } from '@/transfer/imported-system';
 import type { Db } from '../connection';
+import { isAmong } from '../id-list';
 import * as tables from '../schema';
 import { addAsset } from './asset';
-import { readDeletedKeys, readOpenFronts } from './import-review';
-import { ImportWriter, inIds, NEVER_EDITED, type ImportTally } from './import-writer';
+import { bringBackAlters } from './deleted-rows';
+import { readDeletedFrom, readOpenFronts } from './import-review';
+import { ImportWriter, NEVER_EDITED, type ImportTally } from './import-writer';
 import { journalSearchText } from './journal';
 import { readSettings, saveSettings } from './setting';
 import { breakLoops } from './tree';
@@ -31,7 +33,7 @@ export type ImportInput = ImportChoices & {
 async function createWriter(db: Db, { system, bringBackDeleted, onProgress }: ImportInput) {
   const total = system.sessions.length + system.switches.length + system.chat.length + system.journal.length + 1;
   let written = 0;
-  return new ImportWriter(db, bringBackDeleted ? new Map() : await readDeletedKeys(db, { system }), (count) =>
+  return new ImportWriter(db, bringBackDeleted ? new Map() : await readDeletedFrom(db, { system }), (count) =>
     onProgress?.(Math.min(1, (written += count) / total)),
   );
 }
@@ -39,7 +41,7 @@ async function createWriter(db: Db, { system, bringBackDeleted, onProgress }: Im
 /** Returns the ids of the file's images that are now in the library. */
 async function writeImages(db: Db, writer: ImportWriter, { system, images }: ImportInput) {
   if (system.images.length === 0) return new Set<string>();
-  const stored = await db.select({ id: assets.id }).from(assets).where(inIds(assets.id, system.images.map(({ id }) => id)));
+  const stored = await db.select({ id: assets.id }).from(assets).where(isAmong(assets.id, system.images.map(({ id }) => id)));
   const ids = new Set(stored.map(({ id }) => id));
   for (const { id, name } of writer.surviving(assets, system.images)) {
     const image = images?.get(id);
@@ -58,12 +60,10 @@ async function writePeople(db: Db, writer: ImportWriter, input: ImportInput, ima
     avatarAssetId: imageIds.has(alter.avatarAssetId ?? '') ? alter.avatarAssetId : null,
   }));
   if (bringBackDeleted) {
-    const former = await db.select({ id: alters.id }).from(alters).where(isNotNull(alters.deletedAt));
-    const formerIds = new Set(former.map(({ id }) => id));
-    for (const alter of people.filter(({ id }) => formerIds.has(id))) {
-      await db.update(alters).set({ ...alter, deletedAt: null }).where(eq(alters.id, alter.id));
-      writer.tally.added++;
-    }
+    writer.tally.added += await bringBackAlters(db, {
+      ids: people.map(({ id }) => id),
+      refill: (id) => people.find((alter) => alter.id === id) ?? {},
+    });
   }
   const leave = keepPrivacy ? [] : ['privacyLevel'];
   await writer.writeRecords(alters, people, leave);
@@ -73,7 +73,7 @@ async function writePeople(db: Db, writer: ImportWriter, input: ImportInput, ima
   await db.run(sql`PRAGMA defer_foreign_keys = ON`);
   const mapped = keepPrivacy ? system.groups : system.groups.map((group) => ({ ...group, privacyLevel: 'friends' }));
   await writer.writeRecords(groups, mapped, leave);
-  await breakLoops(db, { table: groups, column: 'parentId' });
+  await breakLoops(db, { table: 'groups' });
   await writer.writeRows(tables.groupMembers, system.memberships);
 }
 

@@ -1,9 +1,11 @@
-import { eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { fingerprint } from '@/domain/fingerprint';
-import { infoOf, insertMany, linksOf, quoted, scalar, type Cells } from '../bulk';
+import { insertMany, quoted, scalar, tableNamed, type Cells } from '../bulk';
 import type { Db } from '../connection';
+import { isAmong } from '../id-list';
 import { importBaselines } from '../schema';
+import { withoutDeleted, type DeletedKeys } from './deleted-rows';
 
 /** An imported row's `updatedAt` until its first edit, which tells the next import to leave it alone. */
 export const NEVER_EDITED = 0;
@@ -18,13 +20,7 @@ export type ImportTally = {
   stillDeleted: number;
 };
 
-/** Keys as tombstones hold them, by table. */
-export type DeletedKeys = Map<string, Set<string>>;
-
 type RecordTable = SQLiteTable & { id: SQLiteColumn };
-
-export const inIds = (column: SQLiteColumn, ids: string[]): SQL =>
-  inArray(column, sql`(select value from json_each(${JSON.stringify(ids)}))`);
 
 const fingerprintOf = (value: unknown) => fingerprint(JSON.stringify(value));
 
@@ -40,33 +36,21 @@ export class ImportWriter {
 
   /** The rows that were not deleted here, without their links to what was. */
   surviving<Row extends Cells>(table: SQLiteTable, rows: Row[]): Row[] {
-    if (this.deleted.size === 0) return rows;
-    const { name, keyColumns } = infoOf(table);
-    const gone = this.deleted.get(name) ?? new Set();
-    this.deleted.set(name, gone);
-    const links = linksOf(table);
-    return rows.flatMap((row) => {
-      const key = JSON.stringify(keyColumns.map((column) => row[column]));
-      const lost = links.filter(({ parent, column }) => this.deleted.get(parent)?.has(JSON.stringify([row[column]])));
-      if (!gone.has(key) && !lost.some(({ cascades }) => cascades)) {
-        return [{ ...row, ...Object.fromEntries(lost.map(({ column }) => [column, null])) }];
-      }
-      gone.add(key);
-      this.tally.stillDeleted++;
-      return [];
-    });
+    const kept = withoutDeleted(this.deleted, tableNamed(getTableName(table)), rows);
+    this.tally.stillDeleted += rows.length - kept.length;
+    return kept;
   }
 
   /** Adds rows, and updates those that have never been edited here. */
   async writeRows(table: SQLiteTable, rows: Cells[], { canUpdate = true } = {}): Promise<void> {
     if (rows.length === 0) return;
-    const { name, keyColumns } = infoOf(table);
+    const { name, keyColumns } = tableNamed(getTableName(table));
     const count = () => scalar(this.db, `select count(*) from "${name}"`);
     const onConflict = (columns: string[]) => {
       const open = columns.filter((column) => ![...keyColumns, ...SET_ONCE].includes(column));
       const [here, there] = [quoted(open), quoted(open, 'excluded')];
       return `on conflict (${quoted(keyColumns)}) ${
-        canUpdate && open.length > 0
+        open.length > 0
           ? `do update set (${here}) = (${there}) where "updatedAt" = ${NEVER_EDITED} and (${here}) is not (${there})`
           : 'do nothing'
       }`;
@@ -95,7 +79,7 @@ export class ImportWriter {
       .select({ local: getTableColumns(table), baseline: importBaselines.fingerprints })
       .from(table)
       .leftJoin(importBaselines, eq(importBaselines.id, table.id))
-      .where(inIds(table.id, ids))) as { local: Cells; baseline: Record<string, string> | null }[];
+      .where(isAmong(table.id, ids))) as { local: Cells; baseline: Record<string, string> | null }[];
     const known = new Map(found.map((entry) => [entry.local.id, entry]));
 
     const baselines: Cells[] = [];

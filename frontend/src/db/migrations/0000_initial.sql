@@ -496,3 +496,9 @@ CREATE TABLE `import_baselines` (
 	`updatedAt` integer NOT NULL,
 	`fingerprints` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `replaced_pieces` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`schemaVersion` integer NOT NULL,
+	`piece` text NOT NULL
+);

@@ -1,6 +1,6 @@
-import { sqliteTable } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { baselineSchema } from '@/domain/schemas/transfer';
-import { json, recordColumns } from './columns';
+import { deviceOnly, json, recordColumns } from './columns';
 
 /**
  * What the last import said about an alter, group or state, under that record's id.
@@ -10,3 +10,13 @@ export const importBaselines = sqliteTable('import_baselines', {
   ...recordColumns(),
   fingerprints: json(() => baselineSchema).notNull(),
 });
+
+/** The data from before the last replace, as the pieces of a backup. Here, encryption covers it. */
+export const replacedPieces = deviceOnly(
+  sqliteTable('replaced_pieces', {
+    position: integer().primaryKey(),
+    schemaVersion: integer().notNull(),
+    /** JSON. The first is the manifest. */
+    piece: text().notNull(),
+  }),
+);

@@ -18,6 +18,8 @@ const MARK_OF: Record<string, string> = {
 
 const parser = new Marked({
   breaks: true,
+  // In a profile, "~~~" is an ornament, not the start of code. False leaves the rest to marked.
+  tokenizer: { fences: (source) => (/^ *~/.test(source) ? undefined : false) },
   extensions: [
     {
       name: 'spoiler',
@@ -110,7 +112,7 @@ function blockNodes(tokens: Token[]): RichNode[] {
         ];
       }
       case 'code':
-        return [paragraph(textNodes(token.text, [{ type: 'code' }]))];
+        return [paragraph(textNodes([token.lang, token.text].filter(Boolean).join('\n'), [{ type: 'code' }]))];
       case 'paragraph':
       case 'text':
         return [paragraph(token.tokens ? inlineNodes(token.tokens) : textNodes(token.text, []))];

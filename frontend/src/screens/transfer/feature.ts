@@ -1,4 +1,6 @@
 import type { Feature } from '@/navigation/feature';
+import { BackupNotice } from './backup-notice';
+import { BackupScreen } from './backup-screen';
 import { ImportScreen } from './import-screen';
 
 export type TransferRoutes = {
@@ -7,5 +9,6 @@ export type TransferRoutes = {
 };
 
 export const transferFeature: Feature<TransferRoutes> = {
-  screens: { Import: () => ImportScreen },
+  screens: { Import: () => ImportScreen, Backup: () => BackupScreen },
+  homeNotice: () => BackupNotice,
 };

@@ -6,8 +6,8 @@ import type { Job } from './use-job';
 
 const stay = () => undefined;
 
-/** A screen that gives way to its job's progress, and shows the job's failure above the main action. */
-export function JobScreen({ job, footer, ...screen }: ComponentProps<typeof Screen> & { job: Job }) {
+/** A screen that gives way to its job's progress, and shows the job's failure at its top. */
+export function JobScreen({ job, ...screen }: ComponentProps<typeof Screen> & { job: Job }) {
   if (job.progress) {
     return (
       <Screen title={screen.title} onBack={stay}>
@@ -16,7 +16,7 @@ export function JobScreen({ job, footer, ...screen }: ComponentProps<typeof Scre
     );
   }
   return (
-    <Screen key={job.error} {...screen} footer={footer}>
+    <Screen key={job.error} {...screen}>
       {job.error && <Banner isError message={job.error} />}
       {screen.children}
     </Screen>

@@ -7,6 +7,7 @@ export type Job = {
   progress: Progress | null;
   /** Why the last run failed. It stays on the screen, unlike a toast. */
   error: string | null;
+  clearError: () => void;
   run: (failure: string, work: (onProgress: OnProgress) => Promise<unknown>) => Promise<void>;
 };
 
@@ -17,6 +18,7 @@ export function useJob(): Job {
   return {
     progress,
     error,
+    clearError: () => setError(null),
     async run(failure, work) {
       setError(null);
       try {

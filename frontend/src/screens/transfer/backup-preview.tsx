@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { Button } from '@/components/button';
+import { Card, Section } from '@/components/card';
+import { CheckRow } from '@/components/row';
+import { Segmented } from '@/components/segmented';
+import { Text } from '@/components/text';
+import { mergeData } from '@/db/functions/merge-data';
+import { countOf } from '@/domain/text';
+import { formatMoment } from '@/domain/time';
+import { mergeIn, replaceAll } from '@/hooks/backup-actions';
+import { confirmExposure } from '@/screens/friends/confirm-exposure';
+import { confirm } from '@/stores/overlays';
+import { useTerms } from '@/stores/settings';
+import { backupCounts } from '@/transfer/backup/backup-counts';
+import type { BackupSource } from '@/transfer/backup/format';
+import type { BackupReview } from '@/transfer/backup/restore';
+import { summaryOf } from '@/transfer/import-report';
+import type { OnProgress } from '@/transfer/progress';
+import { CountList } from './count-list';
+import { JobScreen } from './job-screen';
+import { useJob } from './use-job';
+
+export type RestoreOutcome = { summary: string; wasReplace: boolean };
+
+type Props = {
+  backup: BackupSource;
+  review: BackupReview;
+  onBack: () => void;
+  onDone: (outcome: RestoreOutcome) => void;
+};
+
+export function BackupPreview({ backup, review, onBack, onDone }: Props) {
+  const t = useTerms();
+  const job = useJob();
+  const { counts, hasRecordsHere, deletedHere, sharingPieces } = review;
+  const { createdAt } = backup.manifest;
+  const [isReplace, setReplace] = useState(!hasRecordsHere);
+  const [bringBackDeleted, setBringBackDeleted] = useState(false);
+
+  async function merge(onProgress: OnProgress) {
+    if (!(await confirmExposure(mergeData, { pieces: sharingPieces, createdAt, bringBackDeleted }))) return;
+    const tally = await mergeIn(backup, bringBackDeleted, onProgress);
+    onDone({ summary: summaryOf({ ...tally, stillDeleted: bringBackDeleted ? 0 : deletedHere }), wasReplace: false });
+  }
+
+  async function replace(onProgress: OnProgress) {
+    const question = {
+      title: 'Replace everything here?',
+      message: 'Whatever is not in the backup leaves the app. A copy is kept, so you can undo this.',
+      action: 'Replace everything',
+      destructive: true,
+    };
+    if (hasRecordsHere && !(await confirm(question))) return;
+    if (await replaceAll(backup, onProgress)) onDone({ summary: 'Everything is now as it was in the backup.', wasReplace: true });
+  }
+
+  return (
+    <JobScreen
+      job={job}
+      title="Preview"
+      onBack={onBack}
+      footer={<Button label={isReplace ? 'Replace' : 'Merge'} onPress={() => job.run('Nothing was changed.', isReplace ? replace : merge)} />}
+    >
+      <Section title={`Backup made: ${formatMoment(createdAt)}`}>
+        <CountList counts={backupCounts(counts, t)} />
+      </Section>
+      <Section title="How to bring it in">
+        <Segmented
+          label="How to bring it in"
+          options={[
+            { value: false, label: 'Merge' },
+            { value: true, label: 'Replace' },
+          ]}
+          value={isReplace}
+          onChange={setReplace}
+        />
+        <Text variant="label" tone="muted" className="px-1">
+          {isReplace
+            ? 'The backup takes the place of every record and setting here. The lock and encryption stay as they are.'
+            : 'Adds what is missing here and keeps the newer edit of each record. Nothing is deleted, and the stricter privacy level stays.'}
+        </Text>
+      </Section>
+      {!isReplace && deletedHere > 0 && (
+        <Card flush>
+          <CheckRow
+            title="Bring back what was deleted here"
+            subtitle={`The backup has ${countOf(deletedHere, 'record')} that you deleted on this device.`}
+            value={bringBackDeleted}
+            onChange={setBringBackDeleted}
+          />
+        </Card>
+      )}
+    </JobScreen>
+  );
+}

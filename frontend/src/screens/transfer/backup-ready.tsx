@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { changeSettings } from '@/hooks/write';
+import { showToast } from '@/stores/overlays';
+import type { WrittenBackup } from '@/transfer/backup/write-backup';
+import { JobScreen } from './job-screen';
+import { useJob } from './use-job';
+
+const sizeText = (bytes: number) => (bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`);
+
+type Props = { backup: WrittenBackup; onClose: () => void };
+
+/** A cancelled share or download looks like a finished one, so only the user can say that it was saved. */
+export function BackupReady({ backup: { file, name, manifest }, onClose }: Props) {
+  const job = useJob();
+  const [wasOffered, setOffered] = useState(false);
+
+  const offer = () =>
+    job.run('The file could not be saved.', async () => {
+      await file.offer();
+      setOffered(true);
+    });
+
+  async function confirmSaved() {
+    if (!(await changeSettings({ lastBackupAt: manifest.createdAt }))) return;
+    showToast('Backup saved');
+    onClose();
+  }
+
+  return (
+    <JobScreen
+      job={job}
+      title="Backup ready"
+      onBack={onClose}
+      footer={
+        wasOffered ? <Button label="Yes, it is saved" onPress={confirmSaved} /> : <Button icon="download-outline" label="Save file" onPress={offer} />
+      }
+    >
+      <Card flush>
+        <Row icon="document-outline" title={name} subtitle={`${sizeText(file.size)}. Read back and found whole.`} />
+      </Card>
+      {wasOffered ? (
+        <Banner
+          icon="help-circle-outline"
+          title="Did it save?"
+          message="The app cannot see where the file went. Check that it is there before you count on it."
+        >
+          <Button variant="plain" label="Save it again" onPress={offer} />
+        </Banner>
+      ) : (
+        <Text tone="muted" className="px-1">
+          Keep it somewhere other than this device, where only you can reach it.
+        </Text>
+      )}
+    </JobScreen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { LinkRow, Row, ToggleRow } from '@/components/row';
+import { Text } from '@/components/text';
+import { MIN_PASSPHRASE_LENGTH, passcodeProblem } from '@/domain/passcode';
+import { formatMoment } from '@/domain/time';
+import { makeBackup } from '@/hooks/backup-actions';
+import { go } from '@/navigation/navigate';
+import { SecretField } from '@/screens/security/secret-field';
+import { useLockMode } from '@/stores/lock';
+import { useSetting } from '@/stores/settings';
+import type { WrittenBackup } from '@/transfer/backup/write-backup';
+import { BackupReady } from './backup-ready';
+import { JobScreen } from './job-screen';
+import { LastReplace } from './last-replace';
+import { useJob } from './use-job';
+
+export function BackupScreen() {
+  const job = useJob();
+  const lastBackupAt = useSetting('lastBackupAt');
+  const hasFriendCode = useSetting('relayCode') !== '';
+  const [isSealed, setSealed] = useState(useLockMode() !== 'none');
+  const [passphrase, setPassphrase] = useState('');
+  const [repeated, setRepeated] = useState('');
+  const [hasTried, setTried] = useState(false);
+  const [backup, setBackup] = useState<WrittenBackup | null>(null);
+  const problem = passcodeProblem(passphrase, true);
+  const mismatch = repeated === passphrase ? undefined : 'The two are not the same.';
+
+  async function start() {
+    setTried(isSealed);
+    if (isSealed && (problem || mismatch)) return;
+    await job.run('No backup was made.', async (onProgress) => {
+      setBackup(await makeBackup(isSealed ? passphrase : undefined, onProgress));
+      setPassphrase('');
+      setRepeated('');
+      setTried(false);
+    });
+  }
+
+  if (backup) return <BackupReady backup={backup} onClose={() => setBackup(null)} />;
+  return (
+    <JobScreen job={job} title="Backup" footer={<Button label="Make a backup" onPress={start} />}>
+      <Text tone="muted" className="px-1">
+        This device holds the only copy of your records. A backup is one file with all of them, images too.
+      </Text>
+      <Card flush>
+        <Row icon="time-outline" title="Last backup" subtitle={lastBackupAt === null ? 'None yet' : formatMoment(lastBackupAt)} />
+        <ToggleRow
+          icon="key-outline"
+          title="Protect with a passphrase"
+          subtitle={isSealed ? 'If it is lost, nobody can open the file.' : 'Without one, anyone who has the file can read it.'}
+          value={isSealed}
+          onChange={setSealed}
+        />
+      </Card>
+      {isSealed && (
+        <View className="gap-4">
+          <SecretField
+            label="Passphrase"
+            hint={`At least ${MIN_PASSPHRASE_LENGTH} characters.`}
+            value={passphrase}
+            onChange={setPassphrase}
+            error={hasTried ? problem : undefined}
+          />
+          <SecretField label="Passphrase again" value={repeated} onChange={setRepeated} error={hasTried ? mismatch : undefined} />
+        </View>
+      )}
+      {hasFriendCode && (
+        <Banner
+          icon="heart-outline"
+          message={
+            isSealed
+              ? 'This backup carries your friend code. If you move to a new phone, turn the relay off on this one.'
+              : 'Only a backup with a passphrase carries your friend code. Without it, friends must add you again on a new phone.'
+          }
+        />
+      )}
+      <Card flush>
+        <LinkRow icon="download-outline" title="Restore a backup" onPress={() => go('Import')} />
+      </Card>
+      <LastReplace job={job} />
+    </JobScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { go } from '@/navigation/navigate';
+import type { RestoreOutcome } from './backup-preview';
+import { JobScreen } from './job-screen';
+import { LastReplace } from './last-replace';
+import { useJob } from './use-job';
+
+const goHome = () => go('Home');
+
+export function RestoreResult({ summary, wasReplace }: RestoreOutcome) {
+  const job = useJob();
+  return (
+    <JobScreen job={job} title={wasReplace ? 'Backup restored' : 'Backup merged'} footer={<Button label="Done" onPress={goHome} />}>
+      <Banner icon="checkmark-circle-outline" message={summary} />
+      {wasReplace && <LastReplace job={job} onUndone={goHome} />}
+    </JobScreen>
+  );
+}

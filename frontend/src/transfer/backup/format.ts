@@ -1,0 +1,49 @@
+import type { Piece, RowCounts } from '@/db/functions/backup-pieces';
+import { Refusal } from '@/domain/refusal';
+
+// docs/backups.md describes the file.
+
+/** The app's outside name, so that a stray file says nothing about its owner. */
+export const FORMAT_NAME = 'daybook-backup';
+export const PIECES_START = ',"pieces":[';
+export const FILE_END = ']}';
+
+export type Sealing = { cipher: 'AES-256-GCM'; kdf: 'scrypt'; N: number; r: number; p: number; salt: string };
+export type Header = { format: typeof FORMAT_NAME; schemaVersion: number; sealed: Sealing | null };
+
+/** What a sealed piece is bound to, so that none can be moved or dropped. */
+export const placeOf = ({ schemaVersion }: Header, index: number): string => `${schemaVersion}:${index}`;
+
+/** A backup's first piece. */
+export type Manifest = {
+  createdAt: number;
+  counts: RowCounts;
+  /** The relay identity. Only a sealed file has it. */
+  identity?: unknown;
+};
+
+/** A backup that can be read any number of times, a piece at a time. */
+export type BackupSource = {
+  schemaVersion: number;
+  manifest: Manifest;
+  pieces(): AsyncIterable<Piece>;
+};
+
+export const damaged = (detail: string): Refusal => new Refusal(`This backup is damaged. ${detail}`);
+
+export const cutOff = (): Refusal =>
+  new Refusal('This backup was cut off before its end. Copy or download the whole file again.');
+
+export const totalRows = ({ counts }: Manifest): number => Object.values(counts).reduce((sum, count) => sum + count, 0);
+
+/** The same pieces, telling how far along they are. */
+export async function* withProgress(source: BackupSource, onDone: (done: number) => void): AsyncGenerator<Piece> {
+  const total = totalRows(source.manifest);
+  let rows = 0;
+  onDone(0);
+  for await (const piece of source.pieces()) {
+    yield piece;
+    rows += piece.rows.length;
+    onDone(Math.min(1, rows / total) || 0);
+  }
+}

@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import type { Piece } from '@/db/functions/backup-pieces';
+import { SCHEMA_VERSION } from '@/db/migrate';
+import { Refusal } from '@/domain/refusal';
+import type { Cipher } from '@/platform/aes';
+import type { ReadableFile } from '@/platform/file-types';
+import { isRow, rowOf } from '../importers/values';
+import { checkExportSize } from '../limits';
+import { parseJsonFile } from '../parse-json-file';
+import { cutOff, damaged, FILE_END, FORMAT_NAME, PIECES_START, placeOf, type BackupSource, type Header } from './format';
+import { readLines } from './lines';
+
+const HEAD_BYTES = 1024;
+/** Twice what the app asks of scrypt, so that a file cannot use up the device's memory. */
+const MAX_SCRYPT_WORK = 2 ** 21;
+
+const headerSchema = () =>
+  z.object({
+    format: z.literal(FORMAT_NAME),
+    schemaVersion: z.int().min(1),
+    sealed: z
+      .object({
+        cipher: z.literal('AES-256-GCM'),
+        kdf: z.literal('scrypt'),
+        N: z.int().min(2).refine((N) => Number.isInteger(Math.log2(N))),
+        r: z.int().min(1).max(32),
+        p: z.int().min(1).max(16),
+        salt: z.string().regex(/^([\da-f]{2}){16,64}$/),
+      })
+      .refine(({ N, r, p }) => N * r * p <= MAX_SCRYPT_WORK)
+      .nullable(),
+  });
+
+const manifestSchema = () =>
+  z.object({
+    createdAt: z.int().min(0).max(Date.UTC(9999, 0)),
+    counts: z.record(z.string(), z.int().min(0)),
+    identity: z.unknown().optional(),
+  });
+
+/** A backup whose header has been read. Its entries are pieces, or texts if it is sealed. */
+export type BackupFile = { header: Header; entries(): AsyncIterable<unknown> | unknown[] };
+
+function parse(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw damaged('A part of it is not JSON.');
+  }
+}
+
+function checkHeader(value: unknown): Header {
+  const { schemaVersion } = rowOf(value);
+  if (typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION) {
+    throw new Refusal('This backup was made by a newer version of the app. Update the app, then import it again.');
+  }
+  const { data } = headerSchema().safeParse(value);
+  if (!data) throw damaged('Its first line is not valid.');
+  return data;
+}
+
+async function* entriesByLine(file: ReadableFile) {
+  let isHeader = true;
+  for await (const line of readLines(file)) {
+    if (!isHeader && line !== FILE_END) yield parse(line.replace(/,$/, ''));
+    isHeader = false;
+  }
+}
+
+/** For a backup that another program has saved again, with its own line breaks. */
+async function openWhole(file: ReadableFile): Promise<BackupFile> {
+  checkExportSize(file.size);
+  const { pieces, ...header } = rowOf(parseJsonFile(await file.read(0, file.size)));
+  return { header: checkHeader(header), entries: () => (Array.isArray(pieces) ? pieces : []) };
+}
+
+const textAt = async (file: ReadableFile, offset: number) =>
+  new TextDecoder().decode(await file.read(Math.max(0, offset), HEAD_BYTES));
+
+/** Null if the file is not one of this app's backups. */
+export async function openBackup(file: ReadableFile): Promise<BackupFile | null> {
+  const head = (await textAt(file, 0)).trimStart();
+  if (!new RegExp(`"format"\\s*:\\s*"${FORMAT_NAME}"`).test(head)) return null;
+  const firstLine = head.split('\n', 1).join().trim();
+  if (!firstLine.endsWith(PIECES_START)) return openWhole(file);
+
+  const header = checkHeader(parse(firstLine + FILE_END));
+  if (!(await textAt(file, file.size - HEAD_BYTES)).trimEnd().endsWith(`\n${FILE_END}`)) throw cutOff();
+  return { header, entries: () => entriesByLine(file) };
+}
+
+function pieceOf(value: unknown): Piece {
+  const { table, rows } = rowOf(value);
+  if (typeof table !== 'string' || !Array.isArray(rows) || !rows.every(isRow)) throw damaged('A part of it holds no rows.');
+  return { table, rows };
+}
+
+/** Reads the manifest, which is also what tells a wrong passphrase. A sealed file needs its `cipher`. */
+export async function readBackup({ header, entries }: BackupFile, cipher?: Cipher): Promise<BackupSource> {
+  async function* values() {
+    let index = 0;
+    for await (const entry of entries()) {
+      const isFirst = index === 0;
+      const opened = cipher?.open(String(entry), placeOf(header, index++)).catch(() => {
+        throw isFirst
+          ? new Refusal('That passphrase does not open this backup. Check it and try again.')
+          : damaged('A part of it has been changed or removed.');
+      });
+      yield opened ? parse(await opened) : entry;
+    }
+  }
+
+  const { data: manifest } = manifestSchema().safeParse((await values().next()).value);
+  if (!manifest) throw damaged('Its list of contents is not valid.');
+  return {
+    schemaVersion: header.schemaVersion,
+    manifest: cipher ? manifest : { ...manifest, identity: undefined },
+    async *pieces() {
+      const all = values();
+      await all.next();
+      for await (const value of all) yield pieceOf(value);
+    },
+  };
+}

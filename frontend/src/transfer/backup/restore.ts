@@ -1,0 +1,92 @@
+import { tableNamed } from '@/db/bulk';
+import type { Connection, Db } from '@/db/connection';
+import type { DatabaseFiles } from '@/db/files';
+import { countBackupRows, queryOf, type Piece, type RowCounts } from '@/db/functions/backup-pieces';
+import { listFormerAmong, readDeletedKeys, withoutDeleted } from '@/db/functions/deleted-rows';
+import { mergeData, type MergeTally } from '@/db/functions/merge-data';
+import { hasRecords, readReplacedData, replaceData } from '@/db/functions/replace-data';
+import { Refusal } from '@/domain/refusal';
+import { exportIdentity, importIdentity } from '@/relay/identity-backup';
+import type { OnProgress } from '../progress';
+import { inCurrentVersion } from './bring-forward';
+import { checkBackup } from './check-backup';
+import { withProgress, type BackupSource } from './format';
+
+export type RestoreContext = { connection: Connection; files: DatabaseFiles; onProgress?: OnProgress };
+
+export type BackupReview = {
+  counts: RowCounts;
+  hasRecordsHere: boolean;
+  /** Rows of the backup that were deleted on this device. */
+  deletedHere: number;
+  /** The few rows that decide who sees whom, for trying a merge out. */
+  sharingPieces: Piece[];
+};
+
+const SHARING_TABLES = ['alters', 'groups', 'group_members', 'friends'];
+
+const tracked = (source: BackupSource, label: string, { onProgress }: RestoreContext) =>
+  withProgress(source, (done) => onProgress?.({ label, done }));
+
+/** Checks all of a backup, and compares it with this device. Nothing is changed. */
+export function reviewBackup(backup: BackupSource, context: RestoreContext): Promise<BackupReview> {
+  const { connection, onProgress } = context;
+  return inCurrentVersion(backup, context, async (source) => {
+    const deleted = await connection.read((db) => readDeletedKeys(db));
+    const sharingPieces: Piece[] = [];
+    let deletedHere = 0;
+    await checkBackup(source, {
+      onDone: (done) => onProgress?.({ label: 'Checking the backup', done }),
+      onPiece(piece) {
+        if (SHARING_TABLES.includes(piece.table)) sharingPieces.push(piece);
+        deletedHere += piece.rows.length - withoutDeleted(deleted, tableNamed(piece.table), piece.rows).length;
+      },
+    });
+    const living = sharingPieces
+      .flatMap(({ table, rows }) => (table === 'alters' ? rows : []))
+      .flatMap(({ id, deletedAt }) => (deletedAt === null ? String(id) : []));
+    return connection.read(async (db) => ({
+      counts: { ...source.manifest.counts, alters: living.length },
+      hasRecordsHere: hasRecords(await countBackupRows(queryOf(db))),
+      deletedHere: deletedHere + (await listFormerAmong(db, { ids: living })).length,
+      sharingPieces,
+    }));
+  });
+}
+
+/** Merges a reviewed backup, all or nothing. Its relay identity is taken only if this device has none. */
+export function mergeBackup(
+  backup: BackupSource,
+  { bringBackDeleted }: { bringBackDeleted: boolean },
+  context: RestoreContext,
+): Promise<MergeTally> {
+  const { createdAt, identity } = backup.manifest;
+  return inCurrentVersion(backup, context, (source) =>
+    context.connection.write(async (db) => {
+      const tally = await mergeData(db, { pieces: tracked(source, 'Merging', context), createdAt, bringBackDeleted });
+      if (identity && !(await exportIdentity(db))) await importIdentity(db, identity);
+      return tally;
+    }),
+  );
+}
+
+function replaceWithin(db: Db, backup: BackupSource, context: RestoreContext) {
+  const { identity } = backup.manifest;
+  return inCurrentVersion(backup, context, async (source) => {
+    const identityToKeep = identity ? ((await exportIdentity(db)) ?? undefined) : undefined;
+    await replaceData(db, { pieces: tracked(source, 'Restoring', context), identityToKeep });
+    if (identity) await importIdentity(db, identity);
+  });
+}
+
+/** Puts a reviewed backup in place of all the data, all or nothing. */
+export const replaceWithBackup = (backup: BackupSource, context: RestoreContext): Promise<void> =>
+  context.connection.write((db) => replaceWithin(db, backup, context));
+
+/** Swaps the data with what the last replace kept, so that the undo can be undone too. */
+export const undoLastReplace = (context: RestoreContext): Promise<void> =>
+  context.connection.write(async (db) => {
+    const kept = await readReplacedData(db);
+    if (!kept) throw new Refusal('There is no replace to undo.');
+    await replaceWithin(db, kept, context);
+  });
