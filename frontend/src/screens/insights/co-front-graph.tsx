@@ -22,7 +22,7 @@ import { chartColor } from './parts/bar-row';
 /** How many of the strongest pairs are drawn at each step. The list holds them all. */
 const STEPS = [10, 20, 40, 80, 160, 320, 640, 1280];
 /** Up to this many lines, each has room for its figure. */
-const LABELLED_LINKS = 6;
+const LABELLED_LINKS = 5;
 /** Past this many, there is no clear way round the circles to look for. */
 const ROUTED_LINKS = 80;
 /** A shorter window, or larger text, starts with fewer pairs so that names stay readable. */

@@ -23,7 +23,7 @@ export function useFrontTime({ from, to }: TimeRange): {
     whileStepping({ from, to }),
   );
   const readAt = spans?.readAt ?? 0;
-  const sinceRead = Math.max(0, useNow(MINUTE) - readAt);
+  const sinceRead = Math.max(0, useNow() - readAt);
   const until = Math.min(
     spans?.range.to ?? to,
     readAt + sinceRead - (sinceRead % MINUTE),
