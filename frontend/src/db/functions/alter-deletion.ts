@@ -97,6 +97,12 @@ const dependantsOf = async (db: Db, id: string) =>
     .flatMap(affectedBy)
     .filter((other) => other !== id);
 
+async function binBelongings(db: Db, id: string) {
+  for (const link of LINKS.filter(isBelonging)) {
+    await binRows(db, { from: link.from, alterId: id, where: names(link, id) });
+  }
+}
+
 async function binHistory(db: Db, alterId: string) {
   const dependants = await dependantsOf(db, alterId);
   for (const { from, where } of historyOf(alterId)) {
@@ -131,9 +137,7 @@ export async function deleteAlter(
     .where(and(eq(alters.id, id), isNull(alters.deletedAt)));
   // First, so that no session goes into the bin open and comes back as the current front.
   await settleFront(db);
-  for (const link of LINKS.filter(isBelonging)) {
-    await binRows(db, { from: link.from, alterId: id, where: names(link, id) });
-  }
+  await binBelongings(db, id);
   if (!keepHistory) await binHistory(db, id);
 }
 
@@ -199,6 +203,8 @@ export async function removeAlterForGood(
     .returning({ id: key });
   if (!removed)
     throw new Refusal('Only a deleted {alter} can be removed for good.');
+  // A merged backup can delete an alter here without taking their profile.
+  await binBelongings(db, id);
   await db.delete(binnedRows).where(eq(binnedRows.alterId, id));
   await dropStrandedRows(db);
 }

@@ -92,7 +92,7 @@ test('profile pages are joined, and a content note is not dropped', async () => 
     [BEE, ''],
   ]) {
     const blocks = completeBlocks(alterId, [
-      { ...newBlock('quote'), title: alterId },
+      { ...newBlock('quote'), title: alterId.toUpperCase() },
     ]);
     await run(saveDesign, {
       alterId,
@@ -101,7 +101,7 @@ test('profile pages are joined, and a content note is not dropped', async () => 
   }
   await run(mergeAlters, ASH_INTO_BEE);
   const { blocks } = await run(readProfile, { id: BEE });
-  expect([blocks[0].title, blocks.at(-1).title]).toEqual([BEE, ASH]);
+  expect([blocks[0].title, blocks.at(-1).title]).toEqual(['ID-BEE', 'ID-ASH']);
   expect(blocks.find(({ kind }) => kind === 'about').contentNote).toBe('Heavy');
   expect(await rowsOf(profileBlocks)).toHaveLength(blocks.length);
 });
