@@ -1,11 +1,41 @@
-import { useMemo } from 'react';
 import { mixColors } from '@/domain/color';
+import type { NameEffect } from '@/domain/look/options';
 import { companionOf } from '@/domain/look/palette';
-import { paintName } from '@/domain/look/readable';
+import { paintName, type NamePaint } from '@/domain/look/readable';
 import { displayName, useAlter, type ListedAlter } from '@/stores/alters';
 import { useColors } from '@/styles/theme';
+import type { Colors } from '@/styles/tokens';
 import { Text, type TextProps } from '../text';
 import { StyledName } from './styled-name';
+
+const paints = new WeakMap<Colors, Map<string, NamePaint>>();
+
+/** Readable on a screen, a card or a tinted chip. Kept, because recycled rows ask again and again. */
+function paintOn(
+  colors: Colors,
+  effect: NameEffect,
+  color: string,
+  ink: string,
+): NamePaint {
+  const known = paints.get(colors) ?? new Map<string, NamePaint>();
+  const key = effect + color + ink;
+  let paint = known.get(key);
+  if (!paint) {
+    const grounds = [
+      colors.background,
+      colors.raised,
+      colors['accent-soft'],
+      mixColors(colors.surface, color, 0.14),
+    ];
+    paint = paintName(
+      effect,
+      { accent: color, second: companionOf(color), ink, grounds },
+      false,
+    );
+    paints.set(colors, known.set(key, paint));
+  }
+  return paint;
+}
 
 function NameInOwnStyle({
   alter: { name, color, badge },
@@ -14,20 +44,7 @@ function NameInOwnStyle({
   const colors = useColors();
   // A given tone means a ground that only the caller knows, so it wins over the effect.
   const effect = (!text.tone && badge?.nameEffect) || 'none';
-  const ink = colors[text.tone ?? 'ink'];
-  const paint = useMemo(() => {
-    const grounds = [
-      colors.background,
-      colors.raised,
-      colors['accent-soft'],
-      mixColors(colors.surface, color, 0.14),
-    ];
-    return paintName(
-      effect,
-      { accent: color, second: companionOf(color), ink, grounds },
-      false,
-    );
-  }, [effect, color, ink, colors]);
+  const paint = paintOn(colors, effect, color, colors[text.tone ?? 'ink']);
   return (
     <StyledName
       bold

@@ -22,7 +22,8 @@ export type AvatarFaceProps = {
 
 /** Up to this many points across, a thumbnail is sharp enough. */
 const THUMBNAIL_POINTS = 100;
-const SMALLEST_RINGED = 32;
+/** Rows and chips are below this, so long lists draw no SVG. */
+const SMALLEST_RINGED = 48;
 /** From here a GIF plays, and an initial counts as large text. */
 const SMALLEST_LARGE = 56;
 

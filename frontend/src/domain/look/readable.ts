@@ -21,11 +21,16 @@ function shiftUntil(
   pole: string,
   passes: (shades: string[]) => boolean,
 ): string[] {
-  for (let amount = 0; amount < 1; amount += 0.04) {
+  if (passes(colors)) return colors;
+  let [tooLittle, enough] = [0, 1];
+  let best = colors.map(() => pole);
+  while (enough - tooLittle > 0.02) {
+    const amount = (tooLittle + enough) / 2;
     const shades = colors.map((color) => mixColors(color, pole, amount));
-    if (passes(shades)) return shades;
+    if (passes(shades)) [enough, best] = [amount, shades];
+    else tooLittle = amount;
   }
-  return colors.map(() => pole);
+  return best;
 }
 
 /** The nearest shade of `color` that reads on every ground. The first ground decides between light and dark. */

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
 export const readBase64 = ({ uri }: ImagePickerAsset): Promise<string> =>
@@ -6,7 +6,7 @@ export const readBase64 = ({ uri }: ImagePickerAsset): Promise<string> =>
 
 /** Deletes a working copy, which lies outside the database's encryption. Never an original. */
 export function discardFile(uri: string): void {
-  if (!uri.startsWith(Paths.cache.uri)) return;
+  if (!/\/Image(Picker|Manipulator)\//.test(uri)) return;
   try {
     new File(uri).delete();
   } catch {

@@ -3,8 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import type { Header } from '@/domain/look/options';
 import { hasBanner, ProfileBanner } from './art';
 import type { Dress, Ground } from './dress';
-import { Identity, Portrait, type HeaderProps } from './identity';
+import { Identity, Portrait, useFitsIn, type PersonProps } from './identity';
 import { cardStyle, CORNER_STYLES } from './look-card';
+
+type HeaderProps = PersonProps & {
+  /** Of the page. */
+  width: number;
+};
+
+/** What the page's margins and a card's or plate's padding take from its width. */
+const MARGINS = 64;
+
+/** Puts the name beside the portrait where it fits, and otherwise under it. */
+function useSideBySide({ person, width }: HeaderProps, portrait: number) {
+  const beside = width - MARGINS - portrait - 12;
+  const isBeside = useFitsIn(person, beside);
+  return {
+    isBeside,
+    room: isBeside ? beside : width - MARGINS,
+    flow: isBeside ? 'flex-row items-center' : 'items-start',
+  };
+}
 
 function Scrim({ dress: { look }, ground }: { dress: Dress; ground: Ground }) {
   return (
@@ -43,7 +62,7 @@ function Classic(props: HeaderProps) {
       />
       <View className="-mt-20 items-start gap-1 px-4">
         <Portrait {...props} size={124} />
-        <OnBackdrop {...props} size={34} />
+        <OnBackdrop {...props} size={34} room={props.width - MARGINS} />
       </View>
     </>
   );
@@ -59,7 +78,12 @@ function Centred(props: HeaderProps) {
       />
       <View className="-mt-24 items-center gap-1 px-4">
         <Portrait {...props} size={152} />
-        <OnBackdrop {...props} size={36} isCentred />
+        <OnBackdrop
+          {...props}
+          size={36}
+          room={props.width - MARGINS}
+          isCentred
+        />
       </View>
     </>
   );
@@ -67,6 +91,7 @@ function Centred(props: HeaderProps) {
 
 function Poster(props: HeaderProps) {
   const { look, banner } = props.dress;
+  const { room, flow } = useSideBySide(props, 92);
   return (
     <View className="mx-4 mt-2" style={cardStyle(props.dress)}>
       <View className="overflow-hidden" style={CORNER_STYLES[look.corner]}>
@@ -75,12 +100,12 @@ function Poster(props: HeaderProps) {
           style={{ position: 'absolute', width: '100%', height: '100%' }}
         />
         <View
-          className="flex-row items-center gap-3 p-3"
+          className={`gap-3 p-3 ${flow}`}
           style={{ marginTop: hasBanner(look) ? 188 : 0 }}
         >
           <Scrim dress={props.dress} ground={banner} />
           <Portrait {...props} size={92} />
-          <Identity {...props} ground={banner} size={36} />
+          <Identity {...props} ground={banner} size={36} room={room} />
         </View>
       </View>
     </View>
@@ -89,15 +114,16 @@ function Poster(props: HeaderProps) {
 
 function IdCard(props: HeaderProps) {
   const { look, card } = props.dress;
+  const { room, flow } = useSideBySide(props, 112);
   return (
     <View className="mx-4 mt-4" style={cardStyle(props.dress)}>
       <View className="overflow-hidden" style={CORNER_STYLES[look.corner]}>
         {hasBanner(look) && (
           <ProfileBanner look={look} style={{ height: 128 }} />
         )}
-        <View className="flex-row items-center gap-3 p-3">
+        <View className={`gap-3 p-3 ${flow}`}>
           <Portrait {...props} size={112} />
-          <Identity {...props} ground={card} size={30} />
+          <Identity {...props} ground={card} size={32} room={room} />
         </View>
       </View>
     </View>
@@ -119,7 +145,7 @@ function Snapshot(props: HeaderProps) {
         style={{ ...PHOTO_PAPER, backgroundColor: look.colors.card }}
       >
         <Portrait {...props} size={200} />
-        <Identity {...props} ground={card} size={30} isCentred />
+        <Identity {...props} ground={card} size={30} room={200} isCentred />
       </View>
     </>
   );
@@ -127,15 +153,16 @@ function Snapshot(props: HeaderProps) {
 
 function Masthead(props: HeaderProps) {
   const { look, backdrop } = props.dress;
+  const { room, isBeside } = useSideBySide(props, 104);
   return (
     <>
       {hasBanner(look) && <ProfileBanner look={look} style={{ height: 112 }} />}
       <View
-        className="mx-4 flex-row items-center justify-between gap-2 py-5"
+        className={`mx-4 gap-3 py-5 ${isBeside ? 'flex-row-reverse items-center justify-between' : 'items-start'}`}
         style={{ borderBottomWidth: 4, borderColor: backdrop.colors.ink }}
       >
-        <OnBackdrop {...props} size={50} />
         <Portrait {...props} size={104} />
+        <OnBackdrop {...props} size={50} room={room} />
       </View>
     </>
   );

@@ -18,13 +18,13 @@ export type Person = Pick<
 > &
   Pick<Design, 'avatarAssetId' | 'emoji' | 'crop'>;
 
-export type HeaderProps = { dress: Dress; person: Person };
+export type PersonProps = { dress: Dress; person: Person };
 
 export function Portrait({
   dress: { look },
   person,
   size,
-}: HeaderProps & { size: number }) {
+}: PersonProps & { size: number }) {
   const { shape, ring, colors } = look;
   return (
     <AvatarFace
@@ -47,7 +47,20 @@ export function Portrait({
 /** Names are held to the contrast of large text, which starts here. */
 const SMALLEST_NAME = 24;
 
-type IdentityProps = HeaderProps & {
+/** Roughly how wide a name needs to be, in ems of a wide face, to keep its words whole and take two lines at most. */
+const nameWidth = (name: string) =>
+  0.74 *
+  Math.max(name.length / 2, ...name.split(/\s+/).map((word) => word.length));
+
+/** Whether the name and facts fit in `room` points without breaking up. */
+export function useFitsIn({ name }: Person, room: number): boolean {
+  const { textScale } = useAppTheme();
+  return room >= Math.max(nameWidth(name) * SMALLEST_NAME, 130 * textScale);
+}
+
+type IdentityProps = PersonProps & {
+  /** The points that it has across. */
+  room: number;
   ground: Ground;
   size: number;
   isCentred?: boolean;
@@ -58,17 +71,14 @@ export function Identity({
   dress: { look, card },
   person,
   ground,
+  room,
   size,
   isCentred,
 }: IdentityProps) {
   const { name, pronouns, role, alias, tags, status } = person;
   const { textScale } = useAppTheme();
   const fontScale = useFont(look.nameFont)?.scale ?? 1;
-  const longestWord = Math.max(...name.split(/\s+/).map((word) => word.length));
-  const fitted =
-    size *
-    Math.sqrt(textScale) *
-    Math.min(1, 8 / Math.max(longestWord, name.length / 2));
+  const fitted = Math.min(size * Math.sqrt(textScale), room / nameWidth(name));
   const points = Math.max(SMALLEST_NAME, fitted);
   const paint = paintName(
     look.nameEffect,

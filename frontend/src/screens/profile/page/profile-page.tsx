@@ -1,18 +1,13 @@
-import {
-  useEffect,
-  useRef,
-  useState,
-  type ComponentRef,
-  type ReactNode,
-} from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Alter } from '@/db/schema';
 import type { Size } from '@/domain/assets/image';
 import type { Design } from '@/domain/look/design';
+import { useGrowingCount } from '@/hooks/use-growing-count';
 import { Backdrop } from './art';
 import { BlockCard } from './block-card';
 import { BlockContent } from './block-content';
-import { useDress } from './dress';
+import { COLUMN_WIDTH, useDress } from './dress';
 import { ProfileHeader } from './header';
 import { LookCard } from './look-card';
 import { StickerLayer, type RenderSticker } from './stickers';
@@ -50,15 +45,12 @@ export function ProfilePage({ alter, design, footer, preview }: Props) {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const page = useRef<ComponentRef<typeof View>>(null);
   const focused = useRef<ComponentRef<typeof View>>(null);
-  const [isWhole, setWhole] = useState(false);
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const blocks = design.blocks.filter(({ isHidden }) => !isHidden);
   const focusId = preview?.focusId;
   const focusIndex = blocks.findIndex(({ id }) => id === focusId);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setWhole(true), 30);
-    return () => clearTimeout(timer);
-  }, []);
+  const drawn = useGrowingCount(Infinity, FIRST_BLOCKS, Infinity);
 
   useEffect(() => {
     const scrollTo = (y: number) =>
@@ -96,8 +88,12 @@ export function ProfilePage({ alter, design, footer, preview }: Props) {
             renderSticker={preview?.renderSticker}
           />
           <View {...(preview && INERT)} className="gap-4 pb-24">
-            <ProfileHeader dress={dress} person={{ ...alter, ...design }} />
-            {(isWhole ? blocks : blocks.slice(0, FIRST_BLOCKS)).map((block) => (
+            <ProfileHeader
+              width={width}
+              dress={dress}
+              person={{ ...alter, ...design }}
+            />
+            {blocks.slice(0, drawn).map((block) => (
               <View
                 key={block.id}
                 ref={block.id === focusId ? focused : undefined}
@@ -113,7 +109,7 @@ export function ProfilePage({ alter, design, footer, preview }: Props) {
                 </BlockCard>
               </View>
             ))}
-            {footer && isWhole && (
+            {footer && drawn > blocks.length && (
               <View className="px-4">
                 <LookCard dress={dress} title={footer.title}>
                   {footer.content}

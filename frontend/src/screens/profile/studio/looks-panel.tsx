@@ -13,13 +13,14 @@ import {
 import { DEFAULT_ALTER_COLOR } from '@/domain/color';
 import { isWearing, surprise, tryOn } from '@/domain/look/look';
 import type { Look } from '@/domain/schemas/look';
+import { useGrowingCount } from '@/hooks/use-growing-count';
 import { useRead } from '@/hooks/use-read';
 import { write } from '@/hooks/write';
 import { alterNameOf } from '@/stores/alters';
 import { presetsStore } from '@/stores/appearance';
 import { settingsStore, useTerms } from '@/stores/settings';
 import { surfaceOn } from '@/styles/look-theme';
-import { miniatureOf } from './miniature';
+import { blankMiniature, miniatureOf } from './miniature';
 import { SavedLooksSheet } from './saved-looks-sheet';
 import { Tiles } from './tiles';
 import type { PanelProps, Studio } from './use-studio';
@@ -49,6 +50,11 @@ export function LooksPanel({ studio }: PanelProps) {
   const { alter, look, person } = studio;
   const [sheet, setSheet] = useState<'saved' | 'copy' | null>(null);
   const saved = useRead(listSavedLooks).data ?? [];
+  const drawn = useGrowingCount(
+    Math.max(saved.length, Object.keys(LOOKS).length),
+    0,
+    6,
+  );
 
   // Someone who never chose a colour takes the look's, so that it follows them at once.
   const wear = (next: Look) =>
@@ -76,7 +82,11 @@ export function LooksPanel({ studio }: PanelProps) {
         onPress={(id) => wear(adapt(lookOf(id)))}
         minWidth={96}
       >
-        {(id, width) => miniatureOf(person, lookOf(id), width)}
+        {(id, width) =>
+          entries.findIndex((entry) => entry.id === id) < drawn
+            ? miniatureOf(person, lookOf(id), width)
+            : blankMiniature(lookOf(id), width)
+        }
       </Tiles>
     );
   }

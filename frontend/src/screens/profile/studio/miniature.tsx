@@ -44,7 +44,7 @@ export const Miniature = memo(function Miniature({
       >
         <Backdrop look={look} />
         <StickerLayer look={look} isBehind />
-        <ProfileHeader dress={dress} person={person} />
+        <ProfileHeader width={PAGE.width} dress={dress} person={person} />
         <View className="gap-4 p-4">
           {['first', 'next'].map((key) => (
             <LookCard key={key} dress={dress}>
@@ -59,6 +59,17 @@ export const Miniature = memo(function Miniature({
     </View>
   );
 });
+
+/** Holds a Miniature's place until it is drawn. */
+export const blankMiniature = ({ colors }: Look, width: number) => (
+  <View
+    style={{
+      width,
+      aspectRatio: PAGE.width / PAGE.height,
+      backgroundColor: colors.background,
+    }}
+  />
+);
 
 /** A Miniature of someone, which renders again only when what it shows has changed. */
 export function miniatureOf(

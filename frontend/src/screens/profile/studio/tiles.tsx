@@ -5,8 +5,8 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { labelOf } from '@/domain/look/options';
 import { useTheme } from '@/styles/theme';
+import { COLUMN_WIDTH } from '../page/dress';
 
-const COLUMN = 640;
 const PANEL_PADDING = 12;
 const TILE_EDGE = 5;
 
@@ -37,7 +37,7 @@ export function Tiles<Value extends string>({
   hideNames,
 }: Props<Value>) {
   const room =
-    Math.min(useWindowDimensions().width, COLUMN) - PANEL_PADDING * 2;
+    Math.min(useWindowDimensions().width, COLUMN_WIDTH) - PANEL_PADDING * 2;
   const { textScale } = useTheme();
   const least = hideNames ? minWidth : Math.max(minWidth, 76 * textScale);
   const columns = Math.max(1, Math.floor(room / least));
