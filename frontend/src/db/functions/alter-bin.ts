@@ -129,9 +129,11 @@ async function unbinRows(
         sql`${stored(link.column)} is ${parentOf(link, needsLiveAlter(link))}`,
     );
 
+  // A merged backup can leave an older copy of a row in the bin, so the newest goes first.
   await db.run(
     sql`insert or ignore into ${from.table} (${sql.join(columns.map(sql.identifier), sql`, `)})
-        select ${sql.join(values, sql`, `)} from ${binnedRows} where ${and(isDue, ...hasParents)}`,
+        select ${sql.join(values, sql`, `)} from ${binnedRows} where ${and(isDue, ...hasParents)}
+        order by ${binnedRows.updatedAt} desc`,
   );
   const restored = await db
     .delete(binnedRows)

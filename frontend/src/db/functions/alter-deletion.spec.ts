@@ -9,7 +9,8 @@ import {
   seedLivedInSystem,
   tablesHolding,
 } from '../../../test/lived-in-system';
-import { frontSessions, tasks } from '../schema';
+import { backUp, restore } from '../../../test/transfer';
+import { frontSessions, journalEntries, tasks } from '../schema';
 import { readAlter, updateAlter } from './alter';
 import {
   countHistory,
@@ -155,4 +156,32 @@ test('nobody is removed for good without being deleted first', async () => {
   await expect(run(removeAlterForGood, { id: ASH })).rejects.toThrow(
     'Only a deleted',
   );
+});
+
+test('a deleted alter travels in a backup and can be restored from it', async () => {
+  const before = await run(dumpRows);
+  await run(deleteAlter, { id: ASH, keepHistory: false });
+  const backup = await backUp(connection);
+  connection = await openTestDatabase();
+  await restore(connection, backup);
+  await run(restoreAlter, { id: ASH });
+  expect(await run(dumpRows)).toEqual(before);
+});
+
+test('a bin from a merged backup does not undo later edits', async () => {
+  const other = await openTestDatabase();
+  await restore(other, await backUp(connection));
+  await other.write((db) => deleteAlter(db, { id: ASH, keepHistory: false }));
+  await restore(connection, await backUp(other), { merge: {} });
+
+  setClock(() => Date.now() + DAY);
+  await run((db) => db.update(journalEntries).set({ title: 'Edited' }));
+  await run(deleteAlter, { id: ASH, keepHistory: false });
+  await run(restoreAlter, { id: ASH });
+  const entries = await run((db) => db.select().from(journalEntries));
+  expect(entries.map(({ title }) => title)).toEqual([
+    'Edited',
+    'Edited',
+    'Edited',
+  ]);
 });

@@ -203,7 +203,7 @@ export async function removeAlterForGood(
     .returning({ id: key });
   if (!removed)
     throw new Refusal('Only a deleted {alter} can be removed for good.');
-  // A merged backup can delete an alter here without taking their profile.
+  // A merged backup can have added rows of theirs since they were deleted.
   await binBelongings(db, id);
   await db.delete(binnedRows).where(eq(binnedRows.alterId, id));
   await dropStrandedRows(db);
