@@ -47,7 +47,7 @@ test('history can be filled in, moved, split, reassigned, reopened, deleted and 
   await page.getByLabel('Until').fill('2027-03-10T10:00');
   await tap(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('after the start');
-  await tap(page, 'Dismiss');
+  
   await page.getByLabel('Until').fill('2027-03-10T14:00');
   await tap(page, 'Split this stay');
   await page.getByLabel('Split at').fill('2027-03-10T13:00');

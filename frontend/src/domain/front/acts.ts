@@ -32,13 +32,16 @@ export type FrontAct =
       details: Partial<Omit<SpanDetails, 'isPrimary'>>;
     };
 
+export const IN_THE_FUTURE = 'That time has not happened yet. Pick an earlier one.';
+export const ENDS_BEFORE_START = 'The end has to come after the start.';
+
 export function refuseFuture(at: number, currentTime: number): void {
   if (at > currentTime)
-    throw new Refusal('That time has not happened yet. Pick an earlier one.');
+    throw new Refusal(IN_THE_FUTURE);
 }
 
 export function refuseBackwards({ from, to }: TimeRange): void {
-  if (to <= from) throw new Refusal('The end has to come after the start.');
+  if (to <= from) throw new Refusal(ENDS_BEFORE_START);
 }
 
 function arrive(spans: Span[], range: TimeRange, arrivals: Arrival[]): Span[] {

@@ -1,10 +1,14 @@
 import { z } from 'zod';
+import { now } from '../clock';
+import { ENDS_BEFORE_START, IN_THE_FUTURE } from '../front/acts';
 import {
   hexColorSchema,
   lineSchema,
   requiredLine,
   stringListSchema,
 } from './common';
+
+const pastInstant = z.number().refine((at) => at <= now(), IN_THE_FUTURE);
 
 const fronterSchema = (message: string) =>
   z
@@ -16,20 +20,20 @@ const fronterSchema = (message: string) =>
 
 export const stayFormSchema = z.object({
   who: fronterSchema('Choose who it was.'),
-  startAt: z.number(),
-  endAt: z.number().nullable(),
+  startAt: pastInstant,
+endAt: pastInstant.nullable(),
   level: z.enum(['front', 'coconscious']),
   customStatus: z.string().trim(),
   maybeAlterIds: stringListSchema,
-});
+}).refine(({ startAt, endAt }) => endAt === null || endAt > startAt, { path: ['endAt'], message: ENDS_BEFORE_START });
 
 export const splitFormSchema = z.object({
-  at: z.number(),
+  at: pastInstant,
   who: fronterSchema('Choose who it was from then on.'),
 });
 
 export const switchFormSchema = z.object({
-  to: z.number(),
+  to: pastInstant,
   triggered: z.boolean(),
   triggerText: z.string().trim(),
   note: z.string().trim(),

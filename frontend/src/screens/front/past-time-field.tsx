@@ -4,10 +4,10 @@ import { DateField } from '@/components/date-field';
 import { DAY, now } from '@/domain/clock';
 import { mostRecent } from '@/domain/front/past-time';
 
-type Props = { value: number; onChange: (at: number) => void };
+type Props = { value: number; onChange: (at: number) => void; error?: string };
 
 /** A time and a day. For something recent, the day follows the time until it is picked itself. */
-export function PastTimeField({ value, onChange }: Props) {
+export function PastTimeField({ value, onChange, error }: Props) {
   const [followsTime, setFollowsTime] = useState(() => now() - value < DAY);
   return (
     <View className="flex-row flex-wrap gap-3">
@@ -21,7 +21,7 @@ export function PastTimeField({ value, onChange }: Props) {
       </View>
       <View className="max-w-full grow">
         <DateField
-          label="Day"
+          label="Day" error={error}
           mode="date"
           value={value}
           onChange={(at) => {

@@ -10,7 +10,7 @@ export function SmallButton({ label, icon, isTonal, className = '', ...press }: 
   return (
     <Touchable
       {...press}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-xl px-2.5 ${isTonal ? 'bg-accent-soft' : 'bg-background'} ${className}`}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-xl px-3 ${isTonal ? 'bg-accent-soft' : 'bg-background'} ${className}`}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <Text variant="label" bold tone={tone} numberOfLines={1} className="shrink">

@@ -163,11 +163,11 @@ function StayForm({ draftKey, who, startAt, endAt, stay, onClose }: FormProps) {
         {(field) => <DateField label="From" mode="datetime" {...field} />}
       </FormField>
       <FormField control={control} name="endAt">
-        {({ value, onChange }) => (
+        {({ value, onChange, error }) => (
           <>
             {value !== null && (
               <DateField
-                label="Until"
+                label="Until" error={error}
                 mode="datetime"
                 value={value}
                 onChange={onChange}

@@ -7,6 +7,7 @@ import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { listSessionsAt } from '@/db/functions/front-range';
 import { now } from '@/domain/clock';
+import { IN_THE_FUTURE } from '@/domain/front/acts';
 import { formatMoment } from '@/domain/time';
 import { useRead } from '@/hooks/use-read';
 import { useTerms } from '@/stores/settings';
@@ -28,7 +29,7 @@ export function WhoAtSheet({ at: initial, onShowDay, onClose }: Props) {
       <PastTimeField value={at} onChange={setAt} />
       <Card flush aria-live="polite">
         {at > now() ? (
-          <Row icon="hourglass-outline" title="That time has not happened yet" />
+          <Row icon="hourglass-outline" title={IN_THE_FUTURE} />
         ) : (
           <Loaded query={query}>
             {(sessions) =>

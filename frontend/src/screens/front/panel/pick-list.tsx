@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { EmptyState, type EmptyStateProps } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
 import type { Act } from '../use-act';
@@ -33,9 +33,7 @@ export function PickList({
 }: Props) {
   const renderItem = useCallback(
     ({ item }: { item: Pick }) => (
-      <View className="pb-2">
-        <PickRow pick={item} act={act} onOpen={onOpen} />
-      </View>
+      <PickRow pick={item} act={act} onOpen={onOpen} />
     ),
     [act, onOpen],
   );

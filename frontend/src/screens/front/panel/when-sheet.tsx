@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { now } from '@/domain/clock';
-import { refuseFuture } from '@/domain/front/acts';
+import { IN_THE_FUTURE } from '@/domain/front/acts';
 import { formatMoment } from '@/domain/time';
 import { PastTimeField } from '../past-time-field';
 
@@ -10,14 +10,14 @@ type Props = { at: number | undefined; onPick: (at: number) => void; onClose: ()
 
 export function WhenSheet({ at, onPick, onClose }: Props) {
   const [picked, setPicked] = useState(() => at ?? now());
-  function use() {
-    refuseFuture(picked, now());
+  const isFuture = picked > now();
+function use() {
     onPick(picked);
     onClose();
   }
   return (
-    <Sheet title="When was it?" onClose={onClose} footer={<Button label={`Use ${formatMoment(picked)}`} onPress={use} />}>
-      <PastTimeField value={picked} onChange={setPicked} />
+    <Sheet title="When was it?" onClose={onClose} footer={<Button label={`Use ${formatMoment(picked)}`} disabled={isFuture} onPress={use} />}>
+      <PastTimeField value={picked} onChange={setPicked} error={isFuture ? IN_THE_FUTURE : undefined} />
     </Sheet>
   );
 }
