@@ -2,7 +2,8 @@ import type { Locator } from '@playwright/test';
 import { updateAlter } from '@/db/functions/alter';
 import { addPreset } from '@/db/functions/preset';
 import { saveSettings } from '@/db/functions/setting';
-import { posts, tasks } from '@/db/schema';
+import { posts } from '@/db/schema/board';
+import { tasks } from '@/db/schema/daily';
 import { DEFAULT_APPEARANCE } from '@/domain/appearance';
 import { withDatabase } from './support/database';
 import { SMALL_PHONE } from './support/device';
@@ -204,14 +205,20 @@ test('at 00:30, 23:00 means yesterday, and the future is refused', async ({
 test('whoever comes back is caught up, and a long stay is asked about once', async ({
   page,
 }) => {
-  const { Bee } = await seedFront(page, NOON, NAMES, [[onTheDay('07:00'), 'Bee'], ASH_AT_NINE]);
-await withDatabase(page, async (db) => {
-const createdAt = onTheDay('10:00');
-await db.insert(posts).values([{ body: `<@${Bee}> your parcel came`, mentions: [Bee], createdAt }, { body: 'Before Bee left', createdAt: onTheDay('08:00') }]);
-await db.insert(tasks).values({ title: 'Buy milk', createdAt });
-});
-await tap(page, 'Add or change');
-await tap(page, 'Leave a note');
+  const { Bee } = await seedFront(page, NOON, NAMES, [
+    [onTheDay('07:00'), 'Bee'],
+    ASH_AT_NINE,
+  ]);
+  await withDatabase(page, async (db) => {
+    const createdAt = onTheDay('10:00');
+    await db.insert(posts).values([
+      { body: `<@${Bee}> your parcel came`, mentions: [Bee], createdAt },
+      { body: 'Before Bee left', createdAt: onTheDay('08:00') },
+    ]);
+    await db.insert(tasks).values({ title: 'Buy milk', createdAt });
+  });
+  await tap(page, 'Add or change');
+  await tap(page, 'Leave a note');
   await field(page, 'Note').fill('The oven is on');
   await tap(page, 'Leave it');
   await tap(page, 'Back');
@@ -226,7 +233,7 @@ await tap(page, 'Leave a note');
     /The oven is on.*Ash3 h.*You were mentioned@Bee your parcel came.*Posts.*Buy milk/,
   );
   await expect(shown(page, 'Before Bee left')).toBeHidden();
-await tap(page, 'I am caught up');
+  await tap(page, 'I am caught up');
   await expect(homeFront(page)).toBeVisible();
   await expect(away).toBeHidden();
 

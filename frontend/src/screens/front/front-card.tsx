@@ -1,6 +1,10 @@
 import { View } from 'react-native';
 import { ChipRow } from '@/components/chip';
-import { FronterAvatar, FronterChip, FronterName } from '@/components/fronter-chip';
+import {
+  FronterAvatar,
+  FronterChip,
+  FronterName,
+} from '@/components/fronter-chip';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -12,6 +16,7 @@ import { go } from '@/navigation/navigate';
 import { frontStore } from '@/stores/front';
 import { useTerms } from '@/stores/settings';
 import { QuickSwitch } from './home/quick-switch';
+import { PanelWarmUp } from './home/panel-warm-up';
 import { SmallButton } from './small-button';
 import { useTint } from './use-tint';
 import { formatRecent, joinFacts, remarksOf, roleOf } from './words';
@@ -21,14 +26,26 @@ const AVATAR = 64;
 
 const openPanel = () => go('FrontPanel');
 
-function Lead({ session, time, isShared }: { session: OpenSession; time: number; isShared: boolean }) {
+function Lead({
+  session,
+  time,
+  isShared,
+}: {
+  session: OpenSession;
+  time: number;
+  isShared: boolean;
+}) {
   return (
     <>
       <FronterAvatar fronter={session} size={AVATAR} />
       <View className="flex-1">
         <FronterName fronter={session} variant="display" />
         <Text variant="label" tone="muted">
-          {joinFacts(isShared && roleOf(session), formatDuration(time - session.since), `since ${formatRecent(session.since)}`)}
+          {joinFacts(
+            isShared && roleOf(session),
+            formatDuration(time - session.since),
+            `since ${formatRecent(session.since)}`,
+          )}
         </Text>
         {remarksOf(session).map((remark) => (
           <Text key={remark} variant="label" numberOfLines={2}>
@@ -44,7 +61,10 @@ function Nobody() {
   const t = useTerms();
   return (
     <>
-      <View className="items-center justify-center rounded-full border-2 border-dashed border-line" style={{ width: AVATAR, height: AVATAR }}>
+      <View
+        className="items-center justify-center rounded-full border-2 border-dashed border-line"
+        style={{ width: AVATAR, height: AVATAR }}
+      >
         <Icon name="person-outline" size={26} tone="muted" />
       </View>
       <View className="flex-1">
@@ -65,24 +85,49 @@ function CurrentFront() {
   const others = lead ? sessions.slice(1) : sessions;
   const unshown = others.length - MAX_CHIPS;
   return (
-    <View role="region" aria-label={`${t.Fronting} now`} className="gap-3 rounded-3xl p-4" style={useTint(lead)}>
+    <View
+      role="region"
+      aria-label={`${t.Fronting} now`}
+      className="gap-3 rounded-3xl p-4"
+      style={useTint(lead)}
+    >
       <View className="-mr-2 -mt-2 flex-row flex-wrap items-center justify-between gap-x-2">
-<Text role="heading" aria-level={2} variant="label" tone="muted" bold>{lead ? `${t.Fronting} now` : 'Right now'}</Text>
-<SmallButton icon="add" label={lead ? 'Add or change' : 'Say who is here'} className="max-w-full" onPress={openPanel} />
-</View>
+        <Text role="heading" aria-level={2} variant="label" tone="muted" bold>
+          {lead ? `${t.Fronting} now` : 'Right now'}
+        </Text>
+        <SmallButton
+          icon="add"
+          label={lead ? 'Add or change' : 'Say who is here'}
+          className="max-w-full"
+          onPress={openPanel}
+        />
+      </View>
       <Touchable onPress={openPanel} className="flex-row items-center gap-4">
-        {lead ? <Lead session={lead} time={time} isShared={others.length > 0} /> : <Nobody />}
+        {lead ? (
+          <Lead session={lead} time={time} isShared={others.length > 0} />
+        ) : (
+          <Nobody />
+        )}
       </Touchable>
-      {others.length > 0 && (<ChipRow>
-        {others.slice(0, MAX_CHIPS).map((session) => (
-          <FronterChip
-            key={fronterId(session)}
-            fronter={session}
-            detail={joinFacts(formatDuration(time - session.since), roleOf(session), ...remarksOf(session))}
-            onPress={openPanel}
-          />
-        ))}
-        {unshown > 0 && <SmallButton label={`${unshown} more`} onPress={openPanel} />}</ChipRow>)}
+      {others.length > 0 && (
+        <ChipRow>
+          {others.slice(0, MAX_CHIPS).map((session) => (
+            <FronterChip
+              key={fronterId(session)}
+              fronter={session}
+              detail={joinFacts(
+                formatDuration(time - session.since),
+                roleOf(session),
+                ...remarksOf(session),
+              )}
+              onPress={openPanel}
+            />
+          ))}
+          {unshown > 0 && (
+            <SmallButton label={`${unshown} more`} onPress={openPanel} />
+          )}
+        </ChipRow>
+      )}
     </View>
   );
 }
@@ -92,5 +137,6 @@ export const FrontCard = () => (
   <View className="gap-2">
     <CurrentFront />
     <QuickSwitch />
+    <PanelWarmUp />
   </View>
 );

@@ -7,7 +7,8 @@ import { Text } from '@/components/text';
 import { readUnusualLength } from '@/db/functions/front-habits';
 import { listUnreadNotes } from '@/db/functions/front-note';
 import { finishCatchUp, listReturns } from '@/db/functions/front-return';
-import { MINUTE } from '@/domain/clock';
+import { readLastChangeAt } from '@/db/functions/switch-log';
+import { HOUR, MINUTE } from '@/domain/clock';
 import { isWorthCatchingUp, notesFor } from '@/domain/front/catch-up';
 import { LONG_STAY } from '@/domain/front/habits';
 import { countOf } from '@/domain/text';
@@ -90,11 +91,16 @@ function StillHere({ time }: { time: number }) {
     ({ since, startAt, level }) =>
       level === 'front' && since > answeredUpTo && time - startAt > LONG_STAY,
   );
-  const { data: unusual = Infinity } = useRead(readUnusualLength, undefined, {
-    enabled: unasked.length > 0,
-  });
+  const options = { enabled: unasked.length > 0 };
+  const { data: unusual = Infinity } = useRead(
+    readUnusualLength,
+    undefined,
+    options,
+  );
+  const { data: lastChangeAt } = useRead(readLastChangeAt, undefined, options);
   const long = unasked.filter(({ since }) => time - since > unusual);
-  if (long.length === 0) return null;
+  // Whoever has just changed the front has seen who is in it.
+  if (long.length === 0 || time - (lastChangeAt ?? time) < HOUR) return null;
 
   const since = Math.max(...long.map((session) => session.since));
   const answer = () => changeSettings({ stillHereUpTo: since });

@@ -19,7 +19,7 @@ import { useLevelOf } from '../use-level';
 import { useFreshLikelyFronters } from '../use-likely-fronters';
 
 const PICKS = 8;
-const TILE = 'items-center gap-1 px-0.5';
+
 const RING = 'h-[62px] w-[62px] items-center justify-center rounded-full';
 
 const useTileStyle = () => ({ width: Math.max(68, 68 * useTheme().textScale) });
@@ -28,13 +28,21 @@ function Tile({ fronter, act }: { fronter: Fronter; act: Act }) {
   const t = useTerms();
   const isInFront = useLevelOf(fronter) === 'front';
   return (
-    <Touchable
-      aria-label={`${t.SwitchVerb} to ${useFronters().lookOf(fronter).name}`}
-      onPress={() => act({ type: 'switch', to: [fronter] })}
-      className={TILE}
-      style={useTileStyle()}
-    >
-      <View className={RING}>
+    <View style={useTileStyle()}>
+      <Touchable
+        aria-label={`${t.SwitchVerb} to ${useFronters().lookOf(fronter).name}`}
+        onPress={() => act({ type: 'switch', to: [fronter] })}
+        className="items-center rounded-2xl px-0.5 pt-[66px] active:bg-raised"
+      >
+        <FronterName
+          fronter={fronter}
+          variant="caption"
+          bold={isInFront}
+          className="max-w-full"
+        />
+      </Touchable>
+      {/* Over the button, not in it, so that an initial is no part of its spoken label. */}
+      <View pointerEvents="none" className={`absolute self-center ${RING}`}>
         <FronterAvatar fronter={fronter} size={54} />
         {isInFront && (
           <View className="absolute bottom-0 right-0 rounded-full border-2 border-background bg-accent p-0.5">
@@ -42,13 +50,7 @@ function Tile({ fronter, act }: { fronter: Fronter; act: Act }) {
           </View>
         )}
       </View>
-      <FronterName
-        fronter={fronter}
-        variant="caption"
-        bold={isInFront}
-        className="max-w-full"
-      />
-    </Touchable>
+    </View>
   );
 }
 
@@ -96,7 +98,7 @@ export function QuickSwitch() {
         ))}
         <Touchable
           onPress={() => go('FrontPanel')}
-          className={TILE}
+          className="items-center gap-1"
           style={tileStyle}
         >
           <View className={RING}>
