@@ -24,9 +24,13 @@ jest.mock('@/platform/device-privacy', () => ({
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
   getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
   getPermissionsAsync: async () => ({ granted: true, status: 'granted' }),
   getAllScheduledNotificationsAsync: async () => [],
 }));
+
+// It needs a web view. The browser tests run the same editor.
+jest.mock('@/components/rich-text/editor/dom-surface', () => () => null);
 
 async function settle() {
   do await act(() => jest.advanceTimersByTimeAsync(100));

@@ -43,6 +43,8 @@ export async function unlockWithBiometrics(): Promise<void> {
 
 /** Opens with the secret that a passcode or recovery code released. */
 export async function unlockWithSecret(secret: string): Promise<void> {
+  // The benchmark times a locked start from here.
+  performance.mark('unlocked');
   await openSession(secret);
   if (!biometricsChanged) return;
   biometricsChanged = false;
