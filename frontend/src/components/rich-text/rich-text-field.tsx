@@ -75,6 +75,8 @@ export function RichTextField({
     const { content } = normalizeRichText(edited);
     // The editor keeps an empty last line to type in.
     while (content.at(-1)?.content?.length === 0) content.pop();
+    if (JSON.stringify(content) === JSON.stringify(shown.current.content))
+      return;
     shown.current = { type: 'doc', content };
     unechoed.current = [
       ...unechoed.current.slice(-RECENT_EDITS),

@@ -10,6 +10,7 @@ import { isClosed } from '@/domain/polls';
 import { formatMoment } from '@/domain/time';
 import { write } from '@/hooks/write';
 import { go } from '@/navigation/navigate';
+import { discardDraft } from '@/stores/drafts';
 import { EditMessageSheet, MessageMenu } from './message-actions';
 import { PollResults } from './polls/poll-results';
 import { PollSheet } from './polls/poll-sheet';
@@ -22,9 +23,15 @@ export function PostCard({ post, onEdit, onDeleted }: Props) {
 
   async function remove() {
     if (
-      await write(deletePost, { id }, { done: 'Post deleted', undoable: true })
+      !(await write(
+        deletePost,
+        { id },
+        { done: 'Post deleted', undoable: true },
+      ))
     )
-      onDeleted?.();
+      return;
+    discardDraft(`${poll ? 'poll' : 'post'}:${id}`);
+    onDeleted?.();
   }
 
   return (

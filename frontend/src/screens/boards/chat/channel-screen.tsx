@@ -5,6 +5,7 @@ import { deleteChannel, readChannel } from '@/db/functions/chat';
 import { useRead } from '@/hooks/use-read';
 import { write } from '@/hooks/write';
 import { goBack } from '@/navigation/navigate';
+import { discardDraft } from '@/stores/drafts';
 import { confirm } from '@/stores/overlays';
 import { ChannelSheet } from './channel-sheet';
 import { Conversation } from './conversation';
@@ -22,14 +23,16 @@ export function ChannelScreen({ id }: { id: string }) {
       destructive: true,
     });
     if (
-      isSure &&
-      (await write(
+      !isSure ||
+      !(await write(
         deleteChannel,
         { id },
         { done: 'Channel deleted', undoable: true },
       ))
     )
-      goBack();
+      return;
+    discardDraft(`chat:${id}`);
+    goBack();
   }
 
   return (

@@ -5,6 +5,7 @@ import { deleteChatMessage } from '@/db/functions/chat';
 import type { ChatMessage } from '@/db/schema';
 import { formatMoment } from '@/domain/time';
 import { write } from '@/hooks/write';
+import { discardDraft } from '@/stores/drafts';
 import { MessageMenu } from '../message-actions';
 
 export function ChatRow({
@@ -15,6 +16,18 @@ export function ChatRow({
   onEdit: () => void;
 }) {
   const { id, authorAlterId, createdAt, body } = message;
+
+  async function remove() {
+    if (
+      await write(
+        deleteChatMessage,
+        { id },
+        { done: 'Message deleted', undoable: true },
+      )
+    )
+      discardDraft(`message:${id}`);
+  }
+
   return (
     <View role="article" className="-mr-3 flex-row items-start">
       <AuthorAvatar alterId={authorAlterId} size={36} />
@@ -31,13 +44,7 @@ export function ChatRow({
           noun="message"
           message={message}
           onEdit={onEdit}
-          onDelete={() =>
-            write(
-              deleteChatMessage,
-              { id },
-              { done: 'Message deleted', undoable: true },
-            )
-          }
+          onDelete={remove}
         />
       </View>
     </View>
