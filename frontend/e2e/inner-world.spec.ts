@@ -3,6 +3,7 @@ import { addNode } from '@/db/functions/map';
 import { TOP_LAYER } from '@/domain/inner-world';
 import { dragBy, placeOf, readyCanvas, tapOnCanvas } from './support/canvas';
 import { withDatabase } from './support/database';
+import { drawImage, pickFiles } from './support/images';
 import {
   button,
   expect,
@@ -103,6 +104,35 @@ test('an alter is placed, joined to a location, dragged and removed', async ({
   await expect(button(page, /swims in/)).toBeHidden();
   await tap(page, 'Undo');
   await expect(button(page, /swims in/)).toBeVisible();
+});
+
+test('an image from the device is placed, captioned and renamed', async ({
+  page,
+}) => {
+  await openScreen(page, 'InnerWorld');
+  await tap(page, 'Add something');
+  await tap(page, 'Image');
+  await tap(page, 'Save');
+  await expect(shown(page, 'Choose an image.')).toBeVisible();
+  await tap(page, 'Choose image');
+  await pickFiles(
+    page,
+    () => button(page, 'Add from this device').first().click(),
+    [await drawImage(page, 'sky.png')],
+  );
+  await expect(button(page, 'Change image')).toBeVisible();
+  await field(page, 'Caption').fill('Sky');
+  await tap(page, 'Save');
+  await expect((await readyCanvas(page)).locator('img')).toHaveAttribute(
+    'src',
+    /^data:image/,
+  );
+
+  await tapOnCanvas(page, 'Sky');
+  await tap(page, 'Edit');
+  await field(page, 'Caption').fill('Night sky');
+  await tap(page, 'Save');
+  await expect(shown(page, 'Night sky')).toBeVisible();
 });
 
 test('the canvas pans and zooms by mouse, buttons and touch', async ({

@@ -9,7 +9,7 @@ const MAX_SCALE = 3;
 /** A small drawing is not blown up to fill the view. */
 const MAX_FITTED_SCALE = 1.1;
 /** Room for a name under each node, and for the buttons along the bottom. */
-const NAME_ROOM = { x: 22, y: 26 };
+const NAME_ROOM = { x: 30, y: 26 };
 const VIEW_MARGIN = { x: 8, top: 16, bottom: 64 };
 
 export const toDrawing = ({ x, y, scale }: Camera, point: Point): Point => ({

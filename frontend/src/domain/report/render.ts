@@ -42,12 +42,13 @@ h2 { font-size: 13pt; margin-top: 22pt; padding-bottom: 4pt; border-bottom: 1pt 
 .quiet, .when, .summary, footer { color: #585c66; }
 .summary { padding: 5pt 0; break-after: avoid; }
 .row { display: flex; gap: 12pt; padding: 5pt 0; border-bottom: 0.5pt solid #d3d6de; break-inside: avoid; }
-.when { flex: 0 0 112pt; }
+.when { flex: 0 0 120pt; }
 .what { flex: 1; min-width: 0; }
-.title { font-weight: 600; }
+.head { display: flex; gap: 12pt; }
+.title { flex: 1; min-width: 0; font-weight: 600; }
 .note { white-space: pre-wrap; }
-.figure { flex: 0 0 92pt; text-align: right; }
-.track { flex: 0 0 90pt; height: 6pt; margin-top: 4.5pt; border-radius: 3pt; background: #e6e8ee; }
+.figure { flex: 0 0 104pt; text-align: right; }
+.track { flex: 0 0 140pt; height: 6pt; margin-top: 4.5pt; border-radius: 3pt; background: #e6e8ee; }
 .bar { height: 100%; border-radius: 3pt; background: #3a72d4; }
 footer { margin-top: 24pt; font-size: 9pt; break-inside: avoid; }`;
 
@@ -63,11 +64,10 @@ function rowAsHtml({
     share === undefined
       ? ''
       : `<div class="track"><div class="bar" style="width:${(100 * share).toFixed(1)}%"></div></div>`;
+  const head = `<div class="head">${element('p', 'title', title)}${bar}${element('p', 'figure', figure)}</div>`;
   const what =
-    element('p', 'title', title) +
-    element('p', 'quiet', detail) +
-    element('p', 'note', note);
-  return `<div class="row">${element('p', 'when', when)}<div class="what">${what}</div>${bar}${element('p', 'figure', figure)}</div>`;
+    head + element('p', 'quiet', detail) + element('p', 'note', note);
+  return `<div class="row">${element('p', 'when', when)}<div class="what">${what}</div></div>`;
 }
 
 /** A page that can load nothing and run nothing. Its title, which becomes the file's name, gives nothing away. */
