@@ -9,6 +9,7 @@ import { changeFront } from '@/db/functions/front';
 import { asAlter } from '@/domain/front/spans';
 import { forkRelay } from '../../../scripts/fork-relay.mjs';
 import { withDatabase } from './database';
+import type { Device } from './device';
 import { test as base, expect, field, heading, openScreen, tap } from './test';
 
 /** The real server, behind a port that stays the test's own while the server is stopped. */
@@ -69,8 +70,28 @@ export const test = base.extend<{ relay: Relay }>({
 
 export const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
 
+export const ASHLEIGH = { name: 'Ashleigh', color: '#aa1122' };
+export const CORDELIA = {
+  name: 'Cordelia',
+  color: '#22aa66',
+  privacyLevel: 'friends',
+};
+export const DASHIELL = {
+  name: 'Dashiell',
+  color: '#3355cc',
+  privacyLevel: 'friends',
+};
+
+export async function twoDevices(
+  newDevice: (options: object) => Promise<Device>,
+) {
+  const devices = [await newDevice(CLIPBOARD), await newDevice(CLIPBOARD)];
+  await Promise.all(devices.map((device) => device.firstRun()));
+  return devices;
+}
+
 /** Adds alters, and puts the first `inFront` of them in front. */
-export const seedFront = (
+export const seedFronters = (
   page: Page,
   alters: { name: string }[],
   inFront = alters.length,

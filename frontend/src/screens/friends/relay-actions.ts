@@ -2,7 +2,7 @@ import { listFriendCodes } from '@/db/functions/friend';
 import { readOnce } from '@/hooks/use-read';
 import { changeSettings, write } from '@/hooks/write';
 import { turnOff, turnOn } from '@/relay/membership';
-import { tryToLeave } from '@/relay/service';
+import { relayStore, tryToLeave } from '@/relay/service';
 import { choose, confirm, hideToast, showToast } from '@/stores/overlays';
 import { withoutAutoLock } from '@/stores/session';
 import { settingsStore } from '@/stores/settings';
@@ -67,8 +67,14 @@ export async function takeNewCode(): Promise<void> {
   );
 }
 
-export const setPaused = (isPaused: boolean): Promise<unknown> =>
-  changeSettings({ relayPause: isPaused ? 'user' : 'none' });
+export async function setPaused(isPaused: boolean): Promise<boolean> {
+  const saved = await changeSettings({
+    relayPause: isPaused ? 'user' : 'none',
+  });
+  // Someone who pauses may be in a hurry, so this does not wait for the next retry.
+  relayStore.getState().client?.retryNow();
+  return Boolean(saved);
+}
 
 /** A backup may predate a removal, so after a restore nothing is shared until it has been looked over. */
 export async function prepareForNewData(): Promise<boolean> {
