@@ -61,10 +61,10 @@ export async function insertMany(
     const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
     // `->>` gives a nested array or object back as JSON, and true and false as 1 and 0.
     const json = JSON.stringify(batch.map((row) => names.map((name) => row[name])));
-    // The OFFSET keeps SQLite from flattening the subquery and parsing a row once for each column.
+    // The OFFSET keeps SQLite from flattening the subquery and writing a row out once for each column.
     await db.run(
       sql`insert into ${target} select ${cells}
-          from (select jsonb(value) as row from json_each(${json}) limit -1 offset 0)
+          from (select value as row from json_each(${json}) limit -1 offset 0)
           where true ${sql.raw(onConflict?.(names) ?? '')}`,
     );
     written += await scalar(db, 'select changes()');

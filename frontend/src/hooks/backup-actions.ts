@@ -8,12 +8,12 @@ import type { BackupSource } from '@/transfer/backup/format';
 import { mergeBackup, replaceWithBackup, reviewBackup, undoLastReplace, type BackupReview } from '@/transfer/backup/restore';
 import { newSeal } from '@/transfer/backup/sealing';
 import { writeBackup, type WrittenBackup } from '@/transfer/backup/write-backup';
-import type { OnProgress } from '@/transfer/progress';
+import { announceSlowStep, type OnProgress } from '@/transfer/progress';
 
 const contextOf = (onProgress: OnProgress) => ({ connection: appDatabase(), files: databaseFiles, onProgress });
 
 export async function makeBackup(passphrase: string | undefined, onProgress: OnProgress): Promise<WrittenBackup> {
-  onProgress({ label: 'Writing the backup', done: 0 });
+  if (passphrase) await announceSlowStep('Writing the backup', onProgress);
   const seal = passphrase ? await newSeal(passphrase) : undefined;
   return writeBackup(appDatabase(), { seal, createFile, onProgress });
 }

@@ -13,11 +13,11 @@ export function checkExportSize(bytes: number): void {
   );
 }
 
-export function checkNesting(value: object, depth = 1): void {
+export function checkNesting(value: unknown, depth = 1): void {
+  if (typeof value !== 'object' || value === null) return;
   if (depth > MAX_NESTING) {
     throw new Refusal(`This file is nested more than ${MAX_NESTING} levels deep, which no export is.`);
   }
-  for (const child of Array.isArray(value) ? value : Object.values(value)) {
-    if (typeof child === 'object' && child !== null) checkNesting(child, depth + 1);
-  }
+  if (Array.isArray(value)) for (const child of value) checkNesting(child, depth + 1);
+  else for (const key in value) checkNesting((value as Record<string, unknown>)[key], depth + 1);
 }

@@ -15,11 +15,14 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
-function whyNotJson(text: string): Refusal {
+function whyNotJson(text: string, error: unknown): Refusal {
   const start = text.slice(0, 2000).trimStart();
   if (!start) return new Refusal('This file is empty. Export it again.');
   if (/^[{[]/.test(start)) {
-    return new Refusal('This is JSON that is damaged or was cut off. Download or export it again.');
+    return new Refusal(`This is JSON that is damaged or was cut off. Download or export it again. (${error instanceof Error ? error.message : error})`);
+  }
+  if (/^\s*[{[]\s*"/m.test(start)) {
+    return new Refusal('This file has other text before its JSON. Choose the export as its app wrote it.');
   }
   if (start.startsWith('<')) return notAnExport('a web page');
   return notAnExport(/^[^\n]*[,;\t][^\n]*[,;\t][^\n]*\n/.test(start) ? 'a spreadsheet (CSV)' : 'plain text');
@@ -31,9 +34,9 @@ export function parseJsonFile(bytes: Uint8Array): unknown {
   let value: unknown;
   try {
     value = JSON.parse(text);
-  } catch {
-    throw whyNotJson(text);
+  } catch (error) {
+    throw whyNotJson(text, error);
   }
-  checkNesting([value], 0);
+  checkNesting(value);
   return value;
 }

@@ -78,10 +78,11 @@ async function writePeople(db: Db, writer: ImportWriter, input: ImportInput, ima
 }
 
 async function writeHistory(db: Db, writer: ImportWriter, { system, openFrontsEndAt }: ImportInput) {
-  const { arriving, localSince } = await readOpenFronts(db, { system });
+  const fronts = await readOpenFronts(db, { system });
+  const arriving = writer.surviving(frontSessions, fronts.arriving);
   await writer.writeRows(frontSessions, system.sessions.filter(({ endAt }) => endAt !== null));
 
-  const end = openFrontsEndAt ?? localSince;
+  const end = openFrontsEndAt ?? fronts.localSince;
   if (end === null && arriving.some(({ isPrimary }) => isPrimary)) {
     await db
       .update(frontSessions)

@@ -42,7 +42,7 @@ export class ImportWriter {
   }
 
   /** Adds rows, and updates those that have never been edited here. */
-  async writeRows(table: SQLiteTable, rows: Cells[], { canUpdate = true } = {}): Promise<void> {
+  async writeRows(table: SQLiteTable, rows: Cells[]): Promise<void> {
     if (rows.length === 0) return;
     const { name, keyColumns } = tableNamed(getTableName(table));
     const count = () => scalar(this.db, `select count(*) from "${name}"`);

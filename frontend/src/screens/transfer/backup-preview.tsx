@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card, Section } from '@/components/card';
 import { CheckRow } from '@/components/row';
@@ -9,8 +10,9 @@ import { countOf } from '@/domain/text';
 import { formatMoment } from '@/domain/time';
 import { mergeIn, replaceAll } from '@/hooks/backup-actions';
 import { confirmExposure } from '@/screens/friends/confirm-exposure';
+import { prepareForNewData } from '@/screens/friends/relay-actions';
 import { confirm } from '@/stores/overlays';
-import { useTerms } from '@/stores/settings';
+import { useSetting, useTerms } from '@/stores/settings';
 import { backupCounts } from '@/transfer/backup/backup-counts';
 import type { BackupSource } from '@/transfer/backup/format';
 import type { BackupReview } from '@/transfer/backup/restore';
@@ -32,13 +34,16 @@ type Props = {
 export function BackupPreview({ backup, review, onBack, onDone }: Props) {
   const t = useTerms();
   const job = useJob();
-  const { counts, hasRecordsHere, deletedHere, sharingPieces } = review;
+  const isRelayOn = useSetting('relayOn');
+  const { counts, hasRecordsHere, deletedHere, addsFriends, sharingPieces } = review;
   const { createdAt } = backup.manifest;
   const [isReplace, setReplace] = useState(!hasRecordsHere);
   const [bringBackDeleted, setBringBackDeleted] = useState(false);
 
   async function merge(onProgress: OnProgress) {
     if (!(await confirmExposure(mergeData, { pieces: sharingPieces, createdAt, bringBackDeleted }))) return;
+    // The backup may be older than a friend's removal, so sharing waits for a review.
+    if (addsFriends && !(await prepareForNewData())) return;
     const tally = await mergeIn(backup, bringBackDeleted, onProgress);
     onDone({ summary: summaryOf({ ...tally, stillDeleted: bringBackDeleted ? 0 : deletedHere }), wasReplace: false });
   }
@@ -80,6 +85,9 @@ export function BackupPreview({ backup, review, onBack, onDone }: Props) {
             : 'Adds what is missing here and keeps the newer edit of each record. Nothing is deleted, and the stricter privacy level stays.'}
         </Text>
       </Section>
+      {isRelayOn && (isReplace || addsFriends) && (
+        <Banner icon="heart-outline" message="This turns the relay off until you have reviewed who sees whom." />
+      )}
       {!isReplace && deletedHere > 0 && (
         <Card flush>
           <CheckRow

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ComponentRef } from 'react';
+import { View, type TextInput } from 'react-native';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -27,12 +27,16 @@ export function BackupScreen() {
   const [repeated, setRepeated] = useState('');
   const [hasTried, setTried] = useState(false);
   const [backup, setBackup] = useState<WrittenBackup | null>(null);
+  const firstField = useRef<ComponentRef<typeof TextInput>>(null);
+  const secondField = useRef<ComponentRef<typeof TextInput>>(null);
   const problem = passcodeProblem(passphrase, true);
   const mismatch = repeated === passphrase ? undefined : 'The two are not the same.';
 
   async function start() {
     setTried(isSealed);
-    if (isSealed && (problem || mismatch)) return;
+    // Focus also scrolls the field and its error into view.
+    if (isSealed && problem) return firstField.current?.focus();
+    if (isSealed && mismatch) return secondField.current?.focus();
     await job.run('No backup was made.', async (onProgress) => {
       setBackup(await makeBackup(isSealed ? passphrase : undefined, onProgress));
       setPassphrase('');
@@ -60,13 +64,13 @@ export function BackupScreen() {
       {isSealed && (
         <View className="gap-4">
           <SecretField
-            label="Passphrase"
+            ref={firstField} label="Passphrase"
             hint={`At least ${MIN_PASSPHRASE_LENGTH} characters.`}
             value={passphrase}
             onChange={setPassphrase}
             error={hasTried ? problem : undefined}
           />
-          <SecretField label="Passphrase again" value={repeated} onChange={setRepeated} error={hasTried ? mismatch : undefined} />
+          <SecretField ref={secondField} label="Passphrase again" value={repeated} onChange={setRepeated} error={hasTried ? mismatch : undefined} />
         </View>
       )}
       {hasFriendCode && (

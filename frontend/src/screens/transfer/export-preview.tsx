@@ -65,7 +65,7 @@ export function ExportPreview({ system, review, onBack, onDone }: Props) {
       {knownAlters > 0 && (
         <Banner
           icon="sync-outline"
-          message={`You have imported ${countOf(knownAlters, t.alter, t.alters)} of these before. They are updated, not doubled, and what you changed here stays.`}
+          message={`${countOf(knownAlters, t.alter, t.alters)} came in from an earlier import. Nothing is doubled, and what you changed here stays.`}
         />
       )}
       {openFronts && (

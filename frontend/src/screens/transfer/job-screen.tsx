@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { Banner } from '@/components/banner';
 import { Screen } from '@/components/screen';
@@ -8,6 +9,7 @@ const stay = () => undefined;
 
 /** A screen that gives way to its job's progress, and shows the job's failure at its top. */
 export function JobScreen({ job, ...screen }: ComponentProps<typeof Screen> & { job: Job }) {
+  usePreventRemove(job.progress !== null, stay);
   if (job.progress) {
     return (
       <Screen title={screen.title} onBack={stay}>

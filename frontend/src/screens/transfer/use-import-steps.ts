@@ -10,8 +10,9 @@ import type { BackupReview } from '@/transfer/backup/restore';
 import { cipherFor } from '@/transfer/backup/sealing';
 import type { ImportReport } from '@/transfer/import-report';
 import type { ImportedSystem } from '@/transfer/imported-system';
-import type { OnProgress } from '@/transfer/progress';
+import { announceSlowStep, type OnProgress } from '@/transfer/progress';
 import { readExport } from '@/transfer/read-export';
+import { warmUpImport } from '@/transfer/warm-up';
 import type { RestoreOutcome } from './backup-preview';
 import { useJob, type Job } from './use-job';
 
@@ -32,6 +33,7 @@ type Steps = {
   leaveFor: (step: Step) => void;
 };
 
+const QUICK_FILE_BYTES = 2_000_000;
 const UNREADABLE = 'The file could not be read.';
 
 async function backupStep(backup: BackupSource, onProgress: OnProgress): Promise<Step> {
@@ -51,6 +53,11 @@ export function useImportSteps(): Steps {
   const [{ step, file }, setState] = useState<{ step: Step; file?: PickedFile }>({ step: { name: 'pick' } });
   // The picker's copy is outside encryption, so it goes as soon as it can.
   useEffect(() => file?.discard, [file]);
+  useEffect(() => {
+    // If this fails, so will the real import, which says why.
+    const timer = setTimeout(() => warmUpImport().catch(() => undefined));
+    return () => clearTimeout(timer);
+  }, []);
 
   return {
     step,
@@ -59,7 +66,7 @@ export function useImportSteps(): Steps {
       job.run(UNREADABLE, async (onProgress) => {
         const picked = await pickFile();
         if (!picked) return;
-        onProgress({ label: 'Reading the file', done: 0 });
+        if (picked.size > QUICK_FILE_BYTES) await announceSlowStep('Reading the file', onProgress);
         try {
           setState({ step: await firstStep(picked, onProgress), file: picked });
         } catch (error) {
@@ -70,7 +77,7 @@ export function useImportSteps(): Steps {
     unseal: (opened, passphrase) =>
       job.run(UNREADABLE, async (onProgress) => {
         const { sealed } = opened.header;
-        onProgress({ label: 'Opening the backup', done: 0 });
+        await announceSlowStep('Opening the backup', onProgress);
         const cipher = sealed ? await cipherFor(passphrase, sealed) : undefined;
         setState({ step: await backupStep(await readBackup(opened, cipher), onProgress), file });
       }),

@@ -3,6 +3,9 @@ import { describeError } from '@/stores/overlays';
 import { withoutAutoLock } from '@/stores/session';
 import type { OnProgress, Progress } from '@/transfer/progress';
 
+/** A job that ends sooner shows no progress, which would only flicker. */
+const QUIET_MS = 250;
+
 export type Job = {
   progress: Progress | null;
   /** Why the last run failed. It stays on the screen, unlike a toast. */
@@ -21,11 +24,25 @@ export function useJob(): Job {
     clearError: () => setError(null),
     async run(failure, work) {
       setError(null);
+      let latest: Progress | null = null;
+      let isShown = false;
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const show = () => {
+        isShown = true;
+        setProgress(latest);
+      };
       try {
-        await withoutAutoLock(() => work(setProgress));
+        await withoutAutoLock(() =>
+          work((next) => {
+            latest = next;
+            if (isShown || next.isSlow) show();
+            else timer ??= setTimeout(show, QUIET_MS);
+          }),
+        );
       } catch (cause) {
         setError(describeError(cause, failure));
       } finally {
+        clearTimeout(timer);
         setProgress(null);
       }
     },

@@ -5,6 +5,7 @@ import { countBackupRows, queryOf, type Piece, type RowCounts } from '@/db/funct
 import { listFormerAmong, readDeletedKeys, withoutDeleted } from '@/db/functions/deleted-rows';
 import { mergeData, type MergeTally } from '@/db/functions/merge-data';
 import { hasRecords, readReplacedData, replaceData } from '@/db/functions/replace-data';
+import { readSharing } from '@/db/functions/sharing';
 import { Refusal } from '@/domain/refusal';
 import { exportIdentity, importIdentity } from '@/relay/identity-backup';
 import type { OnProgress } from '../progress';
@@ -19,6 +20,7 @@ export type BackupReview = {
   hasRecordsHere: boolean;
   /** Rows of the backup that were deleted on this device. */
   deletedHere: number;
+  addsFriends: boolean;
   /** The few rows that decide who sees whom, for trying a merge out. */
   sharingPieces: Piece[];
 };
@@ -42,13 +44,14 @@ export function reviewBackup(backup: BackupSource, context: RestoreContext): Pro
         deletedHere += piece.rows.length - withoutDeleted(deleted, tableNamed(piece.table), piece.rows).length;
       },
     });
-    const living = sharingPieces
-      .flatMap(({ table, rows }) => (table === 'alters' ? rows : []))
-      .flatMap(({ id, deletedAt }) => (deletedAt === null ? String(id) : []));
+    const rowsOf = (name: string) => sharingPieces.flatMap(({ table, rows }) => (table === name ? rows : []));
+    const living = rowsOf('alters').flatMap(({ id, deletedAt }) => (deletedAt === null ? String(id) : []));
+    const { friends } = await connection.read((db) => readSharing(db));
     return connection.read(async (db) => ({
       counts: { ...source.manifest.counts, alters: living.length },
       hasRecordsHere: hasRecords(await countBackupRows(queryOf(db))),
       deletedHere: deletedHere + (await listFormerAmong(db, { ids: living })).length,
+      addsFriends: rowsOf('friends').some(({ code }) => !friends.some((friend) => friend.code === code)),
       sharingPieces,
     }));
   });

@@ -21,6 +21,7 @@ export class SystemBuilder {
   private readonly groups = new Map<string, ImportedGroup>();
   private readonly pairs = new Set<string>();
   private readonly taken = new Set<string>();
+  private readonly repeats = new Map<string, number>();
 
   /** `account` keeps apart two accounts whose ids both count from 1. */
   constructor(format: ExportFormat, account: string) {
@@ -46,10 +47,13 @@ export class SystemBuilder {
    */
   claimId(kind: string, key: unknown, content: () => string): string | null {
     const source = keyOf(key);
-    const first = this.idOf(kind, source || fingerprint(content()));
-    if (source && this.taken.has(first)) return null;
-    let id = first;
-    if (this.taken.has(id)) id = `${first}-${this.taken.size}`;
+    let id = this.idOf(kind, source || fingerprint(content()));
+    if (this.taken.has(id)) {
+      if (source) return null;
+      const repeat = (this.repeats.get(id) ?? 1) + 1;
+      this.repeats.set(id, repeat);
+      id = `${id}-${repeat}`;
+    }
     this.taken.add(id);
     return id;
   }

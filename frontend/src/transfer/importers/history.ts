@@ -27,25 +27,27 @@ const MISSING_MEMBER = 'It names {anAlter} who is not in the file.';
 const NO_START = 'It has no readable start.';
 
 function resolve(builder: SystemBuilder, fronters: Fronter[]) {
-  const found = new Map<string, Found>();
+  const found: Found[] = [];
   const missing: string[] = [];
-  for (const fronter of fronters) {
-    const key = keyOf(fronter.key);
+  // Most rows name one fronter, and a history has tens of thousands.
+  const seen = fronters.length > 1 ? new Map<object, Found>() : undefined;
+  for (const { key: source, isPrimary } of fronters) {
+    const key = keyOf(source);
     const state = builder.states.get(key);
     const who = state ?? builder.alters.get(key);
     if (!who) {
       missing.push(key ? `id ${key}` : 'no id');
       continue;
     }
-    found.set(who.id, {
-      key,
-      name: who.name,
-      alterId: state ? null : who.id,
-      stateId: state ? who.id : null,
-      isPrimary: !state && Boolean(fronter.isPrimary || found.get(who.id)?.isPrimary),
-    });
+    let entry = seen?.get(who);
+    if (!entry) {
+      entry = { key, name: who.name, alterId: state ? null : who.id, stateId: state ? who.id : null, isPrimary: false };
+      found.push(entry);
+      seen?.set(who, entry);
+    }
+    if (isPrimary && !state) entry.isPrimary = true;
   }
-  return { found: [...found.values()], missing };
+  return { found, missing };
 }
 
 function report(
@@ -71,7 +73,8 @@ function faultOf(row: Interval, startAt: number, endAt: number | null) {
 /** One session for each fronter of a row that has its own start and end. */
 export function addInterval(builder: SystemBuilder, row: Interval): void {
   const who = resolve(builder, row.fronters);
-  const [startAt, endAt] = [timeOf(row.start), timeOf(row.end)];
+  const startAt = timeOf(row.start);
+  const endAt = timeOf(row.end);
   if (startAt === null) return report(builder, row, who, startAt, NO_START);
   const fault = faultOf(row, startAt, endAt);
   if (fault) return report(builder, row, who, startAt, fault);

@@ -51,6 +51,12 @@ test('Simply Plural: colours, encrypted chat, loops and reasons', async () => {
   expect(sessions.filter(({ isPrimary }) => isPrimary)).toMatchObject([{ alterId: idOf('Pike') }]);
 });
 
+test('a time in seconds is not taken for one in 1970', async () => {
+  const frontHistory = [{ member: 'a', startTime: 1740816000, endTime: '1740823200' }];
+  const { sessions } = await read({ members: [{ _id: 'a' }], frontHistory });
+  expect(sessions).toMatchObject([{ startAt: 1740816000000, endAt: 1740823200000 }]);
+});
+
 test('unknown member fields are kept, tokens are not, and mentions become names', async () => {
   const members = [{ _id: 'a', name: 'Ash\0', desc: 'Ask <###@a###>', favouriteFood: ['rice'], apiToken: 'x' }];
   const system = await read({ members });

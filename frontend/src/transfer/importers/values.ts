@@ -71,15 +71,17 @@ const ISO_TIME =
 const EARLIEST = Date.UTC(1900, 0);
 const LATEST = Date.UTC(9999, 0);
 
+/** As milliseconds these would be early 1970, so they are seconds. */
+const epochTime = (count: number) => (count >= 1e9 && count < 1e10 ? count * 1000 : count);
+
 function parseTime(value: unknown): number {
-  if (typeof value === 'number') return value;
+  if (typeof value === 'number') return epochTime(value);
   if (isRow(value)) {
-    const seconds = value._seconds ?? value.seconds;
-    const nanoseconds = Number(keyOf(value._nanoseconds ?? value.nanoseconds));
-    return parseTime(keyOf(seconds)) * 1000 + nanoseconds / 1e6;
+    const seconds = Number(keyOf(value._seconds ?? value.seconds) || NaN);
+    return seconds * 1000 + Number(keyOf(value._nanoseconds ?? value.nanoseconds)) / 1e6;
   }
   const text = keyOf(value);
-  if (/^\d+(\.\d+)?$/.test(text)) return Number(text);
+  if (/^\d+(\.\d+)?$/.test(text)) return epochTime(Number(text));
   const parts = ISO_TIME.exec(text);
   if (!parts) return NaN;
   const part = (index: number) => Number(parts[index] ?? 0);
