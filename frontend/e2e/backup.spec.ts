@@ -20,11 +20,24 @@ async function saveBackup(page, path: string) {
   return path;
 }
 
-test('acceptance 7: a backup restores every row of every table after a reinstall', async ({ page, newDevice }, testInfo) => {
-  const [{ settings, ...records }] = await fc.sample(randomData(3), { numRuns: 1, seed: 7 });
-  await withDatabase(page, (db) => storeData(db, { ...records, settings: settings.filter(({ key }) => key === 'systemName') }));
+test('acceptance 7: a backup restores every row of every table after a reinstall', async ({
+  page,
+  newDevice,
+}, testInfo) => {
+  const [{ settings, ...records }] = await fc.sample(randomData(3), {
+    numRuns: 1,
+    seed: 7,
+  });
+  await withDatabase(page, (db) =>
+    storeData(db, {
+      ...records,
+      settings: settings.filter(({ key }) => key === 'systemName'),
+    }),
+  );
   const before = await withDatabase(page, readAllRows);
-  expect(Object.keys(before).filter((table) => before[table].length === 0)).toEqual([]);
+  expect(
+    Object.keys(before).filter((table) => before[table].length === 0),
+  ).toEqual([]);
 
   await openScreen(page, 'Backup');
   await page.getByRole('switch', { name: /Protect with a passphrase/ }).click();
@@ -37,7 +50,9 @@ test('acceptance 7: a backup restores every row of every table after a reinstall
   await chooseFile(fresh, path);
   await secret(fresh, 'Passphrase').fill('not the passphrase');
   await tap(fresh, 'Open');
-  await expect(fresh.getByRole('alert')).toContainText('does not open this backup');
+  await expect(fresh.getByRole('alert')).toContainText(
+    'does not open this backup',
+  );
   await secret(fresh, 'Passphrase').fill(PASSPHRASE);
   await tap(fresh, 'Open');
   await tap(fresh, 'Replace');
@@ -45,7 +60,9 @@ test('acceptance 7: a backup restores every row of every table after a reinstall
   expect(await withDatabase(fresh, readAllRows)).toEqual(before);
 });
 
-test('Home mentions an overdue backup until one is confirmed as saved', async ({ page }, testInfo) => {
+test('Home mentions an overdue backup until one is confirmed as saved', async ({
+  page,
+}, testInfo) => {
   const notice = shown(page, /only on this device/);
   await seedAlters(page, 'Wren');
   await expect(notice).toBeHidden();
@@ -63,14 +80,18 @@ test('Home mentions an overdue backup until one is confirmed as saved', async ({
   await expect(notice).toBeHidden();
 });
 
-test('a backup merges once, and a replace is undone after a restart', async ({ page, newDevice }, testInfo) => {
+test('a backup merges once, and a replace is undone after a restart', async ({
+  page,
+  newDevice,
+}, testInfo) => {
   await seedAlters(page, 'Wren');
   await openScreen(page, 'Backup');
   const path = await saveBackup(page, testInfo.outputPath('plain.json'));
 
   const device = await newDevice();
   let other = await device.firstRun();
-  const names = async () => (await withDatabase(other, listAlterSummaries)).map(({ name }) => name);
+  const names = async () =>
+    (await withDatabase(other, listAlterSummaries)).map(({ name }) => name);
   const preview = async () => {
     await openScreen(other, 'Import');
     await chooseFile(other, path);

@@ -6,28 +6,53 @@ import { alters } from '@/db/schema/alter';
 import { assetImages } from '@/db/schema/asset';
 import { frontSessions } from '@/db/schema/front';
 import { withDatabase } from './support/database';
-import { chooseFile, importFile, makeExport, samplePath } from './support/import';
-import { button, expect, heading, openScreen, shown, tap, test } from './support/test';
+import {
+  chooseFile,
+  importFile,
+  makeExport,
+  samplePath,
+} from './support/import';
+import {
+  button,
+  expect,
+  heading,
+  openScreen,
+  shown,
+  tap,
+  test,
+} from './support/test';
 
-test('a first run imports an export: a wrong file, the preview, the report, and the same file again', async ({ newDevice }, testInfo) => {
+test('a first run imports an export: a wrong file, the preview, the report, and the same file again', async ({
+  newDevice,
+}, testInfo) => {
   const page = await (await newDevice()).firstRun('Import');
   const spreadsheet = testInfo.outputPath('members.json');
   writeFileSync(spreadsheet, 'name,pronouns,colour\nOpal,they,red\n');
   await chooseFile(page, spreadsheet);
-  await expect(page.getByRole('alert')).toContainText('looks like a spreadsheet');
+  await expect(page.getByRole('alert')).toContainText(
+    'looks like a spreadsheet',
+  );
 
   await chooseFile(page, samplePath('simplyplural-bad-rows.json'));
   await expect(page.getByRole('listitem').first()).toHaveText('Alters3');
-  await expect(shown(page, /The file has Pike and Quill fronting/)).toBeVisible();
+  await expect(
+    shown(page, /The file has Pike and Quill fronting/),
+  ).toBeVisible();
   await page.getByRole('radio', { name: 'It ended' }).click();
   const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+  expect(
+    violations.filter(
+      ({ impact }) => impact === 'serious' || impact === 'critical',
+    ),
+  ).toEqual([]);
   await tap(page, 'Import');
 
   await expect(heading(page, 'Skipped rows (4)')).toBeVisible();
   const download = page.waitForEvent('download');
   await tap(page, 'Save report');
-  expect(readFileSync(await (await download).path(), 'utf8')).toContain('Pike, 2025-04-05 14:00 UTC. It ends before it starts.');
+  expect(readFileSync(await (await download).path(), 'utf8')).toContain(
+    'Pike, 2025-04-05 14:00 UTC. It ends before it starts.',
+  );
   await tap(page, 'Done');
   await expect(shown(page, 'Nobody is fronting').first()).toBeVisible();
 
@@ -37,10 +62,15 @@ test('a first run imports an export: a wrong file, the preview, the report, and 
   await expect(shown(page, /nothing was added/)).toBeVisible();
 });
 
-test('embedded images become assets, and no address is fetched', async ({ device, page, appUrl }) => {
+test('embedded images become assets, and no address is fetched', async ({
+  device,
+  page,
+  appUrl,
+}) => {
   const foreign: string[] = [];
   device.context.on('request', (request) => {
-    if (/^http/.test(request.url()) && !request.url().startsWith(appUrl)) foreign.push(request.url());
+    if (/^http/.test(request.url()) && !request.url().startsWith(appUrl))
+      foreign.push(request.url());
   });
   await importFile(page, samplePath('ampersand-clean.json'));
   await importFile(page, samplePath('tupperbox-clean.json'));
@@ -50,19 +80,29 @@ test('embedded images become assets, and no address is fetched', async ({ device
     images: await db.select().from(assetImages),
     people: await db.select().from(alters),
   }));
-  expect(images).toMatchObject([{ assetId: people.find(({ name }) => name === 'Teal').avatarAssetId }]);
+  expect(images).toMatchObject([
+    { assetId: people.find(({ name }) => name === 'Teal').avatarAssetId },
+  ]);
   expect(foreign).toEqual([]);
 });
 
-test('500 members and 50,000 fronts import, and are there with a new switch after a restart', async ({ device, page }, testInfo) => {
+test('500 members and 50,000 fronts import, and are there with a new switch after a restart', async ({
+  device,
+  page,
+}, testInfo) => {
   test.slow();
   const path = makeExport(testInfo.outputPath('large.json'));
   const { members, frontHistory } = JSON.parse(readFileSync(path, 'utf8'));
-  const inFront = frontHistory.filter(({ live }) => live).map(({ member }) => members.find(({ _id }) => _id === member).name);
+  const inFront = frontHistory
+    .filter(({ live }) => live)
+    .map(({ member }) => members.find(({ _id }) => _id === member).name);
   await importFile(page, path);
-  for (const name of inFront) await expect(shown(page, name).first()).toBeVisible();
+  for (const name of inFront)
+    await expect(shown(page, name).first()).toBeVisible();
 
-  await button(page, /^Switch to /).first().click();
+  await button(page, /^Switch to /)
+    .first()
+    .click();
   await expect(button(page, 'Undo').first()).toBeVisible();
 
   const stored = await withDatabase(await device.restart(), async (db) => ({
@@ -70,6 +110,12 @@ test('500 members and 50,000 fronts import, and are there with a new switch afte
     sessions: await db.$count(frontSessions),
     front: await readCurrentFront(db),
   }));
-  expect(stored).toMatchObject({ alters: 500, sessions: 50_001, front: [{ isPrimary: true }] });
-  expect(stored.front[0].startAt).toBeGreaterThan(frontHistory.at(-1).startTime);
+  expect(stored).toMatchObject({
+    alters: 500,
+    sessions: 50_001,
+    front: [{ isPrimary: true }],
+  });
+  expect(stored.front[0].startAt).toBeGreaterThan(
+    frontHistory.at(-1).startTime,
+  );
 });

@@ -10,7 +10,12 @@ import { openNodeDriver } from './node-driver';
 /** The union of each alter's ended sessions, added up by name and rounded down once. */
 async function readFrontMinutes(db: Db) {
   const sessions = await db
-    .select({ id: alters.id, name: alters.name, startAt: frontSessions.startAt, endAt: frontSessions.endAt })
+    .select({
+      id: alters.id,
+      name: alters.name,
+      startAt: frontSessions.startAt,
+      endAt: frontSessions.endAt,
+    })
     .from(frontSessions)
     .innerJoin(alters, eq(alters.id, frontSessions.alterId))
     .where(isNotNull(frontSessions.endAt))
@@ -23,7 +28,9 @@ async function readFrontMinutes(db: Db) {
     countedUntil.set(id, to);
     totals.set(name, (totals.get(name) ?? 0) + to - from);
   }
-  return Object.fromEntries([...totals].map(([name, total]) => [name, Math.floor(total / MINUTE)]));
+  return Object.fromEntries(
+    [...totals].map(([name, total]) => [name, Math.floor(total / MINUTE)]),
+  );
 }
 
 /** Imports a file into a throwaway database, and reads back what arrived. */
@@ -36,7 +43,10 @@ export async function checkImport(file: ReadableFile) {
       format: system.format,
       alters: await db.$count(alters),
       groups: await db.$count(groups),
-      frontSessions: await db.$count(frontSessions, isNotNull(frontSessions.alterId)),
+      frontSessions: await db.$count(
+        frontSessions,
+        isNotNull(frontSessions.alterId),
+      ),
       skipped: system.skipped.length,
       frontMinutes: await readFrontMinutes(db),
     }));

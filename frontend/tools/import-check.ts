@@ -10,8 +10,15 @@ async function main(name: string | undefined) {
   if (!name) throw new Refusal('Usage: npm run -s import:check -- FILE');
   // npm runs scripts from the project's root, and says here where it was called.
   const path = resolve(process.env.INIT_CWD ?? '', name);
-  if (!statSync(path, { throwIfNoEntry: false })?.isFile()) throw new Refusal(`There is no file at ${path}.`);
-  console.log(JSON.stringify(await checkImport(readableBlob(await openAsBlob(path))), null, 2));
+  if (!statSync(path, { throwIfNoEntry: false })?.isFile())
+    throw new Refusal(`There is no file at ${path}.`);
+  console.log(
+    JSON.stringify(
+      await checkImport(readableBlob(await openAsBlob(path))),
+      null,
+      2,
+    ),
+  );
 }
 
 main(process.argv[2]).catch((error: unknown) => {

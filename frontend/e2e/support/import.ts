@@ -4,15 +4,35 @@ import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
 import { heading, openScreen, tap } from './test';
 
-const fromHere = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+const fromHere = (path: string) =>
+  fileURLToPath(new URL(path, import.meta.url));
 
-export const samplePath = (name: string) => fromHere(`../../test/samples/${name}`);
+export const samplePath = (name: string) =>
+  fromHere(`../../test/samples/${name}`);
 
 /** Writes an invented Simply Plural export whose history ends today, and returns its path. */
-export function makeExport(path: string, { members = 500, fronts = 50_000, seed = 1 } = {}) {
-  const options = { members, fronts, seed, end: new Date().toISOString().slice(0, 10) };
-  const args = Object.entries(options).flatMap(([name, value]) => [`--${name}`, String(value)]);
-  writeFileSync(path, execFileSync(process.execPath, [fromHere('../../../scripts/make-export.mjs'), ...args], { maxBuffer: 2 ** 30 }));
+export function makeExport(
+  path: string,
+  { members = 500, fronts = 50_000, seed = 1 } = {},
+) {
+  const options = {
+    members,
+    fronts,
+    seed,
+    end: new Date().toISOString().slice(0, 10),
+  };
+  const args = Object.entries(options).flatMap(([name, value]) => [
+    `--${name}`,
+    String(value),
+  ]);
+  writeFileSync(
+    path,
+    execFileSync(
+      process.execPath,
+      [fromHere('../../../scripts/make-export.mjs'), ...args],
+      { maxBuffer: 2 ** 30 },
+    ),
+  );
   return path;
 }
 

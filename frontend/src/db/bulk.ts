@@ -47,20 +47,29 @@ export async function insertMany(
     const { name, defaultFn } = column;
     if (name in first) return [];
     if (name in constants) return [{ name, value: constants[name] }];
-    return defaultFn ? [{ name, value: column.mapToDriverValue(defaultFn()) }] : [];
+    return defaultFn
+      ? [{ name, value: column.mapToDriverValue(defaultFn()) }]
+      : [];
   });
   const names = given.map(({ name }) => name);
   const cells = sql.join(
-    [...names.map((_, index) => sql.raw(`row ->> ${index}`)), ...fixed.map(({ value }) => sql`${value}`)],
+    [
+      ...names.map((_, index) => sql.raw(`row ->> ${index}`)),
+      ...fixed.map(({ value }) => sql`${value}`),
+    ],
     sql`, `,
   );
-  const target = sql.raw(`"${getTableName(table)}" (${quoted([...names, ...fixed.map(({ name }) => name)])})`);
+  const target = sql.raw(
+    `"${getTableName(table)}" (${quoted([...names, ...fixed.map(({ name }) => name)])})`,
+  );
 
   let written = 0;
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
     // `->>` gives a nested array or object back as JSON, and true and false as 1 and 0.
-    const json = JSON.stringify(batch.map((row) => names.map((name) => row[name])));
+    const json = JSON.stringify(
+      batch.map((row) => names.map((name) => row[name])),
+    );
     // The OFFSET keeps SQLite from flattening the subquery and writing a row out once for each column.
     await db.run(
       sql`insert into ${target} select ${cells}

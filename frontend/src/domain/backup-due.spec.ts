@@ -6,6 +6,11 @@ test.each([
   [10 * DAY, null, 40],
   [10 * DAY, 50 * DAY, 64],
   [60 * DAY, 50 * DAY, 90],
-])('with a backup at %p and a dismissal at %p, the next is due on day %p', (lastBackupAt, dismissedAt, day) => {
-  expect(backupDueAt({ startedAt: 0, lastBackupAt, dismissedAt })).toBe(day * DAY);
-});
+])(
+  'with a backup at %p and a dismissal at %p, the next is due on day %p',
+  (lastBackupAt, dismissedAt, day) => {
+    expect(backupDueAt({ startedAt: 0, lastBackupAt, dismissedAt })).toBe(
+      day * DAY,
+    );
+  },
+);

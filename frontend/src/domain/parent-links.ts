@@ -4,13 +4,15 @@ export const MAX_TREE_DEPTH = 100;
  * Takes each node's parent, and returns the nodes to move to the top level:
  * those whose parent is missing, that close a loop, or that are nested absurdly deep.
  */
-export function brokenParentLinks(parents: Map<string, string | null>): Set<string> {
+export function brokenParentLinks(
+  parents: Map<string, string | null>,
+): Set<string> {
   const broken = new Set<string>();
   const depths = new Map<string, number>();
   for (const start of parents.keys()) {
     const path = new Set<string>();
     let depth = 0;
-    for (let id: string | null = start; id !== null; ) {
+    for (let id: string | null = start; id !== null;) {
       const known = depths.get(id);
       if (known !== undefined) {
         depth = known;

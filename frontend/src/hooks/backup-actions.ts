@@ -5,23 +5,45 @@ import { createFile } from '@/platform/files';
 import { databaseFiles } from '@/platform/sqlite';
 import { reloadSession } from '@/stores/session';
 import type { BackupSource } from '@/transfer/backup/format';
-import { mergeBackup, replaceWithBackup, reviewBackup, undoLastReplace, type BackupReview } from '@/transfer/backup/restore';
+import {
+  mergeBackup,
+  replaceWithBackup,
+  reviewBackup,
+  undoLastReplace,
+  type BackupReview,
+} from '@/transfer/backup/restore';
 import { newSeal } from '@/transfer/backup/sealing';
-import { writeBackup, type WrittenBackup } from '@/transfer/backup/write-backup';
+import {
+  writeBackup,
+  type WrittenBackup,
+} from '@/transfer/backup/write-backup';
 import { announceSlowStep, type OnProgress } from '@/transfer/progress';
 
-const contextOf = (onProgress: OnProgress) => ({ connection: appDatabase(), files: databaseFiles, onProgress });
+const contextOf = (onProgress: OnProgress) => ({
+  connection: appDatabase(),
+  files: databaseFiles,
+  onProgress,
+});
 
-export async function makeBackup(passphrase: string | undefined, onProgress: OnProgress): Promise<WrittenBackup> {
+export async function makeBackup(
+  passphrase: string | undefined,
+  onProgress: OnProgress,
+): Promise<WrittenBackup> {
   if (passphrase) await announceSlowStep('Writing the backup', onProgress);
   const seal = passphrase ? await newSeal(passphrase) : undefined;
   return writeBackup(appDatabase(), { seal, createFile, onProgress });
 }
 
-export const previewBackup = (backup: BackupSource, onProgress: OnProgress): Promise<BackupReview> =>
-  reviewBackup(backup, contextOf(onProgress));
+export const previewBackup = (
+  backup: BackupSource,
+  onProgress: OnProgress,
+): Promise<BackupReview> => reviewBackup(backup, contextOf(onProgress));
 
-export const mergeIn = (backup: BackupSource, bringBackDeleted: boolean, onProgress: OnProgress): Promise<MergeTally> =>
+export const mergeIn = (
+  backup: BackupSource,
+  bringBackDeleted: boolean,
+  onProgress: OnProgress,
+): Promise<MergeTally> =>
   mergeBackup(backup, { bringBackDeleted }, contextOf(onProgress));
 
 /** False if a feature called it off. */
@@ -34,7 +56,10 @@ async function replacing(work: () => Promise<void>): Promise<boolean> {
   return true;
 }
 
-export const replaceAll = (backup: BackupSource, onProgress: OnProgress): Promise<boolean> =>
+export const replaceAll = (
+  backup: BackupSource,
+  onProgress: OnProgress,
+): Promise<boolean> =>
   replacing(() => replaceWithBackup(backup, contextOf(onProgress)));
 
 export const undoReplace = (onProgress: OnProgress): Promise<boolean> =>

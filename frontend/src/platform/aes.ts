@@ -1,4 +1,9 @@
-import { AESEncryptionKey, AESSealedData, aesDecryptAsync, aesEncryptAsync } from 'expo-crypto';
+import {
+  AESEncryptionKey,
+  AESSealedData,
+  aesDecryptAsync,
+  aesEncryptAsync,
+} from 'expo-crypto';
 
 /** AES-256-GCM. A sealed text is the base64 of a fresh 12-byte nonce, the ciphertext and a 16-byte tag. */
 export type Cipher = {
@@ -12,11 +17,17 @@ export async function createCipher(keyBytes: Uint8Array): Promise<Cipher> {
   const bytesOf = (text: string) => new TextEncoder().encode(text);
   return {
     async seal(text, context) {
-      const sealed = await aesEncryptAsync(bytesOf(text), key, { additionalData: bytesOf(context) });
+      const sealed = await aesEncryptAsync(bytesOf(text), key, {
+        additionalData: bytesOf(context),
+      });
       return sealed.combined('base64');
     },
     async open(sealed, context) {
-      const bytes = await aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData: bytesOf(context) });
+      const bytes = await aesDecryptAsync(
+        AESSealedData.fromCombined(sealed),
+        key,
+        { additionalData: bytesOf(context) },
+      );
       return new TextDecoder().decode(bytes);
     },
   };

@@ -1,9 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type {
-  FileLabel,
-  FileWriter,
-  PickedFile,
-} from './file-types';
+import type { FileLabel, FileWriter, PickedFile } from './file-types';
 import { readableBlob } from './readable-blob';
 
 /** The browser goes on reading a download after the click. */

@@ -77,14 +77,32 @@ export type ImportedSystem = {
   name: string;
   description: string;
   alters: ImportedAlter[];
-  states: { id: string; name: string; color: string; description: string; archived: boolean }[];
+  states: {
+    id: string;
+    name: string;
+    color: string;
+    description: string;
+    archived: boolean;
+  }[];
   groups: ImportedGroup[];
   memberships: { groupId: string; alterId: string }[];
-  fields: { id: string; name: string; type: FieldType; section: string; position: number }[];
+  fields: {
+    id: string;
+    name: string;
+    type: FieldType;
+    section: string;
+    position: number;
+  }[];
   fieldValues: { alterId: string; fieldId: string; value: FieldValue }[];
   /** By start. */
   sessions: ImportedSession[];
-  switches: { id: string; at: number; fromAlterIds: string[]; toAlterIds: string[]; note: string }[];
+  switches: {
+    id: string;
+    at: number;
+    fromAlterIds: string[];
+    toAlterIds: string[];
+    note: string;
+  }[];
   journal: {
     id: string;
     authorAlterId: string | null;
@@ -95,7 +113,12 @@ export type ImportedSystem = {
   }[];
   posts: ImportedMessage[];
   polls: { postId: string; options: string[]; closesAt: number | null }[];
-  votes: { postId: string; alterId: string; optionIndex: number; comment: string }[];
+  votes: {
+    postId: string;
+    alterId: string;
+    optionIndex: number;
+    comment: string;
+  }[];
   channels: { id: string; name: string; description: string }[];
   chat: (ImportedMessage & { channelId: string })[];
   images: ImportedImage[];

@@ -6,6 +6,9 @@ const MEGABYTE = 1024 * 1024;
 export const MAX_EXPORT_BYTES = 250 * MEGABYTE;
 export const MAX_NESTING = 64;
 
+/** Keeps every imported row small enough for a line of a backup. */
+export const MAX_TEXT_LENGTH = 1_000_000;
+
 export function checkExportSize(bytes: number): void {
   if (bytes <= MAX_EXPORT_BYTES) return;
   throw new Refusal(
@@ -16,8 +19,13 @@ export function checkExportSize(bytes: number): void {
 export function checkNesting(value: unknown, depth = 1): void {
   if (typeof value !== 'object' || value === null) return;
   if (depth > MAX_NESTING) {
-    throw new Refusal(`This file is nested more than ${MAX_NESTING} levels deep, which no export is.`);
+    throw new Refusal(
+      `This file is nested more than ${MAX_NESTING} levels deep, which no export is.`,
+    );
   }
-  if (Array.isArray(value)) for (const child of value) checkNesting(child, depth + 1);
-  else for (const key in value) checkNesting((value as Record<string, unknown>)[key], depth + 1);
+  if (Array.isArray(value))
+    for (const child of value) checkNesting(child, depth + 1);
+  else
+    for (const key in value)
+      checkNesting((value as Record<string, unknown>)[key], depth + 1);
 }

@@ -10,7 +10,10 @@ export type OnProgress = (progress: Progress) => void;
 const PAINT_MS = 40;
 
 /** Names a step that will hold up the screen, and gives that time to be drawn first. */
-export function announceSlowStep(label: string, onProgress: OnProgress): Promise<void> {
+export function announceSlowStep(
+  label: string,
+  onProgress: OnProgress,
+): Promise<void> {
   onProgress({ label, done: 0, isSlow: true });
   return new Promise((resolve) => setTimeout(resolve, PAINT_MS));
 }

@@ -24,16 +24,23 @@ const OTHER_FILES = {
 
 function readJsonExport(file: Row): ImportedSystem {
   const has = (...keys: string[]) => keys.every((key) => key in file);
-  if (has('pluralport_version') || has('openplural_version')) return readPluralPort(file);
+  if (has('pluralport_version') || has('openplural_version'))
+    return readPluralPort(file);
   if ('members' in rowOf(file.database)) return readAmpersand(file);
   if (has('tuppers')) return readTupperbox(file);
   if (has('alters', 'fronts')) return readOctocon(file);
   if (has('members', 'switches')) return readPluralKit(file);
-  if (has('frontHistory') || has('frontStatuses') || rowsOf(file.members).some((row) => '_id' in row)) {
+  if (
+    has('frontHistory') ||
+    has('frontStatuses') ||
+    rowsOf(file.members).some((row) => '_id' in row)
+  ) {
     return readSimplyPlural(file);
   }
   if (has('schemaVersion')) {
-    throw new Refusal('This looks like a backup that another program has saved again. Choose the file as this app wrote it.');
+    throw new Refusal(
+      'This looks like a backup that another program has saved again. Choose the file as this app wrote it.',
+    );
   }
   throw notAnExport('JSON from some other program');
 }
@@ -45,11 +52,17 @@ export async function readExport(file: ReadableFile): Promise<ImportedSystem> {
   const head = String.fromCharCode(...bytes.subarray(0, 16));
   if (head.startsWith(ZIP)) return readPluralPortZip(bytes);
   if (AMPERSAND_BINARY.some((start) => head.startsWith(start))) {
-    throw new Refusal('This looks like Ampersand’s own backup, which cannot be read. In Ampersand, export to JSON instead.');
+    throw new Refusal(
+      'This looks like Ampersand’s own backup, which cannot be read. In Ampersand, export to JSON instead.',
+    );
   }
-  for (const [start, kind] of Object.entries(OTHER_FILES)) if (head.startsWith(start)) throw notAnExport(kind);
+  for (const [start, kind] of Object.entries(OTHER_FILES))
+    if (head.startsWith(start)) throw notAnExport(kind);
 
   const value = parseJsonFile(bytes);
-  if (!isRow(value)) throw notAnExport(Array.isArray(value) ? 'a JSON list' : 'a single JSON value');
+  if (!isRow(value))
+    throw notAnExport(
+      Array.isArray(value) ? 'a JSON list' : 'a single JSON value',
+    );
   return readJsonExport(value);
 }

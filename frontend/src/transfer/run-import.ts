@@ -6,7 +6,11 @@ import { prepareImage } from '@/platform/images';
 import { describeError } from '@/stores/overlays';
 import { currentTerms } from '@/stores/settings';
 import { reportOf, type ImportReport } from './import-report';
-import type { ImportedImage, ImportedSystem, SkippedRow } from './imported-system';
+import type {
+  ImportedImage,
+  ImportedSystem,
+  SkippedRow,
+} from './imported-system';
 import type { OnProgress } from './progress';
 
 async function prepareImages(sources: ImportedImage[], onProgress: OnProgress) {
@@ -17,7 +21,10 @@ async function prepareImages(sources: ImportedImage[], onProgress: OnProgress) {
     try {
       images.set(id, await prepareImage(dataUri()));
     } catch (error) {
-      failed.push({ row: `The image “${name}”`, reason: describeError(error, 'It could not be opened.') });
+      failed.push({
+        row: `The image “${name}”`,
+        reason: describeError(error, 'It could not be opened.'),
+      });
     }
   }
   return { images, failed };
@@ -29,7 +36,10 @@ export async function runImport(
   { knownImageIds, ...choices }: ImportChoices & { knownImageIds: Set<string> },
   onProgress: OnProgress,
 ): Promise<ImportReport> {
-  const { images, failed } = await prepareImages(system.images.filter(({ id }) => !knownImageIds.has(id)), onProgress);
+  const { images, failed } = await prepareImages(
+    system.images.filter(({ id }) => !knownImageIds.has(id)),
+    onProgress,
+  );
   const tally = await appDatabase().write(async (db) => {
     const written = await importSystem(db, {
       ...choices,

@@ -7,7 +7,14 @@ import { readExport } from './read-export';
 
 const TINY_EXPORT = {
   users: [{ username: 'S' }],
-  members: [{ _id: 'a', name: 'A', desc: '# A\n**b** *c*\n\n- d\n\n> e', info: { f: 'g' } }],
+  members: [
+    {
+      _id: 'a',
+      name: 'A',
+      desc: '# A\n**b** *c*\n\n- d\n\n> e',
+      info: { f: 'g' },
+    },
+  ],
   groups: [{ _id: 'g', name: 'G', members: ['a'] }],
   frontHistory: [{ _id: 'h', member: 'a', startTime: 0, endTime: 1 }],
 };
@@ -15,7 +22,10 @@ const TINY_EXPORT = {
 /** Loads and compiles the importer while the user is still looking for their file. Nothing is stored. */
 export async function warmUpImport(): Promise<void> {
   const bytes = new TextEncoder().encode(JSON.stringify(TINY_EXPORT));
-  const system = await readExport({ size: bytes.length, read: async () => bytes });
+  const system = await readExport({
+    size: bytes.length,
+    read: async () => bytes,
+  });
   await rehearse(appDatabase(), async (db) => {
     await reviewImport(db, { system });
     await importSystem(db, { system });

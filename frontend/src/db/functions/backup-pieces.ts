@@ -18,7 +18,9 @@ const depthOf = ({ name, parents }: TableInfo, seen: string[] = []): number =>
     0,
     ...parents.map((parent) => {
       const info = TABLES.get(parent);
-      return info && ![name, ...seen].includes(parent) ? 1 + depthOf(info, [name, ...seen]) : 0;
+      return info && ![name, ...seen].includes(parent)
+        ? 1 + depthOf(info, [name, ...seen])
+        : 0;
     }),
   );
 
@@ -33,24 +35,35 @@ export const queryOf =
     db.values(sql.raw(text));
 
 export async function countBackupRows(query: Query): Promise<RowCounts> {
-  const rows = await query(BACKUP_TABLES.map(({ name }) => `select '${name}', count(*) from "${name}"`).join(' union all '));
+  const rows = await query(
+    BACKUP_TABLES.map(
+      ({ name }) => `select '${name}', count(*) from "${name}"`,
+    ).join(' union all '),
+  );
   return Object.fromEntries(rows);
 }
 
 function rowAsJson({ table }: TableInfo) {
-  const pairs = Object.values(getTableColumns(table)).map(({ name, columnType }) =>
-    // SQLite's JSON keeps only 15 digits of a real, and quote() keeps them all.
-    columnType === 'SQLiteReal' ? `'${name}', iif("${name}" is null, null, json(quote("${name}")))` : `'${name}', "${name}"`,
+  const pairs = Object.values(getTableColumns(table)).map(
+    ({ name, columnType }) =>
+      // SQLite's JSON keeps only 15 digits of a real, and quote() keeps them all.
+      columnType === 'SQLiteReal'
+        ? `'${name}', iif("${name}" is null, null, json(quote("${name}")))`
+        : `'${name}', "${name}"`,
   );
   return `json_object(${pairs.join(', ')})`;
 }
 
 /** All the data as the JSON of pieces, each about half a megabyte or a single row. SQLite writes the JSON. */
-export async function* readPieces(query: Query): AsyncGenerator<{ json: string; rowCount: number }> {
+export async function* readPieces(
+  query: Query,
+): AsyncGenerator<{ json: string; rowCount: number }> {
   for (const info of BACKUP_TABLES) {
     const { name, columns } = info;
-    const size = columns.map((column) => `ifnull(octet_length("${column}"), 0)`).join(' + ');
-    for (let after: unknown = 0; ; ) {
+    const size = columns
+      .map((column) => `ifnull(octet_length("${column}"), 0)`)
+      .join(' + ');
+    for (let after: unknown = 0; ;) {
       const [[last, rowCount] = []] = await query(
         `select max(position), count(*) from (
            select position, sum(size) over (order by position) - size as offset_ from (
@@ -61,7 +74,10 @@ export async function* readPieces(query: Query): AsyncGenerator<{ json: string; 
       const [[rows] = []] = await query(
         `select json_group_array(${rowAsJson(info)}) from "${name}" where rowid > ${after} and rowid <= ${last}`,
       );
-      yield { json: `{"table":"${name}","rows":${rows}}`, rowCount: Number(rowCount) };
+      yield {
+        json: `{"table":"${name}","rows":${rows}}`,
+        rowCount: Number(rowCount),
+      };
       after = last;
     }
   }

@@ -11,9 +11,14 @@ import { restoreAlter } from './alter-deletion';
 export type DeletedKeys = Map<string, Set<string>>;
 
 /** The rows that were deleted on this device and have not been put back. */
-export async function readDeletedKeys(db: Db, { where }: { where?: SQL } = {}): Promise<DeletedKeys> {
+export async function readDeletedKeys(
+  db: Db,
+  { where }: { where?: SQL } = {},
+): Promise<DeletedKeys> {
   const deleted: DeletedKeys = new Map();
-  for (const { name } of await db.selectDistinct({ name: tombstones.tableName }).from(tombstones)) {
+  for (const { name } of await db
+    .selectDistinct({ name: tombstones.tableName })
+    .from(tombstones)) {
     const keyColumns = TABLES.get(name)?.keyColumns;
     if (!keyColumns) continue;
     const parts = keyColumns.map((_, index) => `tombstones."key" ->> ${index}`);
@@ -21,7 +26,13 @@ export async function readDeletedKeys(db: Db, { where }: { where?: SQL } = {}): 
     const rows = await db
       .select({ key: tombstones.key })
       .from(tombstones)
-      .where(and(eq(tombstones.tableName, name), where, sql.raw(`not exists (${isBack})`)));
+      .where(
+        and(
+          eq(tombstones.tableName, name),
+          where,
+          sql.raw(`not exists (${isBack})`),
+        ),
+      );
     if (rows.length > 0) deleted.set(name, new Set(rows.map(({ key }) => key)));
   }
   return deleted;
@@ -31,23 +42,39 @@ export async function readDeletedKeys(db: Db, { where }: { where?: SQL } = {}): 
  * Drops incoming rows as their deletion would have: with whatever cannot do without
  * them, and unlinked from the rest. Adds what it drops to `deleted`, so give it parents first.
  */
-export function withoutDeleted<Row extends Cells>(deleted: DeletedKeys, info: TableInfo, rows: Row[]): Row[] {
-  const links = REFERENCES.filter(({ from, parent }) => from === info && deleted.has(parent));
+export function withoutDeleted<Row extends Cells>(
+  deleted: DeletedKeys,
+  info: TableInfo,
+  rows: Row[],
+): Row[] {
+  const links = REFERENCES.filter(
+    ({ from, parent }) => from === info && deleted.has(parent),
+  );
   if (links.length === 0 && !deleted.has(info.name)) return rows;
   return rows.flatMap((row) => {
     const key = JSON.stringify(info.keyColumns.map((column) => row[column]));
-    const lost = links.filter(({ parent, column }) => deleted.get(parent)?.has(JSON.stringify([row[column]])));
+    const lost = links.filter(({ parent, column }) =>
+      deleted.get(parent)?.has(JSON.stringify([row[column]])),
+    );
     const gone = deleted.get(info.name) ?? new Set();
     if (gone.has(key) || lost.some(({ cascades }) => cascades)) {
       deleted.set(info.name, gone.add(key));
       return [];
     }
-    return [{ ...row, ...Object.fromEntries(lost.map(({ column }) => [column, null])) }];
+    return [
+      {
+        ...row,
+        ...Object.fromEntries(lost.map(({ column }) => [column, null])),
+      },
+    ];
   });
 }
 
 /** Those of `ids` who are former members. `deletion` is null once they have been removed for good. */
-export const listFormerAmong = (db: Db, { ids }: { ids: string[] }): Promise<{ id: string; deletion: string | null }[]> =>
+export const listFormerAmong = (
+  db: Db,
+  { ids }: { ids: string[] },
+): Promise<{ id: string; deletion: string | null }[]> =>
   db
     .select({ id: alters.id, deletion: alters.deletion })
     .from(alters)
@@ -56,12 +83,22 @@ export const listFormerAmong = (db: Db, { ids }: { ids: string[] }): Promise<{ i
 /** Undoes the deletion of any of these alters. `refill` writes the row of one who was removed for good. */
 export async function bringBackAlters(
   db: Db,
-  { ids, refill }: { ids: string[]; refill: (id: string) => Partial<typeof alters.$inferInsert> },
+  {
+    ids,
+    refill,
+  }: {
+    ids: string[];
+    refill: (id: string) => Partial<typeof alters.$inferInsert>;
+  },
 ): Promise<number> {
   const former = await listFormerAmong(db, { ids });
   for (const { id, deletion } of former) {
     if (deletion) await restoreAlter(db, { id });
-    else await db.update(alters).set({ ...refill(id), deletedAt: null }).where(eq(alters.id, id));
+    else
+      await db
+        .update(alters)
+        .set({ ...refill(id), deletedAt: null })
+        .where(eq(alters.id, id));
   }
   return former.length;
 }

@@ -1,10 +1,17 @@
 import { and, isNull, sql } from 'drizzle-orm';
 import { DAY, now } from '@/domain/clock';
-import type { ImportedSession, ImportedSystem } from '@/transfer/imported-system';
+import type {
+  ImportedSession,
+  ImportedSystem,
+} from '@/transfer/imported-system';
 import type { Db } from '../connection';
 import { isAmong } from '../id-list';
 import { alters, assets, frontSessions } from '../schema';
-import { listFormerAmong, readDeletedKeys, type DeletedKeys } from './deleted-rows';
+import {
+  listFormerAmong,
+  readDeletedKeys,
+  type DeletedKeys,
+} from './deleted-rows';
 import { NEVER_EDITED } from './import-writer';
 
 const STALE_AFTER = 2 * DAY;
@@ -12,16 +19,24 @@ const STALE_AFTER = 2 * DAY;
 type Input = { system: ImportedSystem };
 
 /** Rows from this file's account that were deleted here. Former members count as deleted. */
-export async function readDeletedFrom(db: Db, { system }: Input): Promise<DeletedKeys> {
+export async function readDeletedFrom(
+  db: Db,
+  { system }: Input,
+): Promise<DeletedKeys> {
   const { length } = system.idPrefix;
   const ids = system.alters.map(({ id }) => id);
   // A ZIP can hold several accounts.
-  const prefixes = JSON.stringify([...new Set([system.idPrefix, ...ids.map((id) => id.slice(0, length))])]);
+  const prefixes = JSON.stringify([
+    ...new Set([system.idPrefix, ...ids.map((id) => id.slice(0, length))]),
+  ]);
   const deleted = await readDeletedKeys(db, {
     where: sql`substr("key", 3, ${length}) in (select value from json_each(${prefixes}))`,
   });
   for (const { id } of await listFormerAmong(db, { ids })) {
-    deleted.set('alters', (deleted.get('alters') ?? new Set<string>()).add(JSON.stringify([id])));
+    deleted.set(
+      'alters',
+      (deleted.get('alters') ?? new Set<string>()).add(JSON.stringify([id])),
+    );
   }
   return deleted;
 }
@@ -33,19 +48,36 @@ export type OpenFronts = {
   localSince: number | null;
 };
 
-export async function readOpenFronts(db: Db, { system }: Input): Promise<OpenFronts> {
+export async function readOpenFronts(
+  db: Db,
+  { system }: Input,
+): Promise<OpenFronts> {
   const open = system.sessions.filter(({ endAt }) => endAt === null);
   const stored = await db
     .select({ id: frontSessions.id })
     .from(frontSessions)
-    .where(isAmong(frontSessions.id, open.map(({ id }) => id)));
+    .where(
+      isAmong(
+        frontSessions.id,
+        open.map(({ id }) => id),
+      ),
+    );
   const storedIds = new Set(stored.map(({ id }) => id));
-  const here = await db.select().from(frontSessions).where(isNull(frontSessions.endAt)).orderBy(frontSessions.startAt);
+  const here = await db
+    .select()
+    .from(frontSessions)
+    .where(isNull(frontSessions.endAt))
+    .orderBy(frontSessions.startAt);
   // A session that an earlier import left open is the file's to end or go on with.
   const local = here.find(
-    ({ id, updatedAt }) => updatedAt !== NEVER_EDITED || !system.sessions.some((session) => session.id === id),
+    ({ id, updatedAt }) =>
+      updatedAt !== NEVER_EDITED ||
+      !system.sessions.some((session) => session.id === id),
   );
-  return { arriving: open.filter(({ id }) => !storedIds.has(id)), localSince: local?.startAt ?? null };
+  return {
+    arriving: open.filter(({ id }) => !storedIds.has(id)),
+    localSince: local?.startAt ?? null,
+  };
 }
 
 export type ImportReview = {
@@ -53,23 +85,52 @@ export type ImportReview = {
   knownImageIds: Set<string>;
   hasDeletions: boolean;
   /** Set if the preview must ask when the file's open sessions ended. */
-  openFronts: { names: string[]; since: number; isLocalFront: boolean; suggestedEnd: number } | null;
+  openFronts: {
+    names: string[];
+    since: number;
+    isLocalFront: boolean;
+    suggestedEnd: number;
+  } | null;
 };
 
 /** What the preview needs to know about this device's data. */
-export async function reviewImport(db: Db, { system }: Input): Promise<ImportReview> {
+export async function reviewImport(
+  db: Db,
+  { system }: Input,
+): Promise<ImportReview> {
   const { arriving, localSince } = await readOpenFronts(db, { system });
   const since = arriving.at(-1)?.startAt;
   const nameOf = ({ alterId, stateId }: ImportedSession) =>
-    (alterId ? system.alters : system.states).find(({ id }) => id === (alterId ?? stateId))?.name ?? [];
-  const mustAsk = since !== undefined && (localSince !== null || now() - since > STALE_AFTER);
+    (alterId ? system.alters : system.states).find(
+      ({ id }) => id === (alterId ?? stateId),
+    )?.name ?? [];
+  const mustAsk =
+    since !== undefined && (localSince !== null || now() - since > STALE_AFTER);
   const images = await db
     .select({ id: assets.id })
     .from(assets)
-    .where(isAmong(assets.id, system.images.map(({ id }) => id)));
-  const lastKnown = () => system.sessions.reduce((latest, { startAt, endAt }) => Math.max(latest, endAt ?? startAt), 0);
+    .where(
+      isAmong(
+        assets.id,
+        system.images.map(({ id }) => id),
+      ),
+    );
+  const lastKnown = () =>
+    system.sessions.reduce(
+      (latest, { startAt, endAt }) => Math.max(latest, endAt ?? startAt),
+      0,
+    );
   return {
-    knownAlters: await db.$count(alters, and(isNull(alters.deletedAt), isAmong(alters.id, system.alters.map(({ id }) => id)))),
+    knownAlters: await db.$count(
+      alters,
+      and(
+        isNull(alters.deletedAt),
+        isAmong(
+          alters.id,
+          system.alters.map(({ id }) => id),
+        ),
+      ),
+    ),
     knownImageIds: new Set(images.map(({ id }) => id)),
     hasDeletions: (await readDeletedFrom(db, { system })).size > 0,
     openFronts: mustAsk
@@ -77,7 +138,10 @@ export async function reviewImport(db: Db, { system }: Input): Promise<ImportRev
           names: [...new Set(arriving.flatMap(nameOf))],
           since,
           isLocalFront: localSince !== null,
-          suggestedEnd: Math.min(now(), Math.max(since, localSince ?? lastKnown())),
+          suggestedEnd: Math.min(
+            now(),
+            Math.max(since, localSince ?? lastKnown()),
+          ),
         }
       : null,
   };

@@ -3,7 +3,13 @@ import { readExport } from '@/transfer/read-export';
 import { addAlters, openTestDatabase } from '../../../test/database';
 import { readAllRows } from '../../../test/random-data';
 import { fileOf, importInto, sample } from '../../../test/transfer';
-import { alters, frontSessions, groupMembers, groups, journalEntries } from '../schema';
+import {
+  alters,
+  frontSessions,
+  groupMembers,
+  groups,
+  journalEntries,
+} from '../schema';
 import { updateAlter } from './alter';
 import { deleteAlter } from './alter-deletion';
 import { readCurrentFront } from './current-front';
@@ -13,7 +19,8 @@ let connection;
 let file;
 
 const all = (table) => connection.read((db) => db.select().from(table));
-const named = async (table, name) => (await all(table)).find((row) => row.name === name);
+const named = async (table, name) =>
+  (await all(table)).find((row) => row.name === name);
 const inFront = () => connection.read(readCurrentFront);
 async function review() {
   const system = await readExport(fileOf(file));
@@ -26,17 +33,29 @@ beforeEach(async () => {
 });
 
 test('everyone arrives private, unless levels are kept, and no later import changes that unasked', async () => {
-  const levels = async () => [...(await all(alters)), ...(await all(groups))].map(({ privacyLevel }) => privacyLevel).join(' ');
+  const levels = async () =>
+    [...(await all(alters)), ...(await all(groups))]
+      .map(({ privacyLevel }) => privacyLevel)
+      .join(' ');
   await importInto(connection, file);
-  expect(await levels()).toBe('private private private private friends friends');
+  expect(await levels()).toBe(
+    'private private private private friends friends',
+  );
   await importInto(connection, file, { keepPrivacy: true });
   await importInto(connection, file);
-  expect(await levels()).toBe('friends trusted private private friends private');
+  expect(await levels()).toBe(
+    'friends trusted private private friends private',
+  );
 });
 
 test('namesakes stay apart, from each other and from a local one', async () => {
   await addAlters(connection, 'Sam');
-  await importInto(connection, { members: [{ _id: 'a', name: 'Sam' }, { _id: 'b', name: 'Sam' }] });
+  await importInto(connection, {
+    members: [
+      { _id: 'a', name: 'Sam' },
+      { _id: 'b', name: 'Sam' },
+    ],
+  });
   expect(await all(alters)).toHaveLength(3);
 });
 
@@ -46,21 +65,34 @@ test('a later export updates what was not edited here, column by column', async 
   await connection.write(async (db) => {
     await updateAlter(db, { id, pronouns: 'mine', privacyLevel: 'trusted' });
     await db.update(journalEntries).set({ title: 'Mine' });
-    await db.update(frontSessions).set({ customStatus: 'mine' }).where(eq(frontSessions.customStatus, 'at work'));
+    await db
+      .update(frontSessions)
+      .set({ customStatus: 'mine' })
+      .where(eq(frontSessions.customStatus, 'at work'));
   });
   Object.assign(file.members[0], { name: 'Wrenna', pronouns: 'theirs' });
   file.notes[0].title = 'Theirs';
-  file.frontHistory[0].customStatus = file.frontHistory[1].customStatus = 'theirs';
+  file.frontHistory[0].customStatus = file.frontHistory[1].customStatus =
+    'theirs';
   await importInto(connection, file, { keepPrivacy: true });
 
-  expect(await named(alters, 'Wrenna')).toMatchObject({ id, pronouns: 'mine', privacyLevel: 'trusted' });
+  expect(await named(alters, 'Wrenna')).toMatchObject({
+    id,
+    pronouns: 'mine',
+    privacyLevel: 'trusted',
+  });
   expect(await all(journalEntries)).toMatchObject([{ title: 'Mine' }]);
-  expect((await all(frontSessions)).map(({ customStatus }) => customStatus)).toEqual(['mine', 'theirs', '', '', '']);
+  expect(
+    (await all(frontSessions)).map(({ customStatus }) => customStatus),
+  ).toEqual(['mine', 'theirs', '', '', '']);
 });
 
 test('what was deleted here stays deleted, until it is asked for', async () => {
   await importInto(connection, file);
-  const [wren, crew] = [await named(alters, 'Wren'), await named(groups, 'Day crew')];
+  const [wren, crew] = [
+    await named(alters, 'Wren'),
+    await named(groups, 'Day crew'),
+  ];
   await connection.write(async (db) => {
     await deleteAlter(db, { id: wren.id, keepHistory: false });
     await db.delete(groups).where(eq(groups.id, crew.id));
@@ -69,11 +101,17 @@ test('what was deleted here stays deleted, until it is asked for', async () => {
   const rows = await connection.read(readAllRows);
   expect(await review()).toMatchObject({ hasDeletions: true, knownAlters: 3 });
   await importInto(connection, file);
-  expect({ ...(await connection.read(readAllRows)), import_baselines: [] }).toEqual({ ...rows, import_baselines: [] });
+  expect({
+    ...(await connection.read(readAllRows)),
+    import_baselines: [],
+  }).toEqual({ ...rows, import_baselines: [] });
 
   await importInto(connection, file, { bringBackDeleted: true });
   expect(await named(alters, 'Wren')).toMatchObject({ deletedAt: null });
-  expect([(await all(groupMembers)).length, (await all(frontSessions)).length]).toEqual([3, 5]);
+  expect([
+    (await all(groupMembers)).length,
+    (await all(frontSessions)).length,
+  ]).toEqual([3, 5]);
 });
 
 test('a later export moves the front on, and an older one does not move it back', async () => {
@@ -81,20 +119,35 @@ test('a later export moves the front on, and an older one does not move it back'
   const newer = structuredClone(file);
   const at = 1740900000000;
   Object.assign(newer.frontHistory[4], { live: false, endTime: at });
-  newer.frontHistory.push({ _id: 'next', member: file.members[0]._id, live: true, startTime: at });
+  newer.frontHistory.push({
+    _id: 'next',
+    member: file.members[0]._id,
+    live: true,
+    startTime: at,
+  });
   await importInto(connection, newer);
   await importInto(connection, file);
   expect(await inFront()).toMatchObject([{ startAt: at, isPrimary: true }]);
 });
 
 test('the preview asks about an old open front, and the front here wins', async () => {
-  expect((await review()).openFronts).toMatchObject({ names: ['Moss'], isLocalFront: false });
+  expect((await review()).openFronts).toMatchObject({
+    names: ['Moss'],
+    isLocalFront: false,
+  });
   const [alterId] = await addAlters(connection, 'Local');
   const startAt = Date.UTC(2026, 0);
-  await connection.write((db) => db.insert(frontSessions).values({ alterId, startAt, isPrimary: true }));
-  expect((await review()).openFronts).toMatchObject({ isLocalFront: true, suggestedEnd: startAt });
+  await connection.write((db) =>
+    db.insert(frontSessions).values({ alterId, startAt, isPrimary: true }),
+  );
+  expect((await review()).openFronts).toMatchObject({
+    isLocalFront: true,
+    suggestedEnd: startAt,
+  });
   await importInto(connection, file, { openFrontsEndAt: 1740900000000 });
   expect(await inFront()).toMatchObject([{ alterId }]);
-  expect(await all(frontSessions)).toContainEqual(expect.objectContaining({ startAt: 1740898800000, endAt: 1740900000000 }));
+  expect(await all(frontSessions)).toContainEqual(
+    expect.objectContaining({ startAt: 1740898800000, endAt: 1740900000000 }),
+  );
   expect((await review()).openFronts).toBeNull();
 });

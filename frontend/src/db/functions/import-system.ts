@@ -30,18 +30,40 @@ export type ImportInput = ImportChoices & {
   onProgress?: (done: number) => void;
 };
 
-async function createWriter(db: Db, { system, bringBackDeleted, onProgress }: ImportInput) {
-  const total = system.sessions.length + system.switches.length + system.chat.length + system.journal.length + 1;
+async function createWriter(
+  db: Db,
+  { system, bringBackDeleted, onProgress }: ImportInput,
+) {
+  const total =
+    system.sessions.length +
+    system.switches.length +
+    system.chat.length +
+    system.journal.length +
+    1;
   let written = 0;
-  return new ImportWriter(db, bringBackDeleted ? new Map() : await readDeletedFrom(db, { system }), (count) =>
-    onProgress?.(Math.min(1, (written += count) / total)),
+  return new ImportWriter(
+    db,
+    bringBackDeleted ? new Map() : await readDeletedFrom(db, { system }),
+    (count) => onProgress?.(Math.min(1, (written += count) / total)),
   );
 }
 
 /** Returns the ids of the file's images that are now in the library. */
-async function writeImages(db: Db, writer: ImportWriter, { system, images }: ImportInput) {
+async function writeImages(
+  db: Db,
+  writer: ImportWriter,
+  { system, images }: ImportInput,
+) {
   if (system.images.length === 0) return new Set<string>();
-  const stored = await db.select({ id: assets.id }).from(assets).where(isAmong(assets.id, system.images.map(({ id }) => id)));
+  const stored = await db
+    .select({ id: assets.id })
+    .from(assets)
+    .where(
+      isAmong(
+        assets.id,
+        system.images.map(({ id }) => id),
+      ),
+    );
   const ids = new Set(stored.map(({ id }) => id));
   for (const { id, name } of writer.surviving(assets, system.images)) {
     const image = images?.get(id);
@@ -52,12 +74,19 @@ async function writeImages(db: Db, writer: ImportWriter, { system, images }: Imp
   return ids;
 }
 
-async function writePeople(db: Db, writer: ImportWriter, input: ImportInput, imageIds: Set<string>) {
+async function writePeople(
+  db: Db,
+  writer: ImportWriter,
+  input: ImportInput,
+  imageIds: Set<string>,
+) {
   const { system, keepPrivacy, bringBackDeleted } = input;
   const people = system.alters.map((alter) => ({
     ...alter,
     privacyLevel: keepPrivacy ? alter.privacyLevel : ('private' as const),
-    avatarAssetId: imageIds.has(alter.avatarAssetId ?? '') ? alter.avatarAssetId : null,
+    avatarAssetId: imageIds.has(alter.avatarAssetId ?? '')
+      ? alter.avatarAssetId
+      : null,
   }));
   if (bringBackDeleted) {
     writer.tally.added += await bringBackAlters(db, {
@@ -71,28 +100,42 @@ async function writePeople(db: Db, writer: ImportWriter, input: ImportInput, ima
 
   // An update can name a parent that is added after it.
   await db.run(sql`PRAGMA defer_foreign_keys = ON`);
-  const mapped = keepPrivacy ? system.groups : system.groups.map((group) => ({ ...group, privacyLevel: 'friends' }));
+  const mapped = keepPrivacy
+    ? system.groups
+    : system.groups.map((group) => ({ ...group, privacyLevel: 'friends' }));
   await writer.writeRecords(groups, mapped, leave);
   await breakLoops(db, { table: 'groups' });
   await writer.writeRows(tables.groupMembers, system.memberships);
 }
 
-async function writeHistory(db: Db, writer: ImportWriter, { system, openFrontsEndAt }: ImportInput) {
+async function writeHistory(
+  db: Db,
+  writer: ImportWriter,
+  { system, openFrontsEndAt }: ImportInput,
+) {
   const fronts = await readOpenFronts(db, { system });
   const arriving = writer.surviving(frontSessions, fronts.arriving);
-  await writer.writeRows(frontSessions, system.sessions.filter(({ endAt }) => endAt !== null));
+  await writer.writeRows(
+    frontSessions,
+    system.sessions.filter(({ endAt }) => endAt !== null),
+  );
 
   const end = openFrontsEndAt ?? fronts.localSince;
   if (end === null && arriving.some(({ isPrimary }) => isPrimary)) {
     await db
       .update(frontSessions)
       .set({ isPrimary: false, updatedAt: NEVER_EDITED })
-      .where(and(isNull(frontSessions.endAt), eq(frontSessions.isPrimary, true)));
+      .where(
+        and(isNull(frontSessions.endAt), eq(frontSessions.isPrimary, true)),
+      );
   }
   // An open session never overwrites one that is here, so an older file reopens nothing.
   await writer.writeRows(
     frontSessions,
-    arriving.map((session) => ({ ...session, endAt: end === null ? null : Math.max(end, session.startAt) })),
+    arriving.map((session) => ({
+      ...session,
+      endAt: end === null ? null : Math.max(end, session.startAt),
+    })),
   );
   await writer.writeRows(tables.switchLogs, system.switches);
 }
@@ -101,7 +144,8 @@ async function writeSystemName(db: Db, { name, description }: ImportedSystem) {
   const { systemName, systemDescription } = await readSettings(db);
   await saveSettings(db, {
     ...(name && !systemName && { systemName: name }),
-    ...(description && !systemDescription && { systemDescription: description }),
+    ...(description &&
+      !systemDescription && { systemDescription: description }),
   });
 }
 
@@ -111,7 +155,10 @@ export async function importPeople(db: Db, input: ImportInput): Promise<void> {
 }
 
 /** The one writer for every app's export. Importing again updates, and keeps what was changed here. */
-export async function importSystem(db: Db, input: ImportInput): Promise<ImportTally> {
+export async function importSystem(
+  db: Db,
+  input: ImportInput,
+): Promise<ImportTally> {
   const { system } = input;
   const writer = await createWriter(db, input);
   const imageIds = await writeImages(db, writer, input);
@@ -119,12 +166,17 @@ export async function importSystem(db: Db, input: ImportInput): Promise<ImportTa
   await writer.writeRows(tables.customFields, system.fields);
   await writer.writeRows(
     tables.fieldValues,
-    system.fieldValues.filter(({ value }) => value.type !== 'image' || imageIds.has(value.value)),
+    system.fieldValues.filter(
+      ({ value }) => value.type !== 'image' || imageIds.has(value.value),
+    ),
   );
   await writeHistory(db, writer, input);
   await writer.writeRows(
     tables.journalEntries,
-    system.journal.map((entry) => ({ ...entry, searchText: journalSearchText(entry) })),
+    system.journal.map((entry) => ({
+      ...entry,
+      searchText: journalSearchText(entry),
+    })),
   );
   await writer.writeRows(tables.posts, system.posts);
   await writer.writeRows(tables.polls, system.polls);

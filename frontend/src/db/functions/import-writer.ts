@@ -36,7 +36,11 @@ export class ImportWriter {
 
   /** The rows that were not deleted here, without their links to what was. */
   surviving<Row extends Cells>(table: SQLiteTable, rows: Row[]): Row[] {
-    const kept = withoutDeleted(this.deleted, tableNamed(getTableName(table)), rows);
+    const kept = withoutDeleted(
+      this.deleted,
+      tableNamed(getTableName(table)),
+      rows,
+    );
     this.tally.stillDeleted += rows.length - kept.length;
     return kept;
   }
@@ -47,7 +51,9 @@ export class ImportWriter {
     const { name, keyColumns } = tableNamed(getTableName(table));
     const count = () => scalar(this.db, `select count(*) from "${name}"`);
     const onConflict = (columns: string[]) => {
-      const open = columns.filter((column) => ![...keyColumns, ...SET_ONCE].includes(column));
+      const open = columns.filter(
+        (column) => ![...keyColumns, ...SET_ONCE].includes(column),
+      );
       const [here, there] = [quoted(open), quoted(open, 'excluded')];
       return `on conflict (${quoted(keyColumns)}) ${
         open.length > 0
@@ -56,11 +62,16 @@ export class ImportWriter {
       }`;
     };
     const before = await count();
-    const written = await insertMany(this.db, table, this.surviving(table, rows), {
-      constants: { updatedAt: NEVER_EDITED },
-      onConflict,
-      onRows: this.onRows,
-    });
+    const written = await insertMany(
+      this.db,
+      table,
+      this.surviving(table, rows),
+      {
+        constants: { updatedAt: NEVER_EDITED },
+        onConflict,
+        onRows: this.onRows,
+      },
+    );
     const added = (await count()) - before;
     this.tally.added += added;
     this.tally.updated += written - added;
@@ -70,16 +81,26 @@ export class ImportWriter {
    * As `writeRows`, but column by column, so that a new colour here does not hold
    * back a new name from there. `leave` names columns that keep their value here.
    */
-  async writeRecords(table: RecordTable, incoming: (Cells & { id: string })[], leave: string[] = []): Promise<void> {
+  async writeRecords(
+    table: RecordTable,
+    incoming: (Cells & { id: string })[],
+    leave: string[] = [],
+  ): Promise<void> {
     const { db } = this;
     const rows = this.surviving(table, incoming);
     if (rows.length === 0) return;
     const ids = rows.map(({ id }) => id);
     const found = (await db
-      .select({ local: getTableColumns(table), baseline: importBaselines.fingerprints })
+      .select({
+        local: getTableColumns(table),
+        baseline: importBaselines.fingerprints,
+      })
       .from(table)
       .leftJoin(importBaselines, eq(importBaselines.id, table.id))
-      .where(isAmong(table.id, ids))) as { local: Cells; baseline: Record<string, string> | null }[];
+      .where(isAmong(table.id, ids))) as {
+      local: Cells;
+      baseline: Record<string, string> | null;
+    }[];
     const known = new Map(found.map((entry) => [entry.local.id, entry]));
 
     const baselines: Cells[] = [];
@@ -88,21 +109,29 @@ export class ImportWriter {
       const fingerprints = { ...baseline };
       const changes: Cells = {};
       for (const [column, value] of Object.entries(cells)) {
-        if (SET_ONCE.includes(column) || (local && leave.includes(column))) continue;
+        if (SET_ONCE.includes(column) || (local && leave.includes(column)))
+          continue;
         fingerprints[column] = fingerprintOf(value);
-        const isUntouched = local && baseline?.[column] === fingerprintOf(local[column]);
-        if (isUntouched && baseline[column] !== fingerprints[column]) changes[column] = value;
+        const isUntouched =
+          local && baseline?.[column] === fingerprintOf(local[column]);
+        if (isUntouched && baseline[column] !== fingerprints[column])
+          changes[column] = value;
       }
       if (Object.keys(changes).length > 0) {
         await db.update(table).set(changes).where(eq(table.id, id));
         this.tally.updated++;
       }
-      if (JSON.stringify(fingerprints) !== JSON.stringify(baseline)) baselines.push({ id, fingerprints });
+      if (JSON.stringify(fingerprints) !== JSON.stringify(baseline))
+        baselines.push({ id, fingerprints });
     }
 
-    await this.writeRows(table, rows.filter(({ id }) => !known.has(id)));
+    await this.writeRows(
+      table,
+      rows.filter(({ id }) => !known.has(id)),
+    );
     await insertMany(db, importBaselines, baselines, {
-      onConflict: () => `on conflict (id) do update set fingerprints = excluded.fingerprints, "updatedAt" = excluded."updatedAt"`,
+      onConflict: () =>
+        `on conflict (id) do update set fingerprints = excluded.fingerprints, "updatedAt" = excluded."updatedAt"`,
     });
   }
 }

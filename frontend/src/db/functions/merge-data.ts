@@ -1,12 +1,22 @@
-import { gt, or, sql } from 'drizzle-orm';
+import { and, gt, isNull, or, sql } from 'drizzle-orm';
 import { PRIVACY_LEVELS } from '@/domain/privacy';
 import { insertMany, quoted, tableNamed, type Cells } from '../bulk';
 import type { Db } from '../connection';
-import { alters, friends, frontSessions } from '../schema';
+import { isAmong } from '../id-list';
+import { alters, binnedRows, friends, frontSessions } from '../schema';
 import type { TableInfo } from '../tables';
-import { BACKUP_TABLES, countBackupRows, queryOf, type Piece } from './backup-pieces';
+import {
+  BACKUP_TABLES,
+  countBackupRows,
+  queryOf,
+  type Piece,
+} from './backup-pieces';
 import { readCurrentFront } from './current-front';
-import { bringBackAlters, readDeletedKeys, withoutDeleted } from './deleted-rows';
+import {
+  bringBackAlters,
+  readDeletedKeys,
+  withoutDeleted,
+} from './deleted-rows';
 import { settleFront } from './settle-front';
 import { breakLoops } from './tree';
 
@@ -22,28 +32,41 @@ export type MergeTally = { added: number; updated: number };
 /** A column's values from the loosest to the strictest, if it decides who sees whom. */
 function privacyOrder({ table }: TableInfo, column: string) {
   if (column === 'privacyLevel') return PRIVACY_LEVELS.join();
-  return table === friends && column === 'visibility' ? 'full,basic,none' : undefined;
+  return table === friends && column === 'visibility'
+    ? 'full,basic,none'
+    : undefined;
 }
 
 /** When a row from the backup takes the place of the one here. */
 function winsIf({ table }: TableInfo) {
   const isNewer = 'excluded."updatedAt" > "updatedAt"';
   // A merge neither deletes an alter nor, unasked, brings one back.
-  if (table === alters) return `${isNewer} and "deletedAt" is null and excluded."deletedAt" is null`;
+  if (table === alters)
+    return `${isNewer} and "deletedAt" is null and excluded."deletedAt" is null`;
   if (table !== frontSessions) return isNewer;
   // Imported sessions all have the same edit time, and then the one that has ended knows more.
   return `excluded."endAt" is not null and (${isNewer} or ("endAt" is null and excluded."updatedAt" = "updatedAt"))`;
 }
 
-function mergeRows(db: Db, info: TableInfo, rows: Cells[], condition = winsIf(info)) {
+function mergeRows(
+  db: Db,
+  info: TableInfo,
+  rows: Cells[],
+  condition = winsIf(info),
+) {
   const assignments = info.columns
     .filter((column) => !info.keyColumns.includes(column))
     .map((column) => {
-      const [here, there, order] = [`"${column}"`, `excluded."${column}"`, privacyOrder(info, column)];
+      const [here, there, order] = [
+        `"${column}"`,
+        `excluded."${column}"`,
+        privacyOrder(info, column),
+      ];
       return `${here} = ${order ? `iif(instr('${order}', ${here}) > instr('${order}', ${there}), ${here}, ${there})` : there}`;
     });
   return insertMany(db, info.table, rows, {
-    onConflict: () => `on conflict (${quoted(info.keyColumns)}) do update set ${assignments.join(', ')} where ${condition}`,
+    onConflict: () =>
+      `on conflict (${quoted(info.keyColumns)}) do update set ${assignments.join(', ')} where ${condition}`,
   });
 }
 
@@ -51,8 +74,13 @@ function mergeRows(db: Db, info: TableInfo, rows: Cells[], condition = winsIf(in
 async function mergeOpenSessions(db: Db, open: Cells[], createdAt: number) {
   if (open.length === 0) return 0;
   const here = await readCurrentFront(db);
-  const isLater = or(gt(frontSessions.startAt, createdAt), gt(frontSessions.endAt, createdAt));
-  const hasMovedOn = here.some(({ id }) => !open.some((row) => row.id === id)) || (await db.$count(frontSessions, isLater)) > 0;
+  const isLater = or(
+    gt(frontSessions.startAt, createdAt),
+    gt(frontSessions.endAt, createdAt),
+  );
+  const hasMovedOn =
+    here.some(({ id }) => !open.some((row) => row.id === id)) ||
+    (await db.$count(frontSessions, isLater)) > 0;
   const hasPrimary = here.some(({ isPrimary }) => isPrimary);
   const rows = open.map((row) =>
     hasMovedOn
@@ -62,26 +90,54 @@ async function mergeOpenSessions(db: Db, open: Cells[], createdAt: number) {
   return mergeRows(db, tableNamed('front_sessions'), rows, 'false');
 }
 
+/** Alters whom the backup has in its bin, and who live on here. Their bin stays out. */
+async function listSpared(db: Db, rows: Cells[]) {
+  const ids = rows.flatMap(({ id, deletedAt }) =>
+    deletedAt === null ? [] : String(id),
+  );
+  const living = await db
+    .select({ id: alters.id })
+    .from(alters)
+    .where(and(isNull(alters.deletedAt), isAmong(alters.id, ids)));
+  return living.map(({ id }) => id);
+}
+
 async function countAll(db: Db) {
-  return Object.values(await countBackupRows(queryOf(db))).reduce((sum, count) => sum + count, 0);
+  return Object.values(await countBackupRows(queryOf(db))).reduce(
+    (sum, count) => sum + count,
+    0,
+  );
 }
 
 /** Adds checked pieces to the data. The newer edit of a record wins, and nothing is deleted or made less private. */
-export async function mergeData(db: Db, { pieces, createdAt, bringBackDeleted }: MergeInput): Promise<MergeTally> {
+export async function mergeData(
+  db: Db,
+  { pieces, createdAt, bringBackDeleted }: MergeInput,
+): Promise<MergeTally> {
   await db.run(sql`PRAGMA defer_foreign_keys = ON`);
   const deleted = bringBackDeleted ? new Map() : await readDeletedKeys(db);
   const before = await countAll(db);
   const open: Cells[] = [];
+  const spared = new Set<unknown>();
   let written = 0;
 
   for await (const piece of pieces) {
     const info = tableNamed(piece.table);
     let rows = withoutDeleted(deleted, info, piece.rows);
     if (info.table === alters && bringBackDeleted) {
-      const ids = rows.filter(({ deletedAt }) => deletedAt === null).map(({ id }) => String(id));
+      const ids = rows
+        .filter(({ deletedAt }) => deletedAt === null)
+        .map(({ id }) => String(id));
       // Older than any edit, so that the backup's row fills the blank one.
-      written += await bringBackAlters(db, { ids, refill: () => ({ updatedAt: -1 }) });
+      written += await bringBackAlters(db, {
+        ids,
+        refill: () => ({ updatedAt: -1 }),
+      });
     }
+    if (info.table === alters)
+      for (const id of await listSpared(db, rows)) spared.add(id);
+    if (info.table === binnedRows)
+      rows = rows.filter(({ alterId }) => !spared.has(alterId));
     if (info.table === frontSessions) {
       open.push(...rows.filter(({ endAt }) => endAt === null));
       rows = rows.filter(({ endAt }) => endAt !== null);

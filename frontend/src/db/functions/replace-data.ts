@@ -5,15 +5,26 @@ import { insertMany, scalar, tableNamed } from '../bulk';
 import type { Db } from '../connection';
 import { SCHEMA_VERSION } from '../migrate';
 import { replacedPieces, tombstones } from '../schema';
-import { BACKUP_TABLES, countBackupRows, queryOf, readPieces, type Piece, type RowCounts } from './backup-pieces';
+import {
+  BACKUP_TABLES,
+  countBackupRows,
+  queryOf,
+  readPieces,
+  type Piece,
+  type RowCounts,
+} from './backup-pieces';
 import { settleFront } from './settle-front';
 
 const { position } = replacedPieces;
 
-export const hasRecords = ({ settings, ...records }: RowCounts): boolean => Object.values(records).some((count) => count > 0);
+export const hasRecords = ({ settings, ...records }: RowCounts): boolean =>
+  Object.values(records).some((count) => count > 0);
 
 async function lastPosition(db: Db) {
-  const row = await db.select({ last: max(position) }).from(replacedPieces).get();
+  const row = await db
+    .select({ last: max(position) })
+    .from(replacedPieces)
+    .get();
   return row?.last ?? 0;
 }
 
@@ -21,8 +32,11 @@ async function lastPosition(db: Db) {
 async function keepCopy(db: Db, identity: unknown) {
   const counts = await countBackupRows(queryOf(db));
   if (!hasRecords(counts)) return false;
-  const keep = (piece: string) => db.insert(replacedPieces).values({ schemaVersion: SCHEMA_VERSION, piece });
-  await keep(JSON.stringify({ createdAt: now(), counts, identity } satisfies Manifest));
+  const keep = (piece: string) =>
+    db.insert(replacedPieces).values({ schemaVersion: SCHEMA_VERSION, piece });
+  await keep(
+    JSON.stringify({ createdAt: now(), counts, identity } satisfies Manifest),
+  );
   for await (const { json } of readPieces(queryOf(db))) await keep(json);
   return true;
 }
@@ -41,28 +55,47 @@ type ReplaceInput = {
 };
 
 /** Puts checked pieces in place of all the data, and keeps a copy of that for undoing it. */
-export async function replaceData(db: Db, { pieces, identityToKeep }: ReplaceInput): Promise<void> {
+export async function replaceData(
+  db: Db,
+  { pieces, identityToKeep }: ReplaceInput,
+): Promise<void> {
   await db.run(sql`PRAGMA defer_foreign_keys = ON`);
   const endOfEarlierCopy = await lastPosition(db);
   const hasCopy = await keepCopy(db, identityToKeep);
   await clearData(db);
-  for await (const { table, rows } of pieces) await insertMany(db, tableNamed(table).table, rows);
+  for await (const { table, rows } of pieces)
+    await insertMany(db, tableNamed(table).table, rows);
   // Last, since an undo reads its pieces from the earlier copy.
-  if (hasCopy) await db.delete(replacedPieces).where(lte(position, endOfEarlierCopy));
+  if (hasCopy)
+    await db.delete(replacedPieces).where(lte(position, endOfEarlierCopy));
   await settleFront(db);
 }
 
 /** The data from before the last replace. Its pieces can be read only during the same use of `db`. */
-export async function readReplacedData(db: Db): Promise<BackupSource | undefined> {
-  const first = await db.select().from(replacedPieces).orderBy(position).limit(1).get();
+export async function readReplacedData(
+  db: Db,
+): Promise<BackupSource | undefined> {
+  const first = await db
+    .select()
+    .from(replacedPieces)
+    .orderBy(position)
+    .limit(1)
+    .get();
   if (!first) return undefined;
-  const positions = await db.select({ position }).from(replacedPieces).where(gt(position, first.position)).orderBy(position);
+  const positions = await db
+    .select({ position })
+    .from(replacedPieces)
+    .where(gt(position, first.position))
+    .orderBy(position);
   return {
     schemaVersion: first.schemaVersion,
     manifest: JSON.parse(first.piece),
     async *pieces() {
       for (const next of positions) {
-        for (const { piece } of await db.select().from(replacedPieces).where(eq(position, next.position))) {
+        for (const { piece } of await db
+          .select()
+          .from(replacedPieces)
+          .where(eq(position, next.position))) {
           yield JSON.parse(piece);
         }
       }

@@ -54,7 +54,8 @@ function inlineNodes(tokens: Token[], marks: Marks = []): RichNode[] {
   return (tokens as MarkedToken[]).flatMap((token) => {
     const children = 'tokens' in token ? token.tokens : undefined;
     const mark = MARK_OF[token.type];
-    if (mark) return inlineNodes(children ?? [], withMark(marks, { type: mark }));
+    if (mark)
+      return inlineNodes(children ?? [], withMark(marks, { type: mark }));
     switch (token.type) {
       case 'br':
         return [{ type: 'hardBreak' }];
@@ -64,28 +65,48 @@ function inlineNodes(tokens: Token[], marks: Marks = []): RichNode[] {
       case 'image':
       case 'link': {
         if (!SAFE_LINK.test(token.href)) return textNodes(token.raw, marks);
-        const linked = withMark(marks, { type: 'link', attrs: { href: token.href } });
+        const linked = withMark(marks, {
+          type: 'link',
+          attrs: { href: token.href },
+        });
         return children?.length
           ? inlineNodes(children, linked)
           : textNodes(token.text || token.href, linked);
       }
       case 'text':
       case 'escape':
-        return children ? inlineNodes(children, marks) : textNodes(token.text, marks);
+        return children
+          ? inlineNodes(children, marks)
+          : textNodes(token.text, marks);
       default:
         return textNodes(token.raw, marks);
     }
   });
 }
 
-const paragraph = (content: RichNode[]): RichNode => ({ type: 'paragraph', content });
+const paragraph = (content: RichNode[]): RichNode => ({
+  type: 'paragraph',
+  content,
+});
 
-function listItem({ task, checked, tokens }: { task: boolean; checked?: boolean; tokens: Token[] }): RichNode {
+function listItem({
+  task,
+  checked,
+  tokens,
+}: {
+  task: boolean;
+  checked?: boolean;
+  tokens: Token[];
+}): RichNode {
   const content = blockNodes(tokens);
   // The editor's list items must open with a paragraph.
   if (content[0]?.type !== 'paragraph') content.unshift(paragraph([]));
   const hasBox = /^\[[ x]\]/i.test(content[0]?.content?.[0]?.text ?? '');
-  if (task && !hasBox) content[0]?.content?.unshift({ type: 'text', text: checked ? '[x] ' : '[ ] ' });
+  if (task && !hasBox)
+    content[0]?.content?.unshift({
+      type: 'text',
+      text: checked ? '[x] ' : '[ ] ',
+    });
   return { type: 'listItem', content };
 }
 
@@ -98,7 +119,13 @@ function blockNodes(tokens: Token[]): RichNode[] {
       case 'hr':
         return [{ type: 'horizontalRule' }];
       case 'heading':
-        return [{ type: 'heading', attrs: { level: Math.min(token.depth, 3) }, content: inlineNodes(token.tokens) }];
+        return [
+          {
+            type: 'heading',
+            attrs: { level: Math.min(token.depth, 3) },
+            content: inlineNodes(token.tokens),
+          },
+        ];
       case 'blockquote': {
         const content = blockNodes(token.tokens);
         return content.length > 0 ? [{ type: 'blockquote', content }] : [];
@@ -107,15 +134,31 @@ function blockNodes(tokens: Token[]): RichNode[] {
         const content = token.items.map(listItem);
         return [
           token.ordered
-            ? { type: 'orderedList', attrs: { start: Number(token.start) }, content }
+            ? {
+                type: 'orderedList',
+                attrs: { start: Number(token.start) },
+                content,
+              }
             : { type: 'bulletList', content },
         ];
       }
       case 'code':
-        return [paragraph(textNodes([token.lang, token.text].filter(Boolean).join('\n'), [{ type: 'code' }]))];
+        return [
+          paragraph(
+            textNodes([token.lang, token.text].filter(Boolean).join('\n'), [
+              { type: 'code' },
+            ]),
+          ),
+        ];
       case 'paragraph':
       case 'text':
-        return [paragraph(token.tokens ? inlineNodes(token.tokens) : textNodes(token.text, []))];
+        return [
+          paragraph(
+            token.tokens
+              ? inlineNodes(token.tokens)
+              : textNodes(token.text, []),
+          ),
+        ];
       default:
         return [paragraph(textNodes(token.raw.trimEnd(), []))];
     }

@@ -12,9 +12,15 @@ import { useSetting } from '@/stores/settings';
 export function BackupNotice() {
   const lastBackupAt = useSetting('lastBackupAt');
   const dismissedAt = useSetting('backupNoticeDismissedAt');
-  const { data: firstUse } = useRead(readFirstUse, undefined, { enabled: lastBackupAt === null });
+  const { data: firstUse } = useRead(readFirstUse, undefined, {
+    enabled: lastBackupAt === null,
+  });
   const startedAt = lastBackupAt ?? firstUse;
-  if (typeof startedAt !== 'number' || now() < backupDueAt({ startedAt, lastBackupAt, dismissedAt })) return null;
+  if (
+    typeof startedAt !== 'number' ||
+    now() < backupDueAt({ startedAt, lastBackupAt, dismissedAt })
+  )
+    return null;
   return (
     <Banner
       icon="save-outline"
@@ -24,7 +30,11 @@ export function BackupNotice() {
           : `Your last backup is from ${formatDate(lastBackupAt)}. A new one would keep what came after.`
       }
     >
-      <Button variant="plain" label="Not now" onPress={() => changeSettings({ backupNoticeDismissedAt: now() })} />
+      <Button
+        variant="plain"
+        label="Not now"
+        onPress={() => changeSettings({ backupNoticeDismissedAt: now() })}
+      />
       <Button variant="plain" label="Back up" onPress={() => go('Backup')} />
     </Banner>
   );

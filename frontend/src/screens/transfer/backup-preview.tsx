@@ -35,28 +35,47 @@ export function BackupPreview({ backup, review, onBack, onDone }: Props) {
   const t = useTerms();
   const job = useJob();
   const isRelayOn = useSetting('relayOn');
-  const { counts, hasRecordsHere, deletedHere, addsFriends, sharingPieces } = review;
+  const { counts, hasRecordsHere, deletedHere, addsFriends, sharingPieces } =
+    review;
   const { createdAt } = backup.manifest;
   const [isReplace, setReplace] = useState(!hasRecordsHere);
   const [bringBackDeleted, setBringBackDeleted] = useState(false);
 
   async function merge(onProgress: OnProgress) {
-    if (!(await confirmExposure(mergeData, { pieces: sharingPieces, createdAt, bringBackDeleted }))) return;
+    if (
+      !(await confirmExposure(mergeData, {
+        pieces: sharingPieces,
+        createdAt,
+        bringBackDeleted,
+      }))
+    )
+      return;
     // The backup may be older than a friend's removal, so sharing waits for a review.
     if (addsFriends && !(await prepareForNewData())) return;
     const tally = await mergeIn(backup, bringBackDeleted, onProgress);
-    onDone({ summary: summaryOf({ ...tally, stillDeleted: bringBackDeleted ? 0 : deletedHere }), wasReplace: false });
+    onDone({
+      summary: summaryOf({
+        ...tally,
+        stillDeleted: bringBackDeleted ? 0 : deletedHere,
+      }),
+      wasReplace: false,
+    });
   }
 
   async function replace(onProgress: OnProgress) {
     const question = {
       title: 'Replace everything here?',
-      message: 'Whatever is not in the backup leaves the app. A copy is kept, so you can undo this.',
+      message:
+        'Whatever is not in the backup leaves the app. A copy is kept, so you can undo this.',
       action: 'Replace everything',
       destructive: true,
     };
     if (hasRecordsHere && !(await confirm(question))) return;
-    if (await replaceAll(backup, onProgress)) onDone({ summary: 'Everything is now as it was in the backup.', wasReplace: true });
+    if (await replaceAll(backup, onProgress))
+      onDone({
+        summary: 'Everything is now as it was in the backup.',
+        wasReplace: true,
+      });
   }
 
   return (
@@ -64,7 +83,14 @@ export function BackupPreview({ backup, review, onBack, onDone }: Props) {
       job={job}
       title="Preview"
       onBack={onBack}
-      footer={<Button label={isReplace ? 'Replace' : 'Merge'} onPress={() => job.run('Nothing was changed.', isReplace ? replace : merge)} />}
+      footer={
+        <Button
+          label={isReplace ? 'Replace' : 'Merge'}
+          onPress={() =>
+            job.run('Nothing was changed.', isReplace ? replace : merge)
+          }
+        />
+      }
     >
       <Section title={`Backup made: ${formatMoment(createdAt)}`}>
         <CountList counts={backupCounts(counts, t)} />
@@ -86,7 +112,10 @@ export function BackupPreview({ backup, review, onBack, onDone }: Props) {
         </Text>
       </Section>
       {isRelayOn && (isReplace || addsFriends) && (
-        <Banner icon="heart-outline" message="This turns the relay off until you have reviewed who sees whom." />
+        <Banner
+          icon="heart-outline"
+          message="This turns the relay off until you have reviewed who sees whom."
+        />
       )}
       {!isReplace && deletedHere > 0 && (
         <Card flush>

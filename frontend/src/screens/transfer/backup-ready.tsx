@@ -10,12 +10,18 @@ import type { WrittenBackup } from '@/transfer/backup/write-backup';
 import { JobScreen } from './job-screen';
 import { useJob } from './use-job';
 
-const sizeText = (bytes: number) => (bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`);
+const sizeText = (bytes: number) =>
+  bytes < 1e6
+    ? `${Math.ceil(bytes / 1e3)} kB`
+    : `${(bytes / 1e6).toFixed(1)} MB`;
 
 type Props = { backup: WrittenBackup; onClose: () => void };
 
 /** A cancelled share or download looks like a finished one, so only the user can say that it was saved. */
-export function BackupReady({ backup: { file, name, manifest }, onClose }: Props) {
+export function BackupReady({
+  backup: { file, name, manifest },
+  onClose,
+}: Props) {
   const job = useJob();
   const [wasOffered, setOffered] = useState(false);
 
@@ -37,11 +43,19 @@ export function BackupReady({ backup: { file, name, manifest }, onClose }: Props
       title="Backup ready"
       onBack={onClose}
       footer={
-        wasOffered ? <Button label="Yes, it is saved" onPress={confirmSaved} /> : <Button icon="download-outline" label="Save file" onPress={offer} />
+        wasOffered ? (
+          <Button label="Yes, it is saved" onPress={confirmSaved} />
+        ) : (
+          <Button icon="download-outline" label="Save file" onPress={offer} />
+        )
       }
     >
       <Card flush>
-        <Row icon="document-outline" title={name} subtitle={`${sizeText(file.size)}. Read back and found whole.`} />
+        <Row
+          icon="document-outline"
+          title={name}
+          subtitle={`${sizeText(file.size)}. Read back and found whole.`}
+        />
       </Card>
       {wasOffered ? (
         <Banner

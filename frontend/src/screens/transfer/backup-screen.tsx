@@ -30,7 +30,8 @@ export function BackupScreen() {
   const firstField = useRef<ComponentRef<typeof TextInput>>(null);
   const secondField = useRef<ComponentRef<typeof TextInput>>(null);
   const problem = passcodeProblem(passphrase, true);
-  const mismatch = repeated === passphrase ? undefined : 'The two are not the same.';
+  const mismatch =
+    repeated === passphrase ? undefined : 'The two are not the same.';
 
   async function start() {
     setTried(isSealed);
@@ -38,25 +39,43 @@ export function BackupScreen() {
     if (isSealed && problem) return firstField.current?.focus();
     if (isSealed && mismatch) return secondField.current?.focus();
     await job.run('No backup was made.', async (onProgress) => {
-      setBackup(await makeBackup(isSealed ? passphrase : undefined, onProgress));
+      setBackup(
+        await makeBackup(isSealed ? passphrase : undefined, onProgress),
+      );
       setPassphrase('');
       setRepeated('');
       setTried(false);
     });
   }
 
-  if (backup) return <BackupReady backup={backup} onClose={() => setBackup(null)} />;
+  if (backup)
+    return <BackupReady backup={backup} onClose={() => setBackup(null)} />;
   return (
-    <JobScreen job={job} title="Backup" footer={<Button label="Make a backup" onPress={start} />}>
+    <JobScreen
+      job={job}
+      title="Backup"
+      footer={<Button label="Make a backup" onPress={start} />}
+    >
       <Text tone="muted" className="px-1">
-        This device holds the only copy of your records. A backup is one file with all of them, images too.
+        This device holds the only copy of your records. A backup is one file
+        with all of them, images too.
       </Text>
       <Card flush>
-        <Row icon="time-outline" title="Last backup" subtitle={lastBackupAt === null ? 'None yet' : formatMoment(lastBackupAt)} />
+        <Row
+          icon="time-outline"
+          title="Last backup"
+          subtitle={
+            lastBackupAt === null ? 'None yet' : formatMoment(lastBackupAt)
+          }
+        />
         <ToggleRow
           icon="key-outline"
           title="Protect with a passphrase"
-          subtitle={isSealed ? 'If it is lost, nobody can open the file.' : 'Without one, anyone who has the file can read it.'}
+          subtitle={
+            isSealed
+              ? 'If it is lost, nobody can open the file.'
+              : 'Without one, anyone who has the file can read it.'
+          }
           value={isSealed}
           onChange={setSealed}
         />
@@ -64,13 +83,20 @@ export function BackupScreen() {
       {isSealed && (
         <View className="gap-4">
           <SecretField
-            ref={firstField} label="Passphrase"
+            ref={firstField}
+            label="Passphrase"
             hint={`At least ${MIN_PASSPHRASE_LENGTH} characters.`}
             value={passphrase}
             onChange={setPassphrase}
             error={hasTried ? problem : undefined}
           />
-          <SecretField ref={secondField} label="Passphrase again" value={repeated} onChange={setRepeated} error={hasTried ? mismatch : undefined} />
+          <SecretField
+            ref={secondField}
+            label="Passphrase again"
+            value={repeated}
+            onChange={setRepeated}
+            error={hasTried ? mismatch : undefined}
+          />
         </View>
       )}
       {hasFriendCode && (
@@ -84,7 +110,11 @@ export function BackupScreen() {
         />
       )}
       <Card flush>
-        <LinkRow icon="download-outline" title="Restore a backup" onPress={() => go('Import')} />
+        <LinkRow
+          icon="download-outline"
+          title="Restore a backup"
+          onPress={() => go('Import')}
+        />
       </Card>
       <LastReplace job={job} />
     </JobScreen>

@@ -5,17 +5,33 @@ import { SecretField } from '@/screens/security/secret-field';
 import { JobScreen } from './job-screen';
 import type { Job } from './use-job';
 
-type Props = { job: Job; onBack: () => void; onOpen: (passphrase: string) => Promise<void> };
+type Props = {
+  job: Job;
+  onBack: () => void;
+  onOpen: (passphrase: string) => Promise<void>;
+};
 
 export function BackupUnlock({ job, onBack, onOpen }: Props) {
   const [passphrase, setPassphrase] = useState('');
   const open = () => passphrase && onOpen(passphrase);
   return (
-    <JobScreen job={job} title="Open backup" onBack={onBack} footer={<Button label="Open" disabled={!passphrase} onPress={open} />}>
+    <JobScreen
+      job={job}
+      title="Open backup"
+      onBack={onBack}
+      footer={<Button label="Open" disabled={!passphrase} onPress={open} />}
+    >
       <Text tone="muted" className="px-1">
-        This backup is protected. Enter the passphrase that was chosen when it was made.
+        This backup is protected. Enter the passphrase that was chosen when it
+        was made.
       </Text>
-      <SecretField autoFocus label="Passphrase" value={passphrase} onChange={setPassphrase} onSubmitEditing={open} />
+      <SecretField
+        autoFocus
+        label="Passphrase"
+        value={passphrase}
+        onChange={setPassphrase}
+        onSubmitEditing={open}
+      />
     </JobScreen>
   );
 }

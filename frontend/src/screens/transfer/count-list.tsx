@@ -7,7 +7,11 @@ export function CountList({ counts }: { counts: Count[] }) {
   return (
     <Card role="list">
       {counts.map(({ label, count }) => (
-        <View key={label} role="listitem" className="flex-row justify-between gap-3">
+        <View
+          key={label}
+          role="listitem"
+          className="flex-row justify-between gap-3"
+        >
           <Text className="shrink">{label}</Text>
           <Text bold>{count.toLocaleString()}</Text>
         </View>

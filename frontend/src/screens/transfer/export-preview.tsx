@@ -37,7 +37,8 @@ export function ExportPreview({ system, review, onBack, onDone }: Props) {
   const [bringBackDeleted, setBringBackDeleted] = useState(false);
   const [hasEnded, setEnded] = useState(openFronts?.isLocalFront ?? false);
   const [endAt, setEndAt] = useState(openFronts?.suggestedEnd ?? 0);
-  const endError = hasEnded && endAt > now() ? 'Choose a time that has passed.' : undefined;
+  const endError =
+    hasEnded && endAt > now() ? 'Choose a time that has passed.' : undefined;
   const hasLevels =
     system.alters.some(({ privacyLevel }) => privacyLevel !== 'private') ||
     system.groups.some(({ privacyLevel }) => privacyLevel !== 'friends');
@@ -45,11 +46,21 @@ export function ExportPreview({ system, review, onBack, onDone }: Props) {
 
   const start = () =>
     job.run('Nothing was imported.', async (onProgress) => {
-      const choices = { keepPrivacy, bringBackDeleted, openFrontsEndAt: hasEnded ? endAt : undefined };
+      const choices = {
+        keepPrivacy,
+        bringBackDeleted,
+        openFrontsEndAt: hasEnded ? endAt : undefined,
+      };
       const mayExpose = keepPrivacy || knownAlters > 0;
-      if (mayExpose && !(await confirmExposure(importPeople, { ...choices, system }))) return;
+      if (
+        mayExpose &&
+        !(await confirmExposure(importPeople, { ...choices, system }))
+      )
+        return;
       onProgress({ label: 'Importing', done: 0 });
-      onDone(await runImport(system, { ...choices, knownImageIds }, onProgress));
+      onDone(
+        await runImport(system, { ...choices, knownImageIds }, onProgress),
+      );
     });
 
   return (
@@ -57,7 +68,9 @@ export function ExportPreview({ system, review, onBack, onDone }: Props) {
       job={job}
       title="Preview"
       onBack={onBack}
-      footer={<Button label="Import" disabled={Boolean(endError)} onPress={start} />}
+      footer={
+        <Button label="Import" disabled={Boolean(endError)} onPress={start} />
+      }
     >
       <Section title={`From ${APP_NAMES[system.format]}`}>
         <CountList counts={countsOf(system, t)} />
@@ -73,7 +86,8 @@ export function ExportPreview({ system, review, onBack, onDone }: Props) {
           <Card>
             <Text variant="label">
               {`The file has ${listNames(openFronts.names)} ${t.fronting} since ${formatMoment(openFronts.since)}.`}
-              {openFronts.isLocalFront && ` The ${t.front} that you logged here goes on.`}
+              {openFronts.isLocalFront &&
+                ` The ${t.front} that you logged here goes on.`}
             </Text>
             {!openFronts.isLocalFront && (
               <Segmented
@@ -86,7 +100,15 @@ export function ExportPreview({ system, review, onBack, onDone }: Props) {
                 onChange={setEnded}
               />
             )}
-            {hasEnded && <DateField label="Ended" mode="datetime" value={endAt} onChange={setEndAt} error={endError} />}
+            {hasEnded && (
+              <DateField
+                label="Ended"
+                mode="datetime"
+                value={endAt}
+                onChange={setEndAt}
+                error={endError}
+              />
+            )}
           </Card>
         </Section>
       )}
@@ -111,7 +133,9 @@ export function ExportPreview({ system, review, onBack, onDone }: Props) {
         </Card>
       )}
       {lostRows > 0 && (
-        <Banner message={`${countOf(lostRows, 'row')} cannot come in whole. The report will list each with its reason.`} />
+        <Banner
+          message={`${countOf(lostRows, 'row')} cannot come in whole. The report will list each with its reason.`}
+        />
       )}
       {system.notes.map((note) => (
         <Text key={note} variant="label" tone="muted" className="px-1">

@@ -21,9 +21,19 @@ function SkippedRows({ title, rows }: { title: string; rows: SkippedRow[] }) {
     <Section title={`${title} (${rows.length.toLocaleString()})`}>
       <Card flush>
         {rows.slice(0, limit).map(({ row, reason }, index) => (
-          <Row key={index} title={<Text variant="label">{reason}</Text>} subtitle={row} />
+          <Row
+            key={index}
+            title={<Text variant="label">{reason}</Text>}
+            subtitle={row}
+          />
         ))}
-        {rows.length > limit && <Button variant="plain" label="Show more" onPress={() => setLimit(limit + ROWS_AT_A_TIME)} />}
+        {rows.length > limit && (
+          <Button
+            variant="plain"
+            label="Show more"
+            onPress={() => setLimit(limit + ROWS_AT_A_TIME)}
+          />
+        )}
       </Card>
     </Section>
   );
@@ -31,21 +41,38 @@ function SkippedRows({ title, rows }: { title: string; rows: SkippedRow[] }) {
 
 export function ImportReportView({ report }: { report: ImportReport }) {
   const save = () =>
-    withoutAutoLock(() => saveTextFile({ name: 'import-report.txt', mime: 'text/plain', text: reportText(report) }));
+    withoutAutoLock(() =>
+      saveTextFile({
+        name: 'import-report.txt',
+        mime: 'text/plain',
+        text: reportText(report),
+      }),
+    );
   return (
-    <Screen title="Import finished" footer={<Button label="Done" onPress={() => go('Home')} />}>
+    <Screen
+      title="Import finished"
+      footer={<Button label="Done" onPress={() => go('Home')} />}
+    >
       <Banner icon="checkmark-circle-outline" message={report.summary} />
       <Section title={`From ${report.appName}`}>
         <CountList counts={report.counts} />
       </Section>
-      {[...(report.skipped.length > 0 ? [] : ['No rows were skipped.']), ...report.notes].map((note) => (
+      {[
+        ...(report.skipped.length > 0 ? [] : ['No rows were skipped.']),
+        ...report.notes,
+      ].map((note) => (
         <Text key={note} variant="label" tone="muted" className="px-1">
           {note}
         </Text>
       ))}
       <SkippedRows title="Skipped rows" rows={report.skipped} />
       <SkippedRows title="Also left out" rows={report.leftOut} />
-      <Button variant="tonal" icon="download-outline" label="Save report" onPress={save} />
+      <Button
+        variant="tonal"
+        icon="download-outline"
+        label="Save report"
+        onPress={save}
+      />
     </Screen>
   );
 }

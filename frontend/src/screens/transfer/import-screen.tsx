@@ -29,21 +29,50 @@ export function ImportScreen() {
 
   switch (step.name) {
     case 'export':
-      return <ExportPreview {...step} onBack={startOver} onDone={(report) => leaveFor({ name: 'report', report })} />;
+      return (
+        <ExportPreview
+          {...step}
+          onBack={startOver}
+          onDone={(report) => leaveFor({ name: 'report', report })}
+        />
+      );
     case 'report':
       return <ImportReportView report={step.report} />;
     case 'sealed':
-      return <BackupUnlock job={job} onBack={startOver} onOpen={(passphrase) => unseal(step.opened, passphrase)} />;
+      return (
+        <BackupUnlock
+          job={job}
+          onBack={startOver}
+          onOpen={(passphrase) => unseal(step.opened, passphrase)}
+        />
+      );
     case 'backup':
-      return <BackupPreview {...step} onBack={startOver} onDone={(outcome) => leaveFor({ name: 'restored', outcome })} />;
+      return (
+        <BackupPreview
+          {...step}
+          onBack={startOver}
+          onDone={(outcome) => leaveFor({ name: 'restored', outcome })}
+        />
+      );
     case 'restored':
       return <RestoreResult {...step.outcome} />;
     case 'pick':
       return (
-        <JobScreen job={job} title="Import" footer={<Button icon="folder-open-outline" label="Choose a file" onPress={pick} />}>
+        <JobScreen
+          job={job}
+          title="Import"
+          footer={
+            <Button
+              icon="folder-open-outline"
+              label="Choose a file"
+              onPress={pick}
+            />
+          }
+        >
           <Text tone="muted" className="px-1">
-            Bring in your {t.alters} and your whole {t.front} history. The file is read on this device, and you see what is in it
-            before anything changes.
+            Bring in your {t.alters} and your whole {t.front} history. The file
+            is read on this device, and you see what is in it before anything
+            changes.
           </Text>
           <Section title="What can be read">
             <Card flush>

@@ -8,7 +8,10 @@ import type { Job } from './use-job';
 const stay = () => undefined;
 
 /** A screen that gives way to its job's progress, and shows the job's failure at its top. */
-export function JobScreen({ job, ...screen }: ComponentProps<typeof Screen> & { job: Job }) {
+export function JobScreen({
+  job,
+  ...screen
+}: ComponentProps<typeof Screen> & { job: Job }) {
   usePreventRemove(job.progress !== null, stay);
   if (job.progress) {
     return (

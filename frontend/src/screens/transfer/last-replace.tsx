@@ -1,7 +1,10 @@
 import { Button } from '@/components/button';
 import { Card, Section } from '@/components/card';
 import { Text } from '@/components/text';
-import { forgetReplacedData, readLastReplaceTime } from '@/db/functions/replace-data';
+import {
+  forgetReplacedData,
+  readLastReplaceTime,
+} from '@/db/functions/replace-data';
 import { formatMoment } from '@/domain/time';
 import { undoReplace } from '@/hooks/backup-actions';
 import { useRead } from '@/hooks/use-read';
@@ -10,14 +13,21 @@ import { confirm, showToast } from '@/stores/overlays';
 import type { Job } from './use-job';
 
 /** The way back from the last replace, for as long as its copy is kept. */
-export function LastReplace({ job, onUndone }: { job: Job; onUndone?: () => void }) {
+export function LastReplace({
+  job,
+  onUndone,
+}: {
+  job: Job;
+  onUndone?: () => void;
+}) {
   const { data: replacedAt } = useRead(readLastReplaceTime);
   if (typeof replacedAt !== 'number') return null;
 
   async function undo() {
     const isSure = await confirm({
       title: 'Go back to the earlier records?',
-      message: 'What is here now becomes the kept copy, so you can come back to it.',
+      message:
+        'What is here now becomes the kept copy, so you can come back to it.',
       action: 'Go back',
     });
     if (!isSure) return;
@@ -35,14 +45,22 @@ export function LastReplace({ job, onUndone }: { job: Job; onUndone?: () => void
       action: 'Delete',
       destructive: true,
     });
-    if (isSure) await write(forgetReplacedData, undefined, { done: 'Kept copy deleted' });
+    if (isSure)
+      await write(forgetReplacedData, undefined, { done: 'Kept copy deleted' });
   }
 
   return (
     <Section title={`Last replace: ${formatMoment(replacedAt)}`}>
       <Card>
-        <Text variant="label">A copy of the records from before it is kept on this device.</Text>
-        <Button variant="tonal" icon="arrow-undo-outline" label="Undo replace" onPress={undo} />
+        <Text variant="label">
+          A copy of the records from before it is kept on this device.
+        </Text>
+        <Button
+          variant="tonal"
+          icon="arrow-undo-outline"
+          label="Undo replace"
+          onPress={undo}
+        />
         <Button variant="plain" label="Delete the kept copy" onPress={forget} />
       </Card>
     </Section>

@@ -11,7 +11,11 @@ const goHome = () => go('Home');
 export function RestoreResult({ summary, wasReplace }: RestoreOutcome) {
   const job = useJob();
   return (
-    <JobScreen job={job} title={wasReplace ? 'Backup restored' : 'Backup merged'} footer={<Button label="Done" onPress={goHome} />}>
+    <JobScreen
+      job={job}
+      title={wasReplace ? 'Backup restored' : 'Backup merged'}
+      footer={<Button label="Done" onPress={goHome} />}
+    >
       <Banner icon="checkmark-circle-outline" message={summary} />
       {wasReplace && <LastReplace job={job} onUndone={goHome} />}
     </JobScreen>

@@ -5,7 +5,11 @@ import { readOnce } from '@/hooks/use-read';
 import type { PickedFile } from '@/platform/file-types';
 import { pickFile } from '@/platform/files';
 import type { BackupSource } from '@/transfer/backup/format';
-import { openBackup, readBackup, type BackupFile } from '@/transfer/backup/open-backup';
+import {
+  openBackup,
+  readBackup,
+  type BackupFile,
+} from '@/transfer/backup/open-backup';
 import type { BackupReview } from '@/transfer/backup/restore';
 import { cipherFor } from '@/transfer/backup/sealing';
 import type { ImportReport } from '@/transfer/import-report';
@@ -36,21 +40,38 @@ type Steps = {
 const QUICK_FILE_BYTES = 2_000_000;
 const UNREADABLE = 'The file could not be read.';
 
-async function backupStep(backup: BackupSource, onProgress: OnProgress): Promise<Step> {
-  return { name: 'backup', backup, review: await previewBackup(backup, onProgress) };
+async function backupStep(
+  backup: BackupSource,
+  onProgress: OnProgress,
+): Promise<Step> {
+  return {
+    name: 'backup',
+    backup,
+    review: await previewBackup(backup, onProgress),
+  };
 }
 
-async function firstStep(file: PickedFile, onProgress: OnProgress): Promise<Step> {
+async function firstStep(
+  file: PickedFile,
+  onProgress: OnProgress,
+): Promise<Step> {
   const opened = await openBackup(file);
   if (opened?.header.sealed) return { name: 'sealed', opened };
   if (opened) return backupStep(await readBackup(opened), onProgress);
   const system = await readExport(file);
-  return { name: 'export', system, review: await readOnce(reviewImport, { system }) };
+  return {
+    name: 'export',
+    system,
+    review: await readOnce(reviewImport, { system }),
+  };
 }
 
 export function useImportSteps(): Steps {
   const job = useJob();
-  const [{ step, file }, setState] = useState<{ step: Step; file?: PickedFile }>({ step: { name: 'pick' } });
+  const [{ step, file }, setState] = useState<{
+    step: Step;
+    file?: PickedFile;
+  }>({ step: { name: 'pick' } });
   // The picker's copy is outside encryption, so it goes as soon as it can.
   useEffect(() => file?.discard, [file]);
   useEffect(() => {
@@ -66,7 +87,8 @@ export function useImportSteps(): Steps {
       job.run(UNREADABLE, async (onProgress) => {
         const picked = await pickFile();
         if (!picked) return;
-        if (picked.size > QUICK_FILE_BYTES) await announceSlowStep('Reading the file', onProgress);
+        if (picked.size > QUICK_FILE_BYTES)
+          await announceSlowStep('Reading the file', onProgress);
         try {
           setState({ step: await firstStep(picked, onProgress), file: picked });
         } catch (error) {
@@ -79,7 +101,10 @@ export function useImportSteps(): Steps {
         const { sealed } = opened.header;
         await announceSlowStep('Opening the backup', onProgress);
         const cipher = sealed ? await cipherFor(passphrase, sealed) : undefined;
-        setState({ step: await backupStep(await readBackup(opened, cipher), onProgress), file });
+        setState({
+          step: await backupStep(await readBackup(opened, cipher), onProgress),
+          file,
+        });
       }),
     leaveFor(next) {
       job.clearError();

@@ -11,7 +11,10 @@ export type Job = {
   /** Why the last run failed. It stays on the screen, unlike a toast. */
   error: string | null;
   clearError: () => void;
-  run: (failure: string, work: (onProgress: OnProgress) => Promise<unknown>) => Promise<void>;
+  run: (
+    failure: string,
+    work: (onProgress: OnProgress) => Promise<unknown>,
+  ) => Promise<void>;
 };
 
 /** A long piece of work, during which the app does not lock itself. */

@@ -3,7 +3,12 @@ import type { Terms } from '@/domain/terms';
 import type { Count } from '../import-report';
 
 /** Tables whose rows are parts of other records, or bookkeeping. */
-const UNCOUNTED = ['settings', 'asset_images', 'import_baselines', 'binned_rows'];
+const UNCOUNTED = [
+  'settings',
+  'asset_images',
+  'import_baselines',
+  'binned_rows',
+];
 
 /** What a backup holds, in the user's terms. */
 export function backupCounts(counts: RowCounts, t: Terms): Count[] {
@@ -20,9 +25,17 @@ export function backupCounts(counts: RowCounts, t: Terms): Count[] {
     assets: 'Images',
     friends: 'Friends',
   };
-  const others = Object.entries(counts).filter(([table]) => !(table in labels) && !UNCOUNTED.includes(table));
+  const others = Object.entries(counts).filter(
+    ([table]) => !(table in labels) && !UNCOUNTED.includes(table),
+  );
   return [
-    ...Object.entries(labels).map(([table, label]) => ({ label, count: counts[table] ?? 0 })),
-    { label: 'Other records', count: others.reduce((sum, [, count]) => sum + count, 0) },
+    ...Object.entries(labels).map(([table, label]) => ({
+      label,
+      count: counts[table] ?? 0,
+    })),
+    {
+      label: 'Other records',
+      count: others.reduce((sum, [, count]) => sum + count, 0),
+    },
   ].filter(({ count }, index) => count > 0 || index === 0);
 }

@@ -1,7 +1,11 @@
 import { quoted } from '@/db/bulk';
 import type { SqlDriver } from '@/db/driver';
 import type { DatabaseFiles } from '@/db/files';
-import { countBackupRows, readPieces, type Query } from '@/db/functions/backup-pieces';
+import {
+  countBackupRows,
+  readPieces,
+  type Query,
+} from '@/db/functions/backup-pieces';
 import { migrate } from '@/db/migrate';
 import bundled from '@/db/migrations/bundled.json';
 import { newKey } from '@/vault/wrapping';
@@ -19,13 +23,20 @@ async function load(driver: SqlDriver, source: BackupSource) {
        where own.type = 'table' and own.name = ?`,
       [table],
     );
-    if (found.length === 0) throw damaged('It has a table that its version did not have.');
+    if (found.length === 0)
+      throw damaged('It has a table that its version did not have.');
     const columns = found.map(([, column]) => String(column));
-    const cells = columns.map((column) => `value ->> '$."${column}"'`).join(', ');
-    await driver.run(`insert into "${found[0]?.[0]}" (${quoted(columns)}) select ${cells} from json_each(?)`, [JSON.stringify(rows)]);
+    const cells = columns
+      .map((column) => `value ->> '$."${column}"'`)
+      .join(', ');
+    await driver.run(
+      `insert into "${found[0]?.[0]}" (${quoted(columns)}) select ${cells} from json_each(?)`,
+      [JSON.stringify(rows)],
+    );
     loaded += rows.length;
   }
-  if (loaded !== totalRows(source.manifest)) throw damaged('Some of its rows are missing.');
+  if (loaded !== totalRows(source.manifest))
+    throw damaged('Some of its rows are missing.');
   await driver.exec('COMMIT');
 }
 
@@ -36,12 +47,16 @@ async function load(driver: SqlDriver, source: BackupSource) {
  */
 export async function inCurrentVersion<Result>(
   source: BackupSource,
-  { files, migrations = bundled }: { files: DatabaseFiles; migrations?: string[] },
+  {
+    files,
+    migrations = bundled,
+  }: { files: DatabaseFiles; migrations?: string[] },
   work: (current: BackupSource) => Promise<Result>,
 ): Promise<Result> {
   if (source.schemaVersion === migrations.length) return work(source);
 
-  if ((await files.list()).includes(SCRATCH_FILE)) await files.remove(SCRATCH_FILE);
+  if ((await files.list()).includes(SCRATCH_FILE))
+    await files.remove(SCRATCH_FILE);
   const driver = await files.open(SCRATCH_FILE, newKey());
   try {
     await migrate(driver, migrations.slice(0, source.schemaVersion));

@@ -4,12 +4,19 @@ import { identityBackupSchema } from '@/relay/identity-backup';
 import { rowChecker } from './check-rows';
 import { damaged, withProgress, type BackupSource } from './format';
 
-type Listeners = { onDone?: (done: number) => void; onPiece?: (piece: Piece) => void };
+type Listeners = {
+  onDone?: (done: number) => void;
+  onPiece?: (piece: Piece) => void;
+};
 
 /** Reads a backup of the current version to its end, and refuses it unless all of it can be restored. */
-export async function checkBackup(source: BackupSource, { onDone, onPiece }: Listeners = {}): Promise<void> {
+export async function checkBackup(
+  source: BackupSource,
+  { onDone, onPiece }: Listeners = {},
+): Promise<void> {
   const { counts, identity } = source.manifest;
-  if (identity && !identityBackupSchema.safeParse(identity).success) throw damaged('Its friend code is not valid.');
+  if (identity && !identityBackupSchema.safeParse(identity).success)
+    throw damaged('Its friend code is not valid.');
 
   const links = REFERENCES.filter(({ from }) => from.inBackup).map((link) => ({
     ...link,
@@ -22,7 +29,8 @@ export async function checkBackup(source: BackupSource, { onDone, onPiece }: Lis
         count: 0,
         faultOf: rowChecker(info),
         links: links.filter(({ from }) => from === info),
-        keyColumn: links.find(({ parent }) => parent === info.name)?.parentColumn,
+        keyColumn: links.find(({ parent }) => parent === info.name)
+          ?.parentColumn,
         keys: new Set<unknown>(),
       },
     ]),
@@ -30,24 +38,34 @@ export async function checkBackup(source: BackupSource, { onDone, onPiece }: Lis
 
   for await (const piece of withProgress(source, (done) => onDone?.(done))) {
     const table = tables.get(piece.table);
-    if (!table) throw damaged(`It has a table, “${piece.table.slice(0, 40)}”, that this app does not know.`);
+    if (!table)
+      throw damaged(
+        `It has a table, “${piece.table.slice(0, 40)}”, that this app does not know.`,
+      );
     for (const row of piece.rows) {
       table.count++;
       const fault = table.faultOf(row);
-      if (fault) throw damaged(`Row ${table.count} of “${piece.table}” has ${fault}.`);
+      if (fault)
+        throw damaged(`Row ${table.count} of “${piece.table}” has ${fault}.`);
       if (table.keyColumn) table.keys.add(row[table.keyColumn]);
-      for (const { column, wanted } of table.links) if (row[column] !== null) wanted.add(row[column]);
+      for (const { column, wanted } of table.links)
+        if (row[column] !== null) wanted.add(row[column]);
     }
     onPiece?.(piece);
   }
 
   for (const name of new Set([...tables.keys(), ...Object.keys(counts)])) {
     const [found, listed] = [tables.get(name)?.count ?? 0, counts[name] ?? 0];
-    if (found !== listed) throw damaged(`“${name.slice(0, 40)}” should have ${listed} rows, and has ${found}.`);
+    if (found !== listed)
+      throw damaged(
+        `“${name.slice(0, 40)}” should have ${listed} rows, and has ${found}.`,
+      );
   }
   for (const { from, parent, wanted } of links) {
     if (![...wanted].every((key) => tables.get(parent)?.keys.has(key))) {
-      throw damaged(`A row of “${from.name}” needs one of “${parent}” that is not there.`);
+      throw damaged(
+        `A row of “${from.name}” needs one of “${parent}” that is not there.`,
+      );
     }
   }
 }

@@ -2,7 +2,15 @@ import { getTableColumns } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { z, type ZodType } from 'zod';
 import type { Cells } from '@/db/bulk';
-import { alters, assetImages, assets, customFields, frontSessions, settings, uiPresets } from '@/db/schema';
+import {
+  alters,
+  assetImages,
+  assets,
+  customFields,
+  frontSessions,
+  settings,
+  uiPresets,
+} from '@/db/schema';
 import type { JsonColumnConfig } from '@/db/schema/columns';
 import type { TableInfo } from '@/db/tables';
 import { TEXT_SCALE } from '@/domain/appearance';
@@ -30,20 +38,26 @@ function matches(schema: ZodType, json: unknown): boolean {
 
 function typeCheck(column: SQLiteColumn): Check {
   const { enumValues, dataType } = column;
-  const json = (column as unknown as { config: { fieldConfig?: JsonColumnConfig } }).config.fieldConfig;
+  const json = (
+    column as unknown as { config: { fieldConfig?: JsonColumnConfig } }
+  ).config.fieldConfig;
   if (json) {
     const schema = json.schema();
     // Most lists are empty, and many values repeat the one before.
     let lastValid: unknown;
     return (value) => {
-      if (value !== lastValid && !(isText(value) && matches(schema, value))) return false;
+      if (value !== lastValid && !(isText(value) && matches(schema, value)))
+        return false;
       lastValid = value;
       return true;
     };
   }
-  if (enumValues?.length) return (value) => enumValues.includes(value as string);
+  if (enumValues?.length)
+    return (value) => enumValues.includes(value as string);
   if (dataType === 'boolean') return (value) => value === 0 || value === 1;
-  return dataType === 'number' ? (value) => typeof value === 'number' && Math.abs(value) <= MAX_NUMBER : isText;
+  return dataType === 'number'
+    ? (value) => typeof value === 'number' && Math.abs(value) <= MAX_NUMBER
+    : isText;
 }
 
 /** What a column's type does not say. An image that is an address would be fetched. */
@@ -52,34 +66,51 @@ const COLUMN_RULES = new Map<SQLiteColumn, Check>([
   [assetImages.dataUri, isImage],
   [alters.color, isColor],
   [uiPresets.accent, isColor],
-  [uiPresets.textScale, (scale) => Number(scale) >= TEXT_SCALE.min && Number(scale) <= TEXT_SCALE.max],
+  [
+    uiPresets.textScale,
+    (scale) =>
+      Number(scale) >= TEXT_SCALE.min && Number(scale) <= TEXT_SCALE.max,
+  ],
   [customFields.type, (type) => FIELD_TYPES.some((known) => known === type)],
 ]);
 
 function isValidSetting({ key, value }: Cells) {
-  const definition = Object.entries(SETTINGS).find(([name]) => name === key)?.[1];
+  const definition = Object.entries(SETTINGS).find(
+    ([name]) => name === key,
+  )?.[1];
   // A key that the app no longer has is never read, but must still be JSON.
-  return definition ? definition.scope === 'data' && matches(definition.schema(), value) : matches(z.unknown(), value);
+  return definition
+    ? definition.scope === 'data' && matches(definition.schema(), value)
+    : matches(z.unknown(), value);
 }
 
 const isValidSession = ({ startAt, endAt, alterId, stateId }: Cells) =>
-  (endAt === null || Number(endAt) >= Number(startAt)) && (alterId === null) !== (stateId === null);
+  (endAt === null || Number(endAt) >= Number(startAt)) &&
+  (alterId === null) !== (stateId === null);
 
 /** Makes the check of one table's rows from its schema. The check gives what is wrong with a row, if anything. */
-export function rowChecker({ table }: TableInfo): (row: Cells) => string | undefined {
+export function rowChecker({
+  table,
+}: TableInfo): (row: Cells) => string | undefined {
   const columns = Object.values(getTableColumns(table)).map((column) => {
     const [hasType, rule] = [typeCheck(column), COLUMN_RULES.get(column)];
     return {
       name: column.name,
-      isValid: (value: unknown) => (value === null ? !column.notNull : value !== undefined && hasType(value) && (rule?.(value) ?? true)),
+      isValid: (value: unknown) =>
+        value === null
+          ? !column.notNull
+          : value !== undefined && hasType(value) && (rule?.(value) ?? true),
     };
   });
   return (row) => {
     const invalid = columns.find(({ name, isValid }) => !isValid(row[name]));
     if (invalid) return `no valid “${invalid.name}”`;
-    if (Object.keys(row).length > columns.length) return 'a column that this app does not know';
-    if (table === settings && !isValidSetting(row)) return 'a value that its setting cannot take';
-    if (table === frontSessions && !isValidSession(row)) return 'an end before its start, or no single {fronter}';
+    if (Object.keys(row).length > columns.length)
+      return 'a column that this app does not know';
+    if (table === settings && !isValidSetting(row))
+      return 'a value that its setting cannot take';
+    if (table === frontSessions && !isValidSession(row))
+      return 'an end before its start, or no single {fronter}';
     return undefined;
   };
 }

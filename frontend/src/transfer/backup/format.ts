@@ -8,11 +8,23 @@ export const FORMAT_NAME = 'daybook-backup';
 export const PIECES_START = ',"pieces":[';
 export const FILE_END = ']}';
 
-export type Sealing = { cipher: 'AES-256-GCM'; kdf: 'scrypt'; N: number; r: number; p: number; salt: string };
-export type Header = { format: typeof FORMAT_NAME; schemaVersion: number; sealed: Sealing | null };
+export type Sealing = {
+  cipher: 'AES-256-GCM';
+  kdf: 'scrypt';
+  N: number;
+  r: number;
+  p: number;
+  salt: string;
+};
+export type Header = {
+  format: typeof FORMAT_NAME;
+  schemaVersion: number;
+  sealed: Sealing | null;
+};
 
 /** What a sealed piece is bound to, so that none can be moved or dropped. */
-export const placeOf = ({ schemaVersion }: Header, index: number): string => `${schemaVersion}:${index}`;
+export const placeOf = ({ schemaVersion }: Header, index: number): string =>
+  `${schemaVersion}:${index}`;
 
 /** A backup's first piece. */
 export type Manifest = {
@@ -29,15 +41,22 @@ export type BackupSource = {
   pieces(): AsyncIterable<Piece>;
 };
 
-export const damaged = (detail: string): Refusal => new Refusal(`This backup is damaged. ${detail}`);
+export const damaged = (detail: string): Refusal =>
+  new Refusal(`This backup is damaged. ${detail}`);
 
 export const cutOff = (): Refusal =>
-  new Refusal('This backup was cut off before its end. Copy or download the whole file again.');
+  new Refusal(
+    'This backup was cut off before its end. Copy or download the whole file again.',
+  );
 
-export const totalRows = ({ counts }: Manifest): number => Object.values(counts).reduce((sum, count) => sum + count, 0);
+export const totalRows = ({ counts }: Manifest): number =>
+  Object.values(counts).reduce((sum, count) => sum + count, 0);
 
 /** The same pieces, telling how far along they are. */
-export async function* withProgress(source: BackupSource, onDone: (done: number) => void): AsyncGenerator<Piece> {
+export async function* withProgress(
+  source: BackupSource,
+  onDone: (done: number) => void,
+): AsyncGenerator<Piece> {
   const total = totalRows(source.manifest);
   let rows = 0;
   onDone(0);

@@ -15,17 +15,22 @@ export async function* readLines(file: ReadableFile): AsyncGenerator<string> {
     return line ? [line] : [];
   }
 
-  for (let offset = 0; offset < file.size; ) {
+  for (let offset = 0; offset < file.size;) {
     let chunk = await file.read(offset, CHUNK_BYTES);
     if (chunk.length === 0) break;
     offset += chunk.length;
-    for (let end = chunk.indexOf(NEWLINE); end >= 0; end = chunk.indexOf(NEWLINE)) {
+    for (
+      let end = chunk.indexOf(NEWLINE);
+      end >= 0;
+      end = chunk.indexOf(NEWLINE)
+    ) {
       parts.push(chunk.subarray(0, end));
       chunk = chunk.subarray(end + 1);
       yield* takeLine();
     }
     parts.push(chunk);
-    if (parts.length > MAX_LINE_CHUNKS) throw damaged(`A part of it is longer than ${MAX_LINE_CHUNKS} MB.`);
+    if (parts.length > MAX_LINE_CHUNKS)
+      throw damaged(`A part of it is longer than ${MAX_LINE_CHUNKS} MB.`);
   }
   yield* takeLine();
 }

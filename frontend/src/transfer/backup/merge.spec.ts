@@ -16,13 +16,23 @@ function later(connection, work) {
   time += HOUR;
   return connection.write(work);
 }
-const mergeThereIn = async (merge = {}) => restore(here, await backUp(there), { merge });
+const mergeThereIn = async (merge = {}) =>
+  restore(here, await backUp(there), { merge });
 const alter = (id) => here.read((db) => readAlter(db, { id }));
-const sessions = () => here.read((db) => db.select().from(frontSessions).orderBy(frontSessions.startAt));
+const sessions = () =>
+  here.read((db) =>
+    db.select().from(frontSessions).orderBy(frontSessions.startAt),
+  );
 const switchTo = (connection, alterId) =>
   later(connection, async (db) => {
-    for (const { id } of await readCurrentFront(db)) await db.update(frontSessions).set({ endAt: time }).where(eq(frontSessions.id, id));
-    await db.insert(frontSessions).values({ alterId, startAt: time, isPrimary: true });
+    for (const { id } of await readCurrentFront(db))
+      await db
+        .update(frontSessions)
+        .set({ endAt: time })
+        .where(eq(frontSessions.id, id));
+    await db
+      .insert(frontSessions)
+      .values({ alterId, startAt: time, isPrimary: true });
   });
 
 beforeEach(async () => {
@@ -31,7 +41,10 @@ beforeEach(async () => {
   [here, there] = [await openTestDatabase(), await openTestDatabase()];
   await later(there, async (db) => {
     for (const id of ['a', 'b', 'c']) await addAlter(db, { id, name: id });
-    await db.insert(groups).values([{ id: 'g', name: 'g' }, { id: 'h', name: 'h' }]);
+    await db.insert(groups).values([
+      { id: 'g', name: 'g' },
+      { id: 'h', name: 'h' },
+    ]);
   });
   await switchTo(there, 'a');
   await restore(here, await backUp(there));
@@ -40,11 +53,16 @@ afterAll(() => setClock());
 
 test('the newer edit wins on either side, but never with a looser privacy level', async () => {
   await later(here, (db) => updateAlter(db, { id: 'a', name: 'older' }));
-  await later(there, (db) => updateAlter(db, { id: 'a', name: 'newer', privacyLevel: 'friends' }));
+  await later(there, (db) =>
+    updateAlter(db, { id: 'a', name: 'newer', privacyLevel: 'friends' }),
+  );
   await later(there, (db) => updateAlter(db, { id: 'b', name: 'older' }));
   await later(here, (db) => updateAlter(db, { id: 'b', name: 'newer' }));
   expect(await mergeThereIn()).toMatchObject({ added: 0, updated: 1 });
-  expect(await alter('a')).toMatchObject({ name: 'newer', privacyLevel: 'private' });
+  expect(await alter('a')).toMatchObject({
+    name: 'newer',
+    privacyLevel: 'private',
+  });
   expect(await alter('b')).toMatchObject({ name: 'newer' });
   expect(await mergeThereIn()).toMatchObject({ added: 0, updated: 0 });
 });
@@ -52,32 +70,45 @@ test('the newer edit wins on either side, but never with a looser privacy level'
 test('what was deleted here comes back only when asked', async () => {
   await later(here, async (db) => {
     await db.delete(groups).where(eq(groups.id, 'g'));
-    for (const id of ['b', 'c']) await deleteAlter(db, { id, keepHistory: false });
+    for (const id of ['b', 'c'])
+      await deleteAlter(db, { id, keepHistory: false });
     await removeAlterForGood(db, { id: 'c' });
   });
   await later(there, async (db) => {
     await db.insert(groupMembers).values({ groupId: 'g', alterId: 'a' });
     await updateAlter(db, { id: 'b', name: 'renamed' });
   });
-  expect(await mergeThereIn()).toMatchObject({ deletedHere: 4, added: 0, updated: 0 });
+  expect(await mergeThereIn()).toMatchObject({
+    deletedHere: 4,
+    added: 0,
+    updated: 0,
+  });
   expect((await alter('b')).deletedAt).not.toBeNull();
 
-  expect(await mergeThereIn({ bringBackDeleted: true })).toMatchObject({ added: 2 });
+  expect(await mergeThereIn({ bringBackDeleted: true })).toMatchObject({
+    added: 2,
+  });
   expect(await alter('b')).toMatchObject({ deletedAt: null });
   expect(await alter('c')).toMatchObject({ name: 'c', deletedAt: null });
   expect(await mergeThereIn()).toMatchObject({ deletedHere: 0 });
 });
 
 test('a deletion in the backup deletes nobody here', async () => {
-  await later(there, (db) => deleteAlter(db, { id: 'b', keepHistory: true }));
-  await mergeThereIn();
+  await later(there, async (db) => {
+    await db.insert(groupMembers).values({ groupId: 'g', alterId: 'b' });
+    await deleteAlter(db, { id: 'b', keepHistory: true });
+  });
+  expect(await mergeThereIn()).toMatchObject({ added: 0, updated: 0 });
   expect(await alter('b')).toMatchObject({ deletedAt: null });
 });
 
 test('the backup’s front carries on when nothing has happened here', async () => {
   await switchTo(there, 'b');
   await mergeThereIn();
-  expect(await sessions()).toMatchObject([{ alterId: 'a', endAt: time }, { alterId: 'b', endAt: null, isPrimary: true }]);
+  expect(await sessions()).toMatchObject([
+    { alterId: 'a', endAt: time },
+    { alterId: 'b', endAt: null, isPrimary: true },
+  ]);
 });
 
 test('the front here wins when both have moved on', async () => {
@@ -85,12 +116,15 @@ test('the front here wins when both have moved on', async () => {
   await switchTo(here, 'c');
   await mergeThereIn();
   expect(await sessions()).toHaveLength(3);
-  expect(await here.read(readCurrentFront)).toMatchObject([{ alterId: 'c', isPrimary: true }]);
+  expect(await here.read(readCurrentFront)).toMatchObject([
+    { alterId: 'c', isPrimary: true },
+  ]);
   expect(await mergeThereIn()).toMatchObject({ added: 0, updated: 0 });
 });
 
 test('two moves that would make a loop of groups leave a tree', async () => {
-  const nest = (id, parentId) => (db) => db.update(groups).set({ parentId }).where(eq(groups.id, id));
+  const nest = (id, parentId) => (db) =>
+    db.update(groups).set({ parentId }).where(eq(groups.id, id));
   await later(here, nest('g', 'h'));
   await later(there, nest('h', 'g'));
   await mergeThereIn();

@@ -7,7 +7,16 @@ import type { ReadableFile } from '@/platform/file-types';
 import { isRow, rowOf } from '../importers/values';
 import { checkExportSize } from '../limits';
 import { parseJsonFile } from '../parse-json-file';
-import { cutOff, damaged, FILE_END, FORMAT_NAME, PIECES_START, placeOf, type BackupSource, type Header } from './format';
+import {
+  cutOff,
+  damaged,
+  FILE_END,
+  FORMAT_NAME,
+  PIECES_START,
+  placeOf,
+  type BackupSource,
+  type Header,
+} from './format';
 import { readLines } from './lines';
 
 const HEAD_BYTES = 1024;
@@ -22,7 +31,10 @@ const headerSchema = () =>
       .object({
         cipher: z.literal('AES-256-GCM'),
         kdf: z.literal('scrypt'),
-        N: z.int().min(2).refine((N) => Number.isInteger(Math.log2(N))),
+        N: z
+          .int()
+          .min(2)
+          .refine((N) => Number.isInteger(Math.log2(N))),
         r: z.int().min(1).max(32),
         p: z.int().min(1).max(16),
         salt: z.string().regex(/^([\da-f]{2}){16,64}$/),
@@ -39,7 +51,10 @@ const manifestSchema = () =>
   });
 
 /** A backup whose header has been read. Its entries are pieces, or texts if it is sealed. */
-export type BackupFile = { header: Header; entries(): AsyncIterable<unknown> | unknown[] };
+export type BackupFile = {
+  header: Header;
+  entries(): AsyncIterable<unknown> | unknown[];
+};
 
 function parse(json: string): unknown {
   try {
@@ -52,7 +67,9 @@ function parse(json: string): unknown {
 function checkHeader(value: unknown): Header {
   const { schemaVersion } = rowOf(value);
   if (typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION) {
-    throw new Refusal('This backup was made by a newer version of the app. Update the app, then import it again.');
+    throw new Refusal(
+      'This backup was made by a newer version of the app. Update the app, then import it again.',
+    );
   }
   const { data } = headerSchema().safeParse(value);
   if (!data) throw damaged('Its first line is not valid.');
@@ -70,47 +87,69 @@ async function* entriesByLine(file: ReadableFile) {
 /** For a backup that another program has saved again, with its own line breaks. */
 async function openWhole(file: ReadableFile): Promise<BackupFile> {
   checkExportSize(file.size);
-  const { pieces, ...header } = rowOf(parseJsonFile(await file.read(0, file.size)));
-  return { header: checkHeader(header), entries: () => (Array.isArray(pieces) ? pieces : []) };
+  const { pieces, ...header } = rowOf(
+    parseJsonFile(await file.read(0, file.size)),
+  );
+  return {
+    header: checkHeader(header),
+    entries: () => (Array.isArray(pieces) ? pieces : []),
+  };
 }
 
 const textAt = async (file: ReadableFile, offset: number) =>
   new TextDecoder().decode(await file.read(Math.max(0, offset), HEAD_BYTES));
 
 /** Null if the file is not one of this app's backups. */
-export async function openBackup(file: ReadableFile): Promise<BackupFile | null> {
+export async function openBackup(
+  file: ReadableFile,
+): Promise<BackupFile | null> {
   const head = (await textAt(file, 0)).trimStart();
   if (!new RegExp(`"format"\\s*:\\s*"${FORMAT_NAME}"`).test(head)) return null;
   const firstLine = head.split('\n', 1).join().trim();
   if (!firstLine.endsWith(PIECES_START)) return openWhole(file);
 
   const header = checkHeader(parse(firstLine + FILE_END));
-  if (!(await textAt(file, file.size - HEAD_BYTES)).trimEnd().endsWith(`\n${FILE_END}`)) throw cutOff();
+  if (
+    !(await textAt(file, file.size - HEAD_BYTES))
+      .trimEnd()
+      .endsWith(`\n${FILE_END}`)
+  )
+    throw cutOff();
   return { header, entries: () => entriesByLine(file) };
 }
 
 function pieceOf(value: unknown): Piece {
   const { table, rows } = rowOf(value);
-  if (typeof table !== 'string' || !Array.isArray(rows) || !rows.every(isRow)) throw damaged('A part of it holds no rows.');
+  if (typeof table !== 'string' || !Array.isArray(rows) || !rows.every(isRow))
+    throw damaged('A part of it holds no rows.');
   return { table, rows };
 }
 
 /** Reads the manifest, which is also what tells a wrong passphrase. A sealed file needs its `cipher`. */
-export async function readBackup({ header, entries }: BackupFile, cipher?: Cipher): Promise<BackupSource> {
+export async function readBackup(
+  { header, entries }: BackupFile,
+  cipher?: Cipher,
+): Promise<BackupSource> {
   async function* values() {
     let index = 0;
     for await (const entry of entries()) {
       const isFirst = index === 0;
-      const opened = cipher?.open(String(entry), placeOf(header, index++)).catch(() => {
-        throw isFirst
-          ? new Refusal('That passphrase does not open this backup. Check it and try again.')
-          : damaged('A part of it has been changed or removed.');
-      });
+      const opened = cipher
+        ?.open(String(entry), placeOf(header, index++))
+        .catch(() => {
+          throw isFirst
+            ? new Refusal(
+                'That passphrase does not open this backup. Check it and try again.',
+              )
+            : damaged('A part of it has been changed or removed.');
+        });
       yield opened ? parse(await opened) : entry;
     }
   }
 
-  const { data: manifest } = manifestSchema().safeParse((await values().next()).value);
+  const { data: manifest } = manifestSchema().safeParse(
+    (await values().next()).value,
+  );
   if (!manifest) throw damaged('Its list of contents is not valid.');
   return {
     schemaVersion: header.schemaVersion,

@@ -1,10 +1,23 @@
 import { tableNamed } from '@/db/bulk';
 import type { Connection, Db } from '@/db/connection';
 import type { DatabaseFiles } from '@/db/files';
-import { countBackupRows, queryOf, type Piece, type RowCounts } from '@/db/functions/backup-pieces';
-import { listFormerAmong, readDeletedKeys, withoutDeleted } from '@/db/functions/deleted-rows';
+import {
+  countBackupRows,
+  queryOf,
+  type Piece,
+  type RowCounts,
+} from '@/db/functions/backup-pieces';
+import {
+  listFormerAmong,
+  readDeletedKeys,
+  withoutDeleted,
+} from '@/db/functions/deleted-rows';
 import { mergeData, type MergeTally } from '@/db/functions/merge-data';
-import { hasRecords, readReplacedData, replaceData } from '@/db/functions/replace-data';
+import {
+  hasRecords,
+  readReplacedData,
+  replaceData,
+} from '@/db/functions/replace-data';
 import { readSharing } from '@/db/functions/sharing';
 import { Refusal } from '@/domain/refusal';
 import { exportIdentity, importIdentity } from '@/relay/identity-backup';
@@ -13,7 +26,11 @@ import { inCurrentVersion } from './bring-forward';
 import { checkBackup } from './check-backup';
 import { withProgress, type BackupSource } from './format';
 
-export type RestoreContext = { connection: Connection; files: DatabaseFiles; onProgress?: OnProgress };
+export type RestoreContext = {
+  connection: Connection;
+  files: DatabaseFiles;
+  onProgress?: OnProgress;
+};
 
 export type BackupReview = {
   counts: RowCounts;
@@ -27,11 +44,17 @@ export type BackupReview = {
 
 const SHARING_TABLES = ['alters', 'groups', 'group_members', 'friends'];
 
-const tracked = (source: BackupSource, label: string, { onProgress }: RestoreContext) =>
-  withProgress(source, (done) => onProgress?.({ label, done }));
+const tracked = (
+  source: BackupSource,
+  label: string,
+  { onProgress }: RestoreContext,
+) => withProgress(source, (done) => onProgress?.({ label, done }));
 
 /** Checks all of a backup, and compares it with this device. Nothing is changed. */
-export function reviewBackup(backup: BackupSource, context: RestoreContext): Promise<BackupReview> {
+export function reviewBackup(
+  backup: BackupSource,
+  context: RestoreContext,
+): Promise<BackupReview> {
   const { connection, onProgress } = context;
   return inCurrentVersion(backup, context, async (source) => {
     const deleted = await connection.read((db) => readDeletedKeys(db));
@@ -41,17 +64,25 @@ export function reviewBackup(backup: BackupSource, context: RestoreContext): Pro
       onDone: (done) => onProgress?.({ label: 'Checking the backup', done }),
       onPiece(piece) {
         if (SHARING_TABLES.includes(piece.table)) sharingPieces.push(piece);
-        deletedHere += piece.rows.length - withoutDeleted(deleted, tableNamed(piece.table), piece.rows).length;
+        deletedHere +=
+          piece.rows.length -
+          withoutDeleted(deleted, tableNamed(piece.table), piece.rows).length;
       },
     });
-    const rowsOf = (name: string) => sharingPieces.flatMap(({ table, rows }) => (table === name ? rows : []));
-    const living = rowsOf('alters').flatMap(({ id, deletedAt }) => (deletedAt === null ? String(id) : []));
+    const rowsOf = (name: string) =>
+      sharingPieces.flatMap(({ table, rows }) => (table === name ? rows : []));
+    const living = rowsOf('alters').flatMap(({ id, deletedAt }) =>
+      deletedAt === null ? String(id) : [],
+    );
     const { friends } = await connection.read((db) => readSharing(db));
     return connection.read(async (db) => ({
       counts: { ...source.manifest.counts, alters: living.length },
       hasRecordsHere: hasRecords(await countBackupRows(queryOf(db))),
-      deletedHere: deletedHere + (await listFormerAmong(db, { ids: living })).length,
-      addsFriends: rowsOf('friends').some(({ code }) => !friends.some((friend) => friend.code === code)),
+      deletedHere:
+        deletedHere + (await listFormerAmong(db, { ids: living })).length,
+      addsFriends: rowsOf('friends').some(
+        ({ code }) => !friends.some((friend) => friend.code === code),
+      ),
       sharingPieces,
     }));
   });
@@ -66,8 +97,13 @@ export function mergeBackup(
   const { createdAt, identity } = backup.manifest;
   return inCurrentVersion(backup, context, (source) =>
     context.connection.write(async (db) => {
-      const tally = await mergeData(db, { pieces: tracked(source, 'Merging', context), createdAt, bringBackDeleted });
-      if (identity && !(await exportIdentity(db))) await importIdentity(db, identity);
+      const tally = await mergeData(db, {
+        pieces: tracked(source, 'Merging', context),
+        createdAt,
+        bringBackDeleted,
+      });
+      if (identity && !(await exportIdentity(db)))
+        await importIdentity(db, identity);
       return tally;
     }),
   );
@@ -76,14 +112,22 @@ export function mergeBackup(
 function replaceWithin(db: Db, backup: BackupSource, context: RestoreContext) {
   const { identity } = backup.manifest;
   return inCurrentVersion(backup, context, async (source) => {
-    const identityToKeep = identity ? ((await exportIdentity(db)) ?? undefined) : undefined;
-    await replaceData(db, { pieces: tracked(source, 'Restoring', context), identityToKeep });
+    const identityToKeep = identity
+      ? ((await exportIdentity(db)) ?? undefined)
+      : undefined;
+    await replaceData(db, {
+      pieces: tracked(source, 'Restoring', context),
+      identityToKeep,
+    });
     if (identity) await importIdentity(db, identity);
   });
 }
 
 /** Puts a reviewed backup in place of all the data, all or nothing. */
-export const replaceWithBackup = (backup: BackupSource, context: RestoreContext): Promise<void> =>
+export const replaceWithBackup = (
+  backup: BackupSource,
+  context: RestoreContext,
+): Promise<void> =>
   context.connection.write((db) => replaceWithin(db, backup, context));
 
 /** Swaps the data with what the last replace kept, so that the undo can be undone too. */

@@ -1,6 +1,10 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import type { Connection } from '@/db/connection';
-import { countBackupRows, queryOf, readPieces } from '@/db/functions/backup-pieces';
+import {
+  countBackupRows,
+  queryOf,
+  readPieces,
+} from '@/db/functions/backup-pieces';
 import { SCHEMA_VERSION } from '@/db/migrate';
 import { now } from '@/domain/clock';
 import { Refusal } from '@/domain/refusal';
@@ -9,11 +13,23 @@ import type { FileLabel, FileWriter, WrittenFile } from '@/platform/file-types';
 import { exportIdentity } from '@/relay/identity-backup';
 import type { OnProgress } from '../progress';
 import { checkBackup } from './check-backup';
-import { FILE_END, FORMAT_NAME, PIECES_START, placeOf, totalRows, type Header, type Manifest } from './format';
+import {
+  FILE_END,
+  FORMAT_NAME,
+  PIECES_START,
+  placeOf,
+  totalRows,
+  type Header,
+  type Manifest,
+} from './format';
 import { openBackup, readBackup } from './open-backup';
 import type { Seal } from './sealing';
 
-export type WrittenBackup = { file: WrittenFile; name: string; manifest: Manifest };
+export type WrittenBackup = {
+  file: WrittenFile;
+  name: string;
+  manifest: Manifest;
+};
 
 type Options = {
   seal?: Seal;
@@ -21,23 +37,37 @@ type Options = {
   onProgress?: OnProgress;
 };
 
-async function readBack(file: WrittenFile, cipher: Cipher | undefined, onProgress?: OnProgress) {
+async function readBack(
+  file: WrittenFile,
+  cipher: Cipher | undefined,
+  onProgress?: OnProgress,
+) {
   const opened = await openBackup(file);
   if (!opened) throw new Error('The file came back empty.');
-  const onDone = (done: number) => onProgress?.({ label: 'Reading it back', done });
+  const onDone = (done: number) =>
+    onProgress?.({ label: 'Reading it back', done });
   await checkBackup(await readBackup(opened, cipher), { onDone });
 }
 
 /** Writes everything to one file, a piece at a time, and reads that back as a restore would. */
-export async function writeBackup(connection: Connection, { seal, createFile, onProgress }: Options): Promise<WrittenBackup> {
+export async function writeBackup(
+  connection: Connection,
+  { seal, createFile, onProgress }: Options,
+): Promise<WrittenBackup> {
   const cipher = seal?.cipher;
-  const header: Header = { format: FORMAT_NAME, schemaVersion: SCHEMA_VERSION, sealed: seal?.sealing ?? null };
+  const header: Header = {
+    format: FORMAT_NAME,
+    schemaVersion: SCHEMA_VERSION,
+    sealed: seal?.sealing ?? null,
+  };
   const name = `${FORMAT_NAME}-${lightFormat(now(), 'yyyy-MM-dd-HHmm')}.json`;
   const writer = createFile({ name, mime: 'application/json' });
 
   let index = 0;
   async function append(json: string) {
-    const line = cipher ? `"${await cipher.seal(json, placeOf(header, index))}"` : json;
+    const line = cipher
+      ? `"${await cipher.seal(json, placeOf(header, index))}"`
+      : json;
     await writer.append(`${index++ > 0 ? ',' : ''}\n${line}`);
   }
 
@@ -54,7 +84,10 @@ export async function writeBackup(connection: Connection, { seal, createFile, on
       let rows = 0;
       for await (const { json, rowCount } of readPieces(queryOf(db))) {
         await append(json);
-        onProgress?.({ label: 'Writing the backup', done: (rows += rowCount) / totalRows(contents) });
+        onProgress?.({
+          label: 'Writing the backup',
+          done: (rows += rowCount) / totalRows(contents),
+        });
       }
       return contents;
     });
@@ -65,6 +98,8 @@ export async function writeBackup(connection: Connection, { seal, createFile, on
   } catch (error) {
     writer.discard();
     // A Refusal would be shown alone, and sound as if it were about a restore.
-    throw error instanceof Refusal ? new Error(error.message, { cause: error }) : error;
+    throw error instanceof Refusal
+      ? new Error(error.message, { cause: error })
+      : error;
   }
 }

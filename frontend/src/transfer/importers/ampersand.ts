@@ -2,28 +2,56 @@ import { MAX_LINE_LENGTH } from '@/domain/schemas/common';
 import type { ImportedSystem } from '../imported-system';
 import { SystemBuilder } from './builder';
 import { markdownValue } from './field-values';
-import { FieldCollector, isImageUri, keySet } from './fields';
+import { FieldCollector, keySet } from './fields';
 import { addFrontNote, addInterval } from './history';
 import { addSystems } from './subsystems';
-import { isTrue, joinText, keyOf, listOf, requiredRows, rowOf, rowsOf, textOf, timeOf, type Row } from './values';
+import {
+  isImageUri,
+  isTrue,
+  joinText,
+  keyOf,
+  listOf,
+  requiredRows,
+  rowOf,
+  rowsOf,
+  textOf,
+  timeOf,
+  type Row,
+} from './values';
 import { addJournalEntry, addPost, type Poll } from './writing';
 
-const HANDLED = keySet(`uuid system name pronouns description role color image imageClip isArchived isPinned tags
+const HANDLED =
+  keySet(`uuid system name pronouns description role color image imageClip isArchived isPinned tags
   customFields dateCreated isDissociativeState isCustomFront`);
 const DELETED_CUSTOM_FRONT = /^[f-]{36}$/i;
 
-const named = ({ uuid, name, description, color }: Row) => ({ key: uuid, name, description, color });
+const named = ({ uuid, name, description, color }: Row) => ({
+  key: uuid,
+  name,
+  description,
+  color,
+});
 const authorsOf = (row: Row) => [...listOf(row.members), row.member];
 
-function addMembers(builder: SystemBuilder, database: Row, defaultSystem: unknown) {
+function addMembers(
+  builder: SystemBuilder,
+  database: Row,
+  defaultSystem: unknown,
+) {
   const fields = new FieldCollector(builder);
   const joinSystem = addSystems(
     builder,
-    rowsOf(database.systems).map((row) => ({ key: row.uuid, parent: row.parent, row })),
+    rowsOf(database.systems).map((row) => ({
+      key: row.uuid,
+      parent: row.parent,
+      row,
+    })),
     defaultSystem,
   );
-  for (const row of rowsOf(database.tags)) if (row.type === 'member') builder.addGroup(named(row));
-  for (const row of rowsOf(database.customFields)) fields.define(row.uuid, row.name);
+  for (const row of rowsOf(database.tags))
+    if (row.type === 'member') builder.addGroup(named(row));
+  for (const row of rowsOf(database.customFields))
+    fields.define(row.uuid, row.name);
 
   for (const row of requiredRows(database, 'members')) {
     const { uuid, image, isArchived: archived } = row;
@@ -40,20 +68,33 @@ function addMembers(builder: SystemBuilder, database: Row, defaultSystem: unknow
       createdAt: row.dateCreated,
     });
     if (!alter) continue;
-    if (isImageUri(image)) alter.avatarAssetId = builder.addImage(alter.id, alter.name, () => image);
+    if (isImageUri(image))
+      alter.avatarAssetId = builder.addImage(alter.id, alter.name, () => image);
     joinSystem(row.system, uuid);
     for (const tag of listOf(row.tags)) builder.addMembership(tag, uuid);
-    for (const [key, value] of Object.entries(rowOf(row.customFields))) fields.set(alter.id, key, markdownValue(value));
-    fields.setUnknown(alter, isImageUri(image) ? row : { ...row, avatarUrl: image }, HANDLED);
+    for (const [key, value] of Object.entries(rowOf(row.customFields)))
+      fields.set(alter.id, key, markdownValue(value));
+    fields.setUnknown(
+      alter,
+      isImageUri(image) ? row : { ...row, avatarUrl: image },
+      HANDLED,
+    );
   }
 }
 
 function addHistory(builder: SystemBuilder, database: Row) {
-  for (const [index, row] of requiredRows(database, 'frontingEntries').entries()) {
-    if (DELETED_CUSTOM_FRONT.test(keyOf(row.member))) builder.ensureState(row.member);
+  for (const [index, row] of requiredRows(
+    database,
+    'frontingEntries',
+  ).entries()) {
+    if (DELETED_CUSTOM_FRONT.test(keyOf(row.member)))
+      builder.ensureState(row.member);
     // A summary is a status if it fits one, and else a note.
     const summary = textOf(row.summary);
-    const isStatus = !row.customStatus && summary.length <= MAX_LINE_LENGTH && !summary.includes('\n');
+    const isStatus =
+      !row.customStatus &&
+      summary.length <= MAX_LINE_LENGTH &&
+      !summary.includes('\n');
     addInterval(builder, {
       source: 'frontingEntries',
       index,
@@ -64,7 +105,12 @@ function addHistory(builder: SystemBuilder, database: Row) {
       status: isStatus ? summary : row.customStatus,
     });
     const text = joinText([!isStatus && summary, row.comment]);
-    if (text) addFrontNote(builder, { at: timeOf(row.startTime), members: [row.member], text });
+    if (text)
+      addFrontNote(builder, {
+        at: timeOf(row.startTime),
+        members: [row.member],
+        text,
+      });
   }
 }
 
@@ -74,13 +120,19 @@ function pollOf(row: Row): Poll | undefined {
   return {
     options: entries.map(({ choice }) => choice),
     votes: entries.flatMap(({ votes }, option) =>
-      rowsOf(votes).map(({ member, reason }) => ({ member, option, comment: reason })),
+      rowsOf(votes).map(({ member, reason }) => ({
+        member,
+        option,
+        comment: reason,
+      })),
     ),
   };
 }
 
 function addWriting(builder: SystemBuilder, database: Row) {
-  const tagNames = new Map(rowsOf(database.tags).map(({ uuid, name }) => [keyOf(uuid), textOf(name)]));
+  const tagNames = new Map(
+    rowsOf(database.tags).map(({ uuid, name }) => [keyOf(uuid), textOf(name)]),
+  );
   for (const row of rowsOf(database.journalPosts)) {
     addJournalEntry(builder, {
       key: row.uuid,
@@ -92,10 +144,25 @@ function addWriting(builder: SystemBuilder, database: Row) {
     });
   }
   for (const { uuid, title, content } of rowsOf(database.notes)) {
-    addJournalEntry(builder, { key: keyOf(uuid) && `note-${keyOf(uuid)}`, authors: [], title, body: content, at: null });
+    addJournalEntry(builder, {
+      key: keyOf(uuid) && `note-${keyOf(uuid)}`,
+      authors: [],
+      title,
+      body: content,
+      at: null,
+    });
   }
   for (const row of rowsOf(database.boardMessages)) {
-    addPost(builder, { key: row.uuid, authors: authorsOf(row), body: joinText([row.title, row.body]), at: row.date }, pollOf(row));
+    addPost(
+      builder,
+      {
+        key: row.uuid,
+        authors: authorsOf(row),
+        body: joinText([row.title, row.body]),
+        at: row.date,
+      },
+      pollOf(row),
+    );
   }
 }
 
@@ -103,11 +170,16 @@ export function readAmpersand(file: Row): ImportedSystem {
   const database = rowOf(file.database);
   // Its ids are unique across devices.
   const builder = new SystemBuilder('ampersand', '');
-  addMembers(builder, database, rowOf(rowOf(file.config).appConfig).defaultSystem);
+  addMembers(
+    builder,
+    database,
+    rowOf(rowOf(file.config).appConfig).defaultSystem,
+  );
   addHistory(builder, database);
   addWriting(builder, database);
   for (const { uuid, friendlyName, file: image } of rowsOf(database.assets)) {
-    if (keyOf(uuid) && isImageUri(image)) builder.addImage(keyOf(uuid), textOf(friendlyName), () => image);
+    if (keyOf(uuid) && isImageUri(image))
+      builder.addImage(keyOf(uuid), textOf(friendlyName), () => image);
   }
   return builder.finish();
 }

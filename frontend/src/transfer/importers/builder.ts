@@ -4,13 +4,23 @@ import { fingerprint } from '@/domain/fingerprint';
 import { brokenParentLinks } from '@/domain/parent-links';
 import type { PrivacyLevel } from '@/domain/privacy';
 import { richTextFromMarkdown } from '@/domain/rich-text/from-markdown';
-import type { ExportFormat, ImportedAlter, ImportedGroup, ImportedSystem } from '../imported-system';
+import type {
+  ExportFormat,
+  ImportedAlter,
+  ImportedGroup,
+  ImportedSystem,
+} from '../imported-system';
 import { colorOf, isTrue, keyOf, nameOf, textOf, timeOf } from './values';
 
 const UNNAMED = 'Unnamed';
 const PLAIN_KEY = /^[\w-]{1,80}$/;
 
-type Named = { key: unknown; name?: unknown; description?: unknown; color?: unknown };
+type Named = {
+  key: unknown;
+  name?: unknown;
+  description?: unknown;
+  color?: unknown;
+};
 type State = ImportedSystem['states'][number];
 
 /** Collects one file's people and groups, and links its rows by their source ids. */
@@ -30,9 +40,24 @@ export class SystemBuilder {
       idPrefix: fingerprint(`${format} ${account}`).padEnd(8, '0').slice(0, 8),
       name: '',
       description: '',
-      alters: [], states: [], groups: [], memberships: [], fields: [], fieldValues: [],
-      sessions: [], switches: [], journal: [], posts: [], polls: [], votes: [],
-      channels: [], chat: [], images: [], skipped: [], leftOut: [], notes: [],
+      alters: [],
+      states: [],
+      groups: [],
+      memberships: [],
+      fields: [],
+      fieldValues: [],
+      sessions: [],
+      switches: [],
+      journal: [],
+      posts: [],
+      polls: [],
+      votes: [],
+      channels: [],
+      chat: [],
+      images: [],
+      skipped: [],
+      leftOut: [],
+      notes: [],
     };
   }
 
@@ -70,7 +95,13 @@ export class SystemBuilder {
     }
     const id = this.claimId(kind, row.key, () => name);
     if (!id) this.leaveOut(name || UNNAMED, 'An earlier row has the same id.');
-    return id ? { id, name: name || UNNAMED, color: colorOf(row.color) ?? DEFAULT_ALTER_COLOR } : null;
+    return id
+      ? {
+          id,
+          name: name || UNNAMED,
+          color: colorOf(row.color) ?? DEFAULT_ALTER_COLOR,
+        }
+      : null;
   }
 
   addAlter(
@@ -109,18 +140,28 @@ export class SystemBuilder {
   addState(row: Named & { archived?: unknown }): void {
     const identity = this.identify('s', row);
     if (!identity) return;
-    const state = { ...identity, description: textOf(row.description), archived: isTrue(row.archived) };
+    const state = {
+      ...identity,
+      description: textOf(row.description),
+      archived: isTrue(row.archived),
+    };
     this.system.states.push(state);
     if (keyOf(row.key)) this.states.set(keyOf(row.key), state);
   }
 
   /** Gives the history of a custom front that was deleted something to belong to. */
   ensureState(key: unknown): void {
-    if (keyOf(key) && !this.states.has(keyOf(key))) this.addState({ key, name: 'Deleted state', archived: true });
+    if (keyOf(key) && !this.states.has(keyOf(key)))
+      this.addState({ key, name: 'Deleted state', archived: true });
   }
 
   addGroup(
-    row: Named & { parent?: unknown; emoji?: unknown; kind?: ImportedGroup['kind']; privacy?: PrivacyLevel },
+    row: Named & {
+      parent?: unknown;
+      emoji?: unknown;
+      kind?: ImportedGroup['kind'];
+      privacy?: PrivacyLevel;
+    },
     members: unknown[] = [],
   ): void {
     const identity = this.identify('g', row);
@@ -154,7 +195,11 @@ export class SystemBuilder {
     const state = alter ? undefined : this.states.get(memberSource);
     const row = `Membership of ${(alter ?? state)?.name ?? `id ${memberSource}`} in ${group?.name ?? `group ${groupSource}`}`;
     if (state) this.leaveOut(row, 'A state cannot be in a group.');
-    else this.system.skipped.push({ row, reason: `Its ${alter ? 'group' : '{alter}'} is not in the file.` });
+    else
+      this.system.skipped.push({
+        row,
+        reason: `Its ${alter ? 'group' : '{alter}'} is not in the file.`,
+      });
   }
 
   /** Adds an embedded image once, and returns its asset's id. */
@@ -166,17 +211,23 @@ export class SystemBuilder {
 
   finish(): ImportedSystem {
     const { groups, sessions, states, notes } = this.system;
-    const broken = brokenParentLinks(new Map(groups.map(({ id, parentId }) => [id, parentId])));
+    const broken = brokenParentLinks(
+      new Map(groups.map(({ id, parentId }) => [id, parentId])),
+    );
     for (const group of groups) if (broken.has(group.id)) group.parentId = null;
 
     sessions.sort((a, b) => a.startAt - b.startAt);
-    const open = sessions.filter(({ endAt, alterId }) => endAt === null && alterId);
+    const open = sessions.filter(
+      ({ endAt, alterId }) => endAt === null && alterId,
+    );
     const primary = open.find(({ isPrimary }) => isPrimary) ?? open[0];
     for (const session of open) session.isPrimary = session === primary;
 
     if (states.length > 0) {
       const names = [...new Set(states.map(({ name }) => name))].join(', ');
-      notes.push(`These are not {alters}, so they come in as states, with their history: ${names}.`);
+      notes.push(
+        `These are not {alters}, so they come in as states, with their history: ${names}.`,
+      );
     }
     return this.system;
   }

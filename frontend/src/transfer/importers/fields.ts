@@ -1,11 +1,13 @@
 import type { FieldType, FieldValue } from '@/domain/schemas/field-value';
 import { capitalize } from '@/domain/text';
-import { APP_NAMES, type ImportedAlter, type ImportedSystem } from '../imported-system';
+import {
+  APP_NAMES,
+  type ImportedAlter,
+  type ImportedSystem,
+} from '../imported-system';
 import type { SystemBuilder } from './builder';
-import { anyValue } from './field-values';
-import { keyOf, textOf, type Row } from './values';
-
-const CREDENTIAL = /token|password|webhook_url/i;
+import { anyValue, CREDENTIAL } from './field-values';
+import { isImageUri, keyOf, textOf, type Row } from './values';
 
 /** "avatar_url" and "avatarUrl" are both "Avatar URL". */
 const labelOf = (key: string) =>
@@ -17,9 +19,6 @@ const labelOf = (key: string) =>
       .replace(/\b(url|uuid|id|pk)\b/g, (word) => word.toUpperCase())
       .trim(),
   );
-
-export const isImageUri = (value: unknown): value is string =>
-  typeof value === 'string' && value.startsWith('data:image/');
 
 /** Collects a file's custom fields and each alter's values for them. */
 export class FieldCollector {
@@ -33,7 +32,13 @@ export class FieldCollector {
     const id = this.builder.idOf('f', keyOf(key));
     let field = this.fields.get(id);
     if (!field) {
-      field = { id, name: textOf(name) || 'Unnamed field', type, section, position: this.fields.size };
+      field = {
+        id,
+        name: textOf(name) || 'Unnamed field',
+        type,
+        section,
+        position: this.fields.size,
+      };
       this.fields.set(id, field);
       this.builder.system.fields.push(field);
     }
@@ -41,12 +46,19 @@ export class FieldCollector {
   }
 
   /** `name` is for a field that the file did not define. */
-  set(alterId: string, key: unknown, value: FieldValue | null, name: unknown = key, section = ''): void {
+  set(
+    alterId: string,
+    key: unknown,
+    value: FieldValue | null,
+    name: unknown = key,
+    section = '',
+  ): void {
     if (!value) return;
     const field = this.define(key, name, value.type, section);
     if (this.answered.has(alterId + field.id)) return;
     this.answered.add(alterId + field.id);
-    if (value.type === 'richText' && field.type === 'text') field.type = 'richText';
+    if (value.type === 'richText' && field.type === 'text')
+      field.type = 'richText';
     this.builder.system.fieldValues.push({ alterId, fieldId: field.id, value });
   }
 
@@ -57,7 +69,11 @@ export class FieldCollector {
   }
 
   /** Keeps every value of a member's row but those under the `handled` keys. */
-  setUnknown(alter: ImportedAlter, row: Row, handled: ReadonlySet<string>): void {
+  setUnknown(
+    alter: ImportedAlter,
+    row: Row,
+    handled: ReadonlySet<string>,
+  ): void {
     for (const [key, value] of Object.entries(row)) {
       if (handled.has(key) || CREDENTIAL.test(key)) continue;
       const name = labelOf(key);
@@ -65,11 +81,19 @@ export class FieldCollector {
         alter.id,
         name,
         isImageUri(value)
-          ? { type: 'image', value: this.builder.addImage(`${alter.id} ${key}`, `${alter.name}: ${name}`, () => value) }
+          ? {
+              type: 'image',
+              value: this.builder.addImage(
+                `${alter.id} ${key}`,
+                `${alter.name}: ${name}`,
+                () => value,
+              ),
+            }
           : anyValue(value),
       );
     }
   }
 }
 
-export const keySet = (keys: string): ReadonlySet<string> => new Set(keys.split(/\s+/));
+export const keySet = (keys: string): ReadonlySet<string> =>
+  new Set(keys.split(/\s+/));

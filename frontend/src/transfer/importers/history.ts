@@ -1,7 +1,15 @@
 import { fingerprint } from '@/domain/fingerprint';
 import type { ImportedSession } from '../imported-system';
 import type { SystemBuilder } from './builder';
-import { exactTimeOf, isBlank, joinText, keyOf, textOf, timeOf, utcText } from './values';
+import {
+  exactTimeOf,
+  isBlank,
+  joinText,
+  keyOf,
+  textOf,
+  timeOf,
+  utcText,
+} from './values';
 
 export type Fronter = { key: unknown; isPrimary?: boolean };
 
@@ -21,7 +29,13 @@ export type Interval = {
   isShared?: boolean;
 };
 
-type Found = { key: string; name: string; alterId: string | null; stateId: string | null; isPrimary: boolean };
+type Found = {
+  key: string;
+  name: string;
+  alterId: string | null;
+  stateId: string | null;
+  isPrimary: boolean;
+};
 
 const MISSING_MEMBER = 'It names {anAlter} who is not in the file.';
 const NO_START = 'It has no readable start.';
@@ -41,7 +55,13 @@ function resolve(builder: SystemBuilder, fronters: Fronter[]) {
     }
     let entry = seen?.get(who);
     if (!entry) {
-      entry = { key, name: who.name, alterId: state ? null : who.id, stateId: state ? who.id : null, isPrimary: false };
+      entry = {
+        key,
+        name: who.name,
+        alterId: state ? null : who.id,
+        stateId: state ? who.id : null,
+        isPrimary: false,
+      };
       found.push(entry);
       seen?.set(who, entry);
     }
@@ -57,8 +77,14 @@ function report(
   at: number | null,
   reason: string,
 ) {
-  const about = joinText([...found.map(({ name }) => name), ...missing, at !== null && utcText(at)], ', ');
-  const isAboutStates = found.length > 0 && missing.length === 0 && found.every(({ stateId }) => stateId);
+  const about = joinText(
+    [...found.map(({ name }) => name), ...missing, at !== null && utcText(at)],
+    ', ',
+  );
+  const isAboutStates =
+    found.length > 0 &&
+    missing.length === 0 &&
+    found.every(({ stateId }) => stateId);
   builder.system[isAboutStates ? 'leftOut' : 'skipped'].push({
     row: joinText([`${source}, row ${index + 1}`, about], ': '),
     reason,
@@ -66,8 +92,11 @@ function report(
 }
 
 function faultOf(row: Interval, startAt: number, endAt: number | null) {
-  if (endAt !== null) return endAt < startAt ? 'It ends before it starts.' : null;
-  return row.mustEnd || !isBlank(row.end) ? 'It is over, but has no readable end.' : null;
+  if (endAt !== null)
+    return endAt < startAt ? 'It ends before it starts.' : null;
+  return row.mustEnd || !isBlank(row.end)
+    ? 'It is over, but has no readable end.'
+    : null;
 }
 
 /** One session for each fronter of a row that has its own start and end. */
@@ -78,34 +107,58 @@ export function addInterval(builder: SystemBuilder, row: Interval): void {
   if (startAt === null) return report(builder, row, who, startAt, NO_START);
   const fault = faultOf(row, startAt, endAt);
   if (fault) return report(builder, row, who, startAt, fault);
-  if (who.missing.length > 0) report(builder, row, who, startAt, MISSING_MEMBER);
+  if (who.missing.length > 0)
+    report(builder, row, who, startAt, MISSING_MEMBER);
 
   const rowKey = keyOf(row.key);
   for (const { key, alterId, stateId, isPrimary } of who.found) {
     const sessionKey = rowKey && row.isShared ? `${rowKey}_${key}` : rowKey;
     const id = builder.claimId('h', sessionKey, () => `${key} ${startAt}`);
     if (id) {
-      builder.system.sessions.push({ id, alterId, stateId, startAt, endAt, isPrimary, customStatus: textOf(row.status) });
+      builder.system.sessions.push({
+        id,
+        alterId,
+        stateId,
+        startAt,
+        endAt,
+        isPrimary,
+        customStatus: textOf(row.status),
+      });
     } else {
-      builder.leaveOut(`${row.source}, row ${row.index + 1}`, 'An earlier row has the same id.');
+      builder.leaveOut(
+        `${row.source}, row ${row.index + 1}`,
+        'An earlier row has the same id.',
+      );
     }
   }
 }
 
-export type Switch = { index: number; at: unknown; fronters: Fronter[]; note?: unknown };
+export type Switch = {
+  index: number;
+  at: unknown;
+  fronters: Fronter[];
+  note?: unknown;
+};
 
 /**
  * For a log in which each switch lists everyone in front until the next.
  * Switches at the same instant keep the order in which they are given.
  */
-export function addSwitchLog(builder: SystemBuilder, source: string, log: Switch[]): void {
+export function addSwitchLog(
+  builder: SystemBuilder,
+  source: string,
+  log: Switch[],
+): void {
   const timed = log.flatMap((row) => {
     const exact = exactTimeOf(row.at);
     const who = resolve(builder, row.fronters);
     const place = { source, index: row.index };
     if (exact === null) report(builder, place, who, exact, NO_START);
-    else if (who.missing.length > 0) report(builder, place, who, exact, MISSING_MEMBER);
-    return exact === null ? [] : [{ exact, found: who.found, note: textOf(row.note) }];
+    else if (who.missing.length > 0)
+      report(builder, place, who, exact, MISSING_MEMBER);
+    return exact === null
+      ? []
+      : [{ exact, found: who.found, note: textOf(row.note) }];
   });
   timed.sort((a, b) => a.exact - b.exact);
 
@@ -123,7 +176,15 @@ export function addSwitchLog(builder: SystemBuilder, source: string, log: Switch
       let session = open.get(alterId ?? stateId);
       if (!session) {
         const id = builder.idOf('h', `${key}_${member}`);
-        session = { id, alterId, stateId, startAt: at, endAt: null, isPrimary: false, customStatus: '' };
+        session = {
+          id,
+          alterId,
+          stateId,
+          startAt: at,
+          endAt: null,
+          isPrimary: false,
+          customStatus: '',
+        };
         builder.system.sessions.push(session);
       }
       next.set(alterId ?? stateId, session);
@@ -132,7 +193,13 @@ export function addSwitchLog(builder: SystemBuilder, source: string, log: Switch
     open = next;
 
     const toAlterIds = found.flatMap(({ alterId }) => alterId ?? []);
-    builder.system.switches.push({ id: builder.idOf('w', key), at, fromAlterIds, toAlterIds, note });
+    builder.system.switches.push({
+      id: builder.idOf('w', key),
+      at,
+      fromAlterIds,
+      toAlterIds,
+      note,
+    });
     fromAlterIds = toAlterIds;
   }
 
@@ -145,12 +212,30 @@ export function addSwitchLog(builder: SystemBuilder, source: string, log: Switch
 /** A note made while some alters were in front. The same note twice is kept once. */
 export function addFrontNote(
   builder: SystemBuilder,
-  { at, members, text }: { at: number | null; members: unknown[]; text: unknown },
+  {
+    at,
+    members,
+    text,
+  }: { at: number | null; members: unknown[]; text: unknown },
 ): void {
   const note = textOf(text);
   if (!note) return;
-  if (at === null) return builder.leaveOut(`The note “${note}”`, 'It has no readable time.');
-  const alterIds = [...new Set(members.flatMap((key) => builder.alterIdOf(key) ?? []))];
-  const id = builder.claimId('n', `${at}_${fingerprint(alterIds.join() + note)}`, () => note);
-  if (id) builder.system.switches.push({ id, at, fromAlterIds: alterIds, toAlterIds: alterIds, note });
+  if (at === null)
+    return builder.leaveOut(`The note “${note}”`, 'It has no readable time.');
+  const alterIds = [
+    ...new Set(members.flatMap((key) => builder.alterIdOf(key) ?? [])),
+  ];
+  const id = builder.claimId(
+    'n',
+    `${at}_${fingerprint(alterIds.join() + note)}`,
+    () => note,
+  );
+  if (id)
+    builder.system.switches.push({
+      id,
+      at,
+      fromAlterIds: alterIds,
+      toAlterIds: alterIds,
+      note,
+    });
 }

@@ -4,7 +4,18 @@ import { SystemBuilder } from './builder';
 import { markdownValue, numberValue, yesNoValue } from './field-values';
 import { FieldCollector, keySet } from './fields';
 import { addInterval } from './history';
-import { isRow, isTrue, joinText, keyOf, listOf, requiredRows, rowOf, rowsOf, textOf, type Row } from './values';
+import {
+  isRow,
+  isTrue,
+  joinText,
+  keyOf,
+  listOf,
+  requiredRows,
+  rowOf,
+  rowsOf,
+  textOf,
+  type Row,
+} from './values';
 import { addPost, yesNoPoll, type Poll } from './writing';
 
 const HANDLED = keySet('id name pronouns description color fields');
@@ -18,21 +29,31 @@ const LEVELS = new Map<unknown, PrivacyLevel>([
 const TEXT = { type: 'text', read: markdownValue } as const;
 function fieldKindOf(type: unknown) {
   if (type === 'number') return { type, read: numberValue } as const;
-  return type === 'boolean' ? ({ type: 'yesNo', read: yesNoValue } as const) : TEXT;
+  return type === 'boolean'
+    ? ({ type: 'yesNo', read: yesNoValue } as const)
+    : TEXT;
 }
 
 function pollOf(row: Row): Poll {
   const data = rowOf(row.data);
-  const votes = rowsOf(data.responses).map(({ alter_id, vote, choice_id, comment }) => ({
-    member: alter_id,
-    answer: choice_id ?? vote,
-    comment,
-  }));
-  if (row.type !== 'choice') return yesNoPoll({ abstain: true, veto: isTrue(data.allow_veto) }, votes);
-  const choices = listOf(data.choice ?? data.choices).map((choice) => (isRow(choice) ? choice : { id: choice, name: choice }));
+  const votes = rowsOf(data.responses).map(
+    ({ alter_id, vote, choice_id, comment }) => ({
+      member: alter_id,
+      answer: choice_id ?? vote,
+      comment,
+    }),
+  );
+  if (row.type !== 'choice')
+    return yesNoPoll({ abstain: true, veto: isTrue(data.allow_veto) }, votes);
+  const choices = listOf(data.choice ?? data.choices).map((choice) =>
+    isRow(choice) ? choice : { id: choice, name: choice },
+  );
   return {
     options: choices.map(({ name }) => name),
-    votes: votes.map((vote) => ({ ...vote, option: choices.findIndex(({ id }) => keyOf(id) === keyOf(vote.answer)) })),
+    votes: votes.map((vote) => ({
+      ...vote,
+      option: choices.findIndex(({ id }) => keyOf(id) === keyOf(vote.answer)),
+    })),
   };
 }
 
@@ -52,14 +73,25 @@ export function readOctocon(file: Row): ImportedSystem {
     const { id: key, name, pronouns, description, color } = row;
     const alter = builder.addAlter({ key, name, pronouns, description, color });
     if (!alter) continue;
-    for (const { id, value } of rowsOf(row.fields)) fields.set(alter.id, id, fieldKindOf(types.get(keyOf(id))).read(value));
+    for (const { id, value } of rowsOf(row.fields))
+      fields.set(alter.id, id, fieldKindOf(types.get(keyOf(id))).read(value));
     fields.setUnknown(alter, row, HANDLED);
   }
 
   for (const row of requiredRows(file, 'tags')) {
-    const { id: key, name, description, color, parent_tag_id: parent, security_level: level } = row;
+    const {
+      id: key,
+      name,
+      description,
+      color,
+      parent_tag_id: parent,
+      security_level: level,
+    } = row;
     const privacy = level ? (LEVELS.get(level) ?? 'private') : undefined;
-    builder.addGroup({ key, name, description, color, parent, privacy }, listOf(row.alters));
+    builder.addGroup(
+      { key, name, description, color, parent, privacy },
+      listOf(row.alters),
+    );
   }
   for (const [index, row] of requiredRows(file, 'fronts').entries()) {
     addInterval(builder, {
@@ -75,10 +107,17 @@ export function readOctocon(file: Row): ImportedSystem {
   for (const row of rowsOf(file.polls)) {
     addPost(
       builder,
-      { key: row.id, authors: [], body: joinText([row.title, row.description]), at: row.inserted_at ?? row.time_end },
+      {
+        key: row.id,
+        authors: [],
+        body: joinText([row.title, row.description]),
+        at: row.inserted_at ?? row.time_end,
+      },
       { ...pollOf(row), closesAt: row.time_end },
     );
   }
-  builder.system.notes.push('Octocon’s export has no journals, and does not say who is archived or is not a person.');
+  builder.system.notes.push(
+    'Octocon’s export has no journals, and does not say who is archived or is not a person.',
+  );
   return builder.finish();
 }

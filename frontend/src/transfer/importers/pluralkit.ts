@@ -4,9 +4,18 @@ import { SystemBuilder } from './builder';
 import { anyValue, dateValue, proxyValue } from './field-values';
 import { FieldCollector, keySet } from './fields';
 import { addSwitchLog } from './history';
-import { isRow, keyOf, listOf, requiredRows, rowsOf, textOf, type Row } from './values';
+import {
+  isRow,
+  keyOf,
+  listOf,
+  requiredRows,
+  rowsOf,
+  textOf,
+  type Row,
+} from './values';
 
-const HANDLED = keySet(`id uuid system name pronouns description color birthday created proxy_tags prefix suffix
+const HANDLED =
+  keySet(`id uuid system name pronouns description color birthday created proxy_tags prefix suffix
   message_count keep_proxy tts autoproxy_enabled last_message_timestamp privacy visibility name_privacy
   description_privacy birthday_privacy pronoun_privacy avatar_privacy metadata_privacy`);
 
@@ -14,7 +23,9 @@ function privacyOf(row: Row): PrivacyLevel | undefined {
   // Early files have these on the member.
   const { visibility, name_privacy } = isRow(row.privacy) ? row.privacy : row;
   if (!visibility && !row.privacy) return undefined;
-  return visibility === 'public' && name_privacy !== 'private' ? 'friends' : 'private';
+  return visibility === 'public' && name_privacy !== 'private'
+    ? 'friends'
+    : 'private';
 }
 
 const named = (row: Row) => ({
@@ -26,27 +37,44 @@ const named = (row: Row) => ({
 });
 
 export function readPluralKit(file: Row): ImportedSystem {
-  const builder = new SystemBuilder('pluralkit', keyOf(file.id) || textOf(file.name));
+  const builder = new SystemBuilder(
+    'pluralkit',
+    keyOf(file.id) || textOf(file.name),
+  );
   const fields = new FieldCollector(builder);
   builder.system.name = textOf(file.name);
   builder.system.description = textOf(file.description);
 
   const members = requiredRows(file, 'members');
   for (const row of members) {
-    const alter = builder.addAlter({ ...named(row), pronouns: row.pronouns, createdAt: row.created });
+    const alter = builder.addAlter({
+      ...named(row),
+      pronouns: row.pronouns,
+      createdAt: row.created,
+    });
     if (!alter) continue;
     const tags = Array.isArray(row.proxy_tags) ? rowsOf(row.proxy_tags) : [row];
     fields.setNamed(alter.id, 'Birthday', dateValue(row.birthday));
-    fields.setNamed(alter.id, 'Proxy tags', proxyValue(tags.map(({ prefix, suffix }) => [prefix, suffix])));
-    fields.setNamed(alter.id, 'Message count', anyValue(row.message_count || null));
+    fields.setNamed(
+      alter.id,
+      'Proxy tags',
+      proxyValue(tags.map(({ prefix, suffix }) => [prefix, suffix])),
+    );
+    fields.setNamed(
+      alter.id,
+      'Message count',
+      anyValue(row.message_count || null),
+    );
     fields.setUnknown(alter, row, HANDLED);
   }
   for (const row of members) {
     const [alter, uuid] = [builder.alters.get(keyOf(row.id)), keyOf(row.uuid)];
-    if (alter && uuid && !builder.alters.has(uuid)) builder.alters.set(uuid, alter);
+    if (alter && uuid && !builder.alters.has(uuid))
+      builder.alters.set(uuid, alter);
   }
 
-  for (const row of requiredRows(file, 'groups')) builder.addGroup(named(row), listOf(row.members));
+  for (const row of requiredRows(file, 'groups'))
+    builder.addGroup(named(row), listOf(row.members));
 
   const switches = requiredRows(file, 'switches').map((row, index) => ({
     index,

@@ -1,8 +1,26 @@
 import { base64 } from '@scure/base';
 import { now } from '@/domain/clock';
 import type { SystemBuilder } from './builder';
-import { isRow, isTrue, joinText, keyOf, listOf, rowOf, rowsOf, textOf, timeOf, type Row } from './values';
-import { addChatMessage, addJournalEntry, addPost, ensureChannel, yesNoPoll, type Poll } from './writing';
+import {
+  isRow,
+  isTrue,
+  joinText,
+  keyOf,
+  listOf,
+  rowOf,
+  rowsOf,
+  textOf,
+  timeOf,
+  type Row,
+} from './values';
+import {
+  addChatMessage,
+  addJournalEntry,
+  addPost,
+  ensureChannel,
+  yesNoPoll,
+  type Poll,
+} from './writing';
 
 /** Turns Simply Plural's mentions in a text into `@name`. */
 export type Rewrite = (text: unknown) => string;
@@ -27,43 +45,72 @@ const isEncrypted = (row: Row, text: string) =>
   text.length > LONGEST_PLAIN_BASE64 &&
   /^[\w+/]+=*$/.test(text) &&
   succeeds(() => base64.decode(text)) &&
-  !succeeds(() => new TextDecoder('utf-8', { fatal: true }).decode(base64.decode(text)));
+  !succeeds(() =>
+    new TextDecoder('utf-8', { fatal: true }).decode(base64.decode(text)),
+  );
 
 function pollOf(row: Row): Poll {
   const listed = isRow(row.votes)
-    ? Object.entries(row.votes).map(([id, vote]): Row => (isRow(vote) ? { id, ...vote } : { id, vote }))
+    ? Object.entries(row.votes).map(([id, vote]): Row =>
+        isRow(vote) ? { id, ...vote } : { id, vote },
+      )
     : rowsOf(row.votes);
   const old = ['yes', 'no', 'abstain', 'veto'].flatMap((vote) =>
-    listOf(row[vote]).map((entry): Row => (isRow(entry) ? { ...entry, vote } : { id: entry, vote })),
+    listOf(row[vote]).map((entry): Row =>
+      isRow(entry) ? { ...entry, vote } : { id: entry, vote },
+    ),
   );
   const voters = new Set(listed.map(({ id }) => keyOf(id)));
-  const votes = [...listed, ...old.filter(({ id }) => !voters.has(keyOf(id)))].map(({ id, vote, comment }) => ({
+  const votes = [
+    ...listed,
+    ...old.filter(({ id }) => !voters.has(keyOf(id))),
+  ].map(({ id, vote, comment }) => ({
     member: id,
     answer: vote,
     comment,
   }));
   if (!isTrue(row.custom)) {
-    return yesNoPoll({ abstain: isTrue(row.allowAbstain), veto: isTrue(row.allowVeto) }, votes);
+    return yesNoPoll(
+      { abstain: isTrue(row.allowAbstain), veto: isTrue(row.allowVeto) },
+      votes,
+    );
   }
-  const options = listOf(row.options).map((option) => textOf(isRow(option) ? option.name : option));
-  return { options, votes: votes.map((vote) => ({ ...vote, option: options.indexOf(textOf(vote.answer)) })) };
+  const options = listOf(row.options).map((option) =>
+    textOf(isRow(option) ? option.name : option),
+  );
+  return {
+    options,
+    votes: votes.map((vote) => ({
+      ...vote,
+      option: options.indexOf(textOf(vote.answer)),
+    })),
+  };
 }
 
 function chatRows(file: Row): Row[] {
-  const byChannel = Object.entries(rowOf(file.messages)).flatMap(([channel, rows]) =>
-    rowsOf(rows).map((row) => ({ channel, ...row })),
+  const byChannel = Object.entries(rowOf(file.messages)).flatMap(
+    ([channel, rows]) => rowsOf(rows).map((row) => ({ channel, ...row })),
   );
   return [...rowsOf(file.chatMessages), ...byChannel];
 }
 
-export function addSimplyPluralWriting(builder: SystemBuilder, file: Row, rewrite: Rewrite): void {
+export function addSimplyPluralWriting(
+  builder: SystemBuilder,
+  file: Row,
+  rewrite: Rewrite,
+): void {
   // A message stores a mention by id, and shows it as @name.
   const mention = (key: unknown) => {
     const id = builder.alterIdOf(key);
     return id && `<@${id}>`;
   };
   const bodyOf = (...parts: unknown[]) =>
-    rewrite(joinText(parts).replace(MENTION, (raw, key: string) => mention(key) ?? raw));
+    rewrite(
+      joinText(parts).replace(
+        MENTION,
+        (raw, key: string) => mention(key) ?? raw,
+      ),
+    );
 
   for (const row of rowsOf(file.notes)) {
     addJournalEntry(builder, {
@@ -78,12 +125,18 @@ export function addSimplyPluralWriting(builder: SystemBuilder, file: Row, rewrit
     addPost(builder, {
       key: idOfRow(row),
       authors: [row.writtenBy],
-      body: bodyOf(row.title, joinText([mention(row.writtenFor), row.message], ' ')),
+      body: bodyOf(
+        row.title,
+        joinText([mention(row.writtenFor), row.message], ' '),
+      ),
       at: row.writtenAt,
     });
   }
   for (const row of rowsOf(file.polls)) {
-    const at = Math.min(timeOf(row.lastOperationTime) ?? now(), timeOf(row.endTime) ?? now());
+    const at = Math.min(
+      timeOf(row.lastOperationTime) ?? now(),
+      timeOf(row.endTime) ?? now(),
+    );
     addPost(
       builder,
       { key: idOfRow(row), authors: [], body: bodyOf(row.name, row.desc), at },
@@ -91,11 +144,15 @@ export function addSimplyPluralWriting(builder: SystemBuilder, file: Row, rewrit
     );
   }
 
-  for (const row of rowsOf(file.channels)) ensureChannel(builder, idOfRow(row), row.name, rewrite(row.desc));
+  for (const row of rowsOf(file.channels))
+    ensureChannel(builder, idOfRow(row), row.name, rewrite(row.desc));
   for (const [index, row] of chatRows(file).entries()) {
     const text = textOf(row.message ?? row.content);
     if (isEncrypted(row, text)) {
-      builder.leaveOut(`Chat message ${index + 1}`, 'Simply Plural exported it encrypted, so it cannot be read.');
+      builder.leaveOut(
+        `Chat message ${index + 1}`,
+        'Simply Plural exported it encrypted, so it cannot be read.',
+      );
       continue;
     }
     addChatMessage(builder, {

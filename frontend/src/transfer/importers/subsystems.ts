@@ -9,7 +9,11 @@ const groupKeyOf = (key: unknown) => `system ${keyOf(key)}`;
  * For a file with several systems. The user's own names the app, and each other
  * becomes a group. Returns the function that puts a member in their system's group.
  */
-export function addSystems(builder: SystemBuilder, systems: System[], ownKey?: unknown) {
+export function addSystems(
+  builder: SystemBuilder,
+  systems: System[],
+  ownKey?: unknown,
+) {
   const own =
     systems.find(({ key }) => keyOf(ownKey) && keyOf(key) === keyOf(ownKey)) ??
     systems.find(({ parent }) => !keyOf(parent));
@@ -17,7 +21,9 @@ export function addSystems(builder: SystemBuilder, systems: System[], ownKey?: u
   builder.system.description = textOf(own?.row.description);
 
   const others = new Set<string>();
-  for (const { key, parent, row } of systems.filter((system) => system !== own)) {
+  for (const { key, parent, row } of systems.filter(
+    (system) => system !== own,
+  )) {
     others.add(keyOf(key));
     builder.addGroup({
       key: groupKeyOf(key),
@@ -29,6 +35,7 @@ export function addSystems(builder: SystemBuilder, systems: System[], ownKey?: u
     });
   }
   return (systemKey: unknown, memberKey: unknown): void => {
-    if (others.has(keyOf(systemKey))) builder.addMembership(groupKeyOf(systemKey), memberKey);
+    if (others.has(keyOf(systemKey)))
+      builder.addMembership(groupKeyOf(systemKey), memberKey);
   };
 }

@@ -20,14 +20,22 @@ function identify(builder: SystemBuilder, kind: string, row: Written) {
   const body = textOf(row.body);
   const id = builder.claimId(kind, row.key, () => `${timeOf(row.at)} ${body}`);
   if (!id) {
-    builder.leaveOut(`The text “${body.slice(0, 60)}”`, 'An earlier row has the same id.');
+    builder.leaveOut(
+      `The text “${body.slice(0, 60)}”`,
+      'An earlier row has the same id.',
+    );
     return null;
   }
-  const authorAlterId = row.authors.map((key) => builder.alterIdOf(key)).find(Boolean) ?? null;
+  const authorAlterId =
+    row.authors.map((key) => builder.alterIdOf(key)).find(Boolean) ?? null;
   return { id, authorAlterId, body, createdAt: timeOf(row.at) ?? now() };
 }
 
-function messageOf(builder: SystemBuilder, kind: string, row: Written): ImportedMessage | null {
+function messageOf(
+  builder: SystemBuilder,
+  kind: string,
+  row: Written,
+): ImportedMessage | null {
   const message = identify(builder, kind, row);
   if (!message) return null;
   const mentions = [...message.body.matchAll(/<@([\w-]+)>/g)]
@@ -36,7 +44,10 @@ function messageOf(builder: SystemBuilder, kind: string, row: Written): Imported
   return { ...message, mentions: [...new Set(mentions)] };
 }
 
-export function addJournalEntry(builder: SystemBuilder, row: Written & { title: unknown; tags?: string[] }): void {
+export function addJournalEntry(
+  builder: SystemBuilder,
+  row: Written & { title: unknown; tags?: string[] },
+): void {
   const entry = identify(builder, 'j', row);
   if (!entry) return;
   builder.system.journal.push({
@@ -47,24 +58,41 @@ export function addJournalEntry(builder: SystemBuilder, row: Written & { title: 
   });
 }
 
-export function addPost(builder: SystemBuilder, row: Written, poll?: Poll): void {
+export function addPost(
+  builder: SystemBuilder,
+  row: Written,
+  poll?: Poll,
+): void {
   const post = messageOf(builder, poll ? 'q' : 'p', row);
   if (!post) return;
   builder.system.posts.push(post);
   if (!poll || poll.options.length === 0) return;
 
-  const options = poll.options.map((option, index) => textOf(option) || `Option ${index + 1}`);
-  builder.system.polls.push({ postId: post.id, options, closesAt: timeOf(poll.closesAt) });
+  const options = poll.options.map(
+    (option, index) => textOf(option) || `Option ${index + 1}`,
+  );
+  builder.system.polls.push({
+    postId: post.id,
+    options,
+    closesAt: timeOf(poll.closesAt),
+  });
   const voters = new Set<string>();
   for (const { member, option, comment } of poll.votes) {
     const alterId = builder.alterIdOf(member);
-    const leaveOut = (reason: string) => builder.leaveOut(`A vote on “${post.body.slice(0, 60)}”`, reason);
+    const leaveOut = (reason: string) =>
+      builder.leaveOut(`A vote on “${post.body.slice(0, 60)}”`, reason);
     if (!alterId) leaveOut('Its {alter} is not in the file.');
     else if (!options[option]) leaveOut('Its option is not in the poll.');
-    else if (voters.has(alterId)) leaveOut('Each {alter} has one vote here, so only their first was kept.');
+    else if (voters.has(alterId))
+      leaveOut('Each {alter} has one vote here, so only their first was kept.');
     else {
       voters.add(alterId);
-      builder.system.votes.push({ postId: post.id, alterId, optionIndex: option, comment: textOf(comment) });
+      builder.system.votes.push({
+        postId: post.id,
+        alterId,
+        optionIndex: option,
+        comment: textOf(comment),
+      });
     }
   }
 }
@@ -78,23 +106,45 @@ export function yesNoPoll(
   const options = [
     'yes',
     'no',
-    ...(['abstain', 'veto'] as const).filter((answer) => allowed[answer] || answers.includes(answer)),
+    ...(['abstain', 'veto'] as const).filter(
+      (answer) => allowed[answer] || answers.includes(answer),
+    ),
   ];
   return {
     options: options.map(capitalize),
-    votes: votes.map((vote, index) => ({ ...vote, option: options.indexOf(answers[index] ?? '') })),
+    votes: votes.map((vote, index) => ({
+      ...vote,
+      option: options.indexOf(answers[index] ?? ''),
+    })),
   };
 }
 
 /** Makes a channel unless it is already there, and returns its id. */
-export function ensureChannel(builder: SystemBuilder, key: unknown, name?: unknown, description?: unknown): string {
+export function ensureChannel(
+  builder: SystemBuilder,
+  key: unknown,
+  name?: unknown,
+  description?: unknown,
+): string {
   const source = keyOf(key) || 'none';
   const id = builder.claimId('c', source, () => source);
-  if (id) builder.system.channels.push({ id, name: textOf(name) || 'Imported chat', description: textOf(description) });
+  if (id)
+    builder.system.channels.push({
+      id,
+      name: textOf(name) || 'Imported chat',
+      description: textOf(description),
+    });
   return builder.idOf('c', source);
 }
 
-export function addChatMessage(builder: SystemBuilder, row: Written & { channel: unknown }): void {
+export function addChatMessage(
+  builder: SystemBuilder,
+  row: Written & { channel: unknown },
+): void {
   const message = messageOf(builder, 'm', row);
-  if (message) builder.system.chat.push({ ...message, channelId: ensureChannel(builder, row.channel) });
+  if (message)
+    builder.system.chat.push({
+      ...message,
+      channelId: ensureChannel(builder, row.channel),
+    });
 }
