@@ -26,9 +26,20 @@ it('never scans the whole history to switch, or to show Home, the panel or a day
   const range = { from: now() - DAY, to: now() };
   statements.length = 0;
   await connection.write(async (db) => {
-    await changeFront(db, { act: { type: 'switch', to: [asAlter(alterId)] }, at: now() - HOUR });
-    for (const read of [settleFront, readCurrentFront, listLikelyFronters, listReturns, readLastChangeAt]) await read(db);
-    for (const read of [listHistoryIn, listFrontersDuring]) await read(db, range);
+    await changeFront(db, {
+      act: { type: 'switch', to: [asAlter(alterId)] },
+      at: now() - HOUR,
+    });
+    for (const read of [
+      settleFront,
+      readCurrentFront,
+      listLikelyFronters,
+      listReturns,
+      readLastChangeAt,
+    ])
+      await read(db);
+    for (const read of [listHistoryIn, listFrontersDuring])
+      await read(db, range);
     await pageHistory(db, {});
     await listAltersInFrontAt(db, { instants: [range.from] });
   });
@@ -37,10 +48,21 @@ it('never scans the whole history to switch, or to show Home, the panel or a day
   for (const [sql, params] of statements) {
     // A scan in index order stops at its limit.
     const isLimited = / desc limit \?/.test(sql);
-    for (const [, , , step] of await driver.values(`explain query plan ${sql}`, params)) {
+    for (const [, , , step] of await driver.values(
+      `explain query plan ${sql}`,
+      params,
+    )) {
       if (!(isLimited && /by_start$/.test(step))) steps.push(step);
     }
   }
-  expect(steps.filter((step) => /^SEARCH front_sessions/.test(step)).length).toBeGreaterThan(10);
-  expect(steps.filter((step) => /^SCAN (front_sessions|other|session)|AUTOMATIC|other .*by_alter/.test(step))).toEqual([]);
+  expect(
+    steps.filter((step) => /^SEARCH front_sessions/.test(step)).length,
+  ).toBeGreaterThan(10);
+  expect(
+    steps.filter((step) =>
+      /^SCAN (front_sessions|other|session)|AUTOMATIC|other .*by_alter/.test(
+        step,
+      ),
+    ),
+  ).toEqual([]);
 });
