@@ -29,6 +29,7 @@ jest.mock('expo-notifications', () => ({
   getAllScheduledNotificationsAsync: async () => [],
 }));
 
+jest.mock('react-native-quick-crypto', () => require('node:crypto'));
 // It needs a web view. The browser tests run the same editor.
 jest.mock('@/components/rich-text/editor/dom-surface', () => () => null);
 

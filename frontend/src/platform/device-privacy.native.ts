@@ -5,6 +5,7 @@ import {
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
 import { Platform } from 'react-native';
+import { MINUTE, now } from '@/domain/clock';
 
 const FOLDERS_WITH_READABLE_COPIES = [
   'ImagePicker',
@@ -16,10 +17,14 @@ const FOLDERS_WITH_READABLE_COPIES = [
 ];
 
 /** Pickers and exports leave files in the cache, outside encryption. */
-export function sweepCaches(): void {
+export function sweepCaches({ atLaunch = false } = {}): void {
   for (const name of FOLDERS_WITH_READABLE_COPIES) {
     const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
+    if (!folder.exists) continue;
+    // Android may have ended the app behind the picker, and that pick is still to be collected.
+    const age = now() - (folder.info().modificationTime ?? 0);
+    if (atLaunch && name === 'ImagePicker' && age < 10 * MINUTE) continue;
+    folder.delete();
   }
 }
 

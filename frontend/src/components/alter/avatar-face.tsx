@@ -1,4 +1,4 @@
-import { Image, Text, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { CENTRED, cropBox } from '@/domain/assets/crop';
 import { GIF_MIME } from '@/domain/assets/image';
 import { contrast, mixColors, readableOn } from '@/domain/color';
@@ -7,6 +7,7 @@ import { initialOf } from '@/domain/text';
 import { useThumbnail } from '@/stores/thumbnails';
 import { AssetImage } from '../asset/asset-image';
 import { AvatarRing, type RingColors } from './avatar-ring';
+import { Initial } from './initial';
 import { ShapeMask } from './shape-mask';
 
 export type AvatarFaceProps = {
@@ -69,12 +70,10 @@ function Picture({
     return (
       <View aria-hidden style={{ ...frame, backgroundColor: color }}>
         {asset === null && (
-          <Text
-            allowFontScaling={false}
-            style={[type, { width: size, textAlign: 'center' }]}
-          >
-            {badge?.emoji || initialOf(name)}
-          </Text>
+          <Initial
+            letter={badge?.emoji || initialOf(name)}
+            style={{ ...type, width: size, textAlign: 'center' }}
+          />
         )}
       </View>
     );

@@ -123,10 +123,18 @@ export function paintName(
     const fill = readableOn(accent, ink, ratio);
     return { from: fill, to: fill, edge: ink };
   }
-  const fill = effect === 'none' ? ink : readableOnAll(accent, grounds, ratio);
   const edge =
     effect === 'glow'
-      ? mixColors(ground, accent, 0.7)
+      ? mixColors(ground, accent, isLarge ? 0.7 : 0.45)
       : mixColors(ground, second, isLarge ? 0.7 : 0.35);
+  // A glow tints the ground right behind the letters.
+  const halos =
+    effect === 'glow'
+      ? grounds.map((under) => mixColors(under, edge, 0.4))
+      : [];
+  const fill =
+    effect === 'none'
+      ? ink
+      : readableOnAll(accent, [...grounds, ...halos], ratio);
   return { from: fill, to: fill, edge };
 }

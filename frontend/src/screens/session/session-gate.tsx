@@ -21,7 +21,7 @@ export function SessionGate() {
   useEffect(() => {
     void startSession();
     shieldFromDevice()
-      .then(sweepCaches)
+      .then(() => sweepCaches({ atLaunch: true }))
       .catch((error) =>
         showError(
           error,
