@@ -1,3 +1,4 @@
+import { createDecipheriv, scryptSync } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { listAlterSummaries } from '@/db/functions/alter';
@@ -18,6 +19,25 @@ async function saveBackup(page, path: string) {
   await tap(page, 'Save file');
   await (await download).saveAs(path);
   return path;
+}
+
+/** Opens a sealed file with Node's crypto, as docs/backups.md describes it. */
+function openFirstPiece({ schemaVersion, sealed: { N, r, p, salt }, pieces }) {
+  const key = scryptSync(PASSPHRASE, Buffer.from(salt, 'hex'), 32, {
+    N,
+    r,
+    p,
+    maxmem: 2 ** 28,
+  });
+  const bytes = Buffer.from(pieces[0], 'base64');
+  const cipher = createDecipheriv('aes-256-gcm', key, bytes.subarray(0, 12))
+    .setAAD(Buffer.from(`${schemaVersion}:0`))
+    .setAuthTag(bytes.subarray(-16));
+  return JSON.parse(
+    String(
+      Buffer.concat([cipher.update(bytes.subarray(12, -16)), cipher.final()]),
+    ),
+  );
 }
 
 test('acceptance 7: a backup restores every row of every table after a reinstall', async ({
@@ -44,7 +64,9 @@ test('acceptance 7: a backup restores every row of every table after a reinstall
   await secret(page, 'Passphrase').fill(PASSPHRASE);
   await secret(page, 'Passphrase again').fill(PASSPHRASE);
   const path = await saveBackup(page, testInfo.outputPath('sealed.json'));
-  expect(readFileSync(path, 'utf8')).not.toContain('row-0');
+  const text = readFileSync(path, 'utf8');
+  expect(text).not.toContain('row-0');
+  expect(openFirstPiece(JSON.parse(text)).counts.alters).toBe(3);
 
   const fresh = await (await newDevice()).firstRun('Import');
   await chooseFile(fresh, path);

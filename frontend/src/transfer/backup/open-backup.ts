@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Piece } from '@/db/functions/backup-pieces';
 import { SCHEMA_VERSION } from '@/db/migrate';
 import { Refusal } from '@/domain/refusal';
-import type { Cipher } from '@/platform/aes';
+import type { Cipher } from '@/platform/cipher';
 import type { ReadableFile } from '@/platform/file-types';
 import { isRow, rowOf } from '../importers/values';
 import { checkExportSize } from '../limits';

@@ -1,5 +1,6 @@
 import { hex } from '@scure/base';
-import { createCipher, type Cipher } from '@/platform/aes';
+import { createCipher } from '@/platform/aes';
+import type { Cipher } from '@/platform/cipher';
 import { deriveKey } from '@/platform/key-derivation';
 import { randomBytes } from '@/vault/wrapping';
 import type { Sealing } from './format';

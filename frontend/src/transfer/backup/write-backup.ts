@@ -8,7 +8,7 @@ import {
 import { SCHEMA_VERSION } from '@/db/migrate';
 import { now } from '@/domain/clock';
 import { Refusal } from '@/domain/refusal';
-import type { Cipher } from '@/platform/aes';
+import type { Cipher } from '@/platform/cipher';
 import type { FileLabel, FileWriter, WrittenFile } from '@/platform/file-types';
 import { exportIdentity } from '@/relay/identity-backup';
 import type { OnProgress } from '../progress';
