@@ -1,14 +1,16 @@
 import { NavigationContext } from '@react-navigation/native';
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useContext, useMemo } from 'react';
+import { useContext, useMemo, useState } from 'react';
 import { appDatabase } from '@/db/app-database';
 import type { Db } from '@/db/connection';
 import type { Page } from '@/db/paging';
+import { queryClient } from './query-client';
 import { queryKeyOf, readerOf } from './query-keys';
 
 type Read<Input, Result> = (db: Db, input: Input) => Promise<Result>;
@@ -45,11 +47,24 @@ export function useRead<Result, Input = void>(
     ? [input?: NoInfer<Input>, options?: ReadOptions]
     : [input: NoInfer<Input>, options?: ReadOptions]
 ): UseQueryResult<Defined<Result>> {
-  return useQuery<unknown>({
+  const queryKey = queryKeyOf(read, input);
+  const query = useQuery<unknown>({
     ...useQueryOptions(options),
-    queryKey: queryKeyOf(read, input),
+    queryKey,
     queryFn: async () => (await readOnce(read, input as Input)) ?? null,
-  }) as UseQueryResult<Defined<Result>>;
+  });
+  // A form would keep an outdated copy as its first values, and save it over the newer record.
+  const [outdatedKey] = useState(
+    () =>
+      queryClient.getQueryState(queryKey)?.isInvalidated && hashKey(queryKey),
+  );
+  const isOutdated =
+    outdatedKey &&
+    outdatedKey === hashKey(queryKey) &&
+    !query.isFetchedAfterMount;
+  return (isOutdated ? { ...query, data: undefined } : query) as UseQueryResult<
+    Defined<Result>
+  >;
 }
 
 export type Pages<Item> = {

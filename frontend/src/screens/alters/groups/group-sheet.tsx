@@ -10,9 +10,9 @@ import type { Group } from '@/db/schema';
 import { DEFAULT_ALTER_COLOR } from '@/domain/color';
 import { groupSchema } from '@/domain/schemas/alter-forms';
 import { useDraftForm } from '@/hooks/use-draft-form';
+import { useRead } from '@/hooks/use-read';
 import { useTerms } from '@/stores/settings';
 import { PrivacyField } from '../privacy-field';
-import { useFreshRead } from '../use-fresh-read';
 import { writeAskingFirst } from '../write-asking-first';
 import { kindOptions } from './group-mark';
 
@@ -101,7 +101,7 @@ function GroupForm({
 
 /** Edits a group, or makes a new one inside `parentId`. */
 export function GroupSheet(props: Props) {
-  const { data: memberIds } = useFreshRead(listMemberIds, {
+  const { data: memberIds } = useRead(listMemberIds, {
     groupId: props.group?.id ?? '',
   });
   return memberIds ? <GroupForm {...props} memberIds={memberIds} /> : null;
