@@ -29,7 +29,8 @@ export const refreshQueriesInView = (): void =>
   void queryClient.refetchQueries(
     {
       type: 'active',
-      predicate: ({ state }) => state.isInvalidated || state.status === 'error',
+      predicate: ({ state }) =>
+        state.isInvalidated || state.status !== 'success',
     },
     { cancelRefetch: false },
   );
