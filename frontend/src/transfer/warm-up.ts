@@ -5,7 +5,7 @@ import { settleFront } from '@/db/functions/settle-front';
 import { rehearse } from '@/db/rehearse';
 import { readExport } from './read-export';
 
-const TINY_EXPORT = {
+const PRACTICE_EXPORT = {
   users: [{ username: 'S' }],
   members: [
     {
@@ -16,12 +16,19 @@ const TINY_EXPORT = {
     },
   ],
   groups: [{ _id: 'g', name: 'G', members: ['a'] }],
-  frontHistory: [{ _id: 'h', member: 'a', startTime: 0, endTime: 1 }],
+  // Enough for the engines to optimise their loops.
+  frontHistory: Array.from({ length: 1000 }, (_, at) => ({
+    _id: `h${at}`,
+    member: 'a',
+    live: false,
+    startTime: 1e12 + at,
+    endTime: 1e12 + at + 1,
+  })),
 };
 
 /** Loads and compiles the importer while the user is still looking for their file. Nothing is stored. */
 export async function warmUpImport(): Promise<void> {
-  const bytes = new TextEncoder().encode(JSON.stringify(TINY_EXPORT));
+  const bytes = new TextEncoder().encode(JSON.stringify(PRACTICE_EXPORT));
   const system = await readExport({
     size: bytes.length,
     read: async () => bytes,
