@@ -9,7 +9,7 @@ const shared = {
 
 const ES_MODULES = 'uuid|d3-|marked|@noble|@scure|fast-check|pure-rand';
 const NATIVE_SOURCES =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|@shopify/flash-list|reanimated-color-picker';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|reanimated-color-picker';
 
 module.exports = {
   testTimeout: 60_000,

@@ -1,5 +1,4 @@
 require('react-native-gesture-handler/jestSetup');
-require('@shopify/flash-list/jestSetup');
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );

@@ -1,26 +1,32 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import {
+  useCallback,
+  type ComponentRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import { useIsCompact } from '@/stores/appearance';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { Loaded } from './loaded';
 
-type Props<Item> = Omit<FlashListProps<Item>, 'data' | 'renderItem'> & {
+export type ListHandle = Pick<ComponentRef<typeof FlatList>, 'scrollToOffset'>;
+
+type Props<Item> = Omit<FlatListProps<Item>, 'data' | 'renderItem'> & {
   /** Undefined while loading. */
   items: readonly Item[] | undefined;
   error?: Error | null;
   loadMore?: () => void;
-  /** Rows are recycled: keep no state of their own in them. */
   renderItem: (item: Item, index: number) => ReactElement;
   header?: ReactElement;
   empty: EmptyStateProps;
+  ref?: Ref<ListHandle>;
 };
 
 // The bottom padding keeps the last row clear of a FAB.
 const PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 96 };
-const FROM_THE_TOP = { disabled: true };
+const idOf = (item: { id: string }) => item.id;
 
-/** A virtualised list with its loading, error and empty states. */
+/** A virtualised list with its loading, error and empty states. Its first screenful is drawn in one pass. */
 export function List<Item extends { id: string }>({
   items,
   error = null,
@@ -28,25 +34,40 @@ export function List<Item extends { id: string }>({
   renderItem,
   header,
   empty,
+  ref,
   ...list
 }: Props<Item>) {
   const gap = useIsCompact() ? 'pb-1' : 'pb-2';
+  const columns = list.numColumns ?? 1;
+  const renderCell = useCallback(
+    ({ item, index }: { item: Item; index: number }) => (
+      <View className={gap} style={{ width: `${100 / columns}%` }}>
+        {renderItem(item, index)}
+      </View>
+    ),
+    [renderItem, gap, columns],
+  );
   return (
-    <FlashList
+    <FlatList
+      // FlatList cannot change its columns in place.
+      key={columns}
+      ref={ref as Ref<FlatList<Item>>}
       data={error ? [] : items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => (
-        <View className={gap}>{renderItem(item, index)}</View>
-      )}
+      keyExtractor={idOf}
+      renderItem={renderCell}
       onEndReached={loadMore}
+      initialNumToRender={Math.ceil(10 / columns)}
+      maxToRenderPerBatch={6}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={PADDING}
-      maintainVisibleContentPosition={FROM_THE_TOP}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <Loaded query={{ data: items, error }}>
-          {() => <EmptyState {...empty} />}
-        </Loaded>
+        <View>
+          <Loaded query={{ data: items, error }}>
+            {() => <EmptyState {...empty} />}
+          </Loaded>
+        </View>
       }
       {...list}
     />

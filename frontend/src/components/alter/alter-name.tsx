@@ -10,7 +10,7 @@ import { StyledName } from './styled-name';
 
 const paints = new WeakMap<Colors, Map<string, NamePaint>>();
 
-/** Readable on a screen, a card or a tinted chip. Kept, because recycled rows ask again and again. */
+/** Readable on a screen, a card or a tinted chip. Kept, because rows ask again and again. */
 function paintOn(
   colors: Colors,
   effect: NameEffect,

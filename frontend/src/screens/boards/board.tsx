@@ -1,8 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/button';
-import { List } from '@/components/list';
+import { List, type ListHandle } from '@/components/list';
 import type { MessageInput } from '@/db/functions/message';
 import { listPosts, savePost, type BoardPost } from '@/db/functions/post';
 import { usePages } from '@/hooks/use-read';
@@ -16,7 +15,7 @@ import { EditPostSheet, PostCard } from './post-card';
 export function Board({ groupId }: { groupId: string | null }) {
   const t = useTerms();
   const posts = usePages(listPosts, { groupId });
-  const list = useRef<FlashListRef<BoardPost>>(null);
+  const list = useRef<ListHandle>(null);
   const composer = useRef<ComposerHandle>(null);
   const [editing, setEditing] = useState<BoardPost>();
   const [isAsking, setAsking] = useState(false);
@@ -33,8 +32,7 @@ export function Board({ groupId }: { groupId: string | null }) {
     <>
       <List
         {...posts}
-        {...{ ref: list }}
-        getItemType={({ poll }) => (poll ? 'poll' : 'text')}
+        ref={list}
         renderItem={(item) => (
           <PostCard post={item} onEdit={() => setEditing(item)} />
         )}

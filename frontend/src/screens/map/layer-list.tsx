@@ -83,7 +83,6 @@ export function LayerList({
   return (
     <List
       items={items}
-      getItemType={({ type }) => type}
       empty={{ icon: 'map-outline', title: 'Nothing here yet' }}
       renderItem={(item) =>
         item.type === 'heading' ? (

@@ -181,7 +181,6 @@ export function FieldsScreen({ alterId }: { alterId?: string }) {
       <List
         items={lines}
         error={error}
-        getItemType={({ field }) => (field ? 'field' : 'heading')}
         renderItem={renderLine}
         empty={{
           icon: 'reader-outline',

@@ -108,7 +108,6 @@ export function AlterBrowser({ isGrid, add, selected, onSelect }: Props) {
         {...list.scrolling}
         items={alters}
         numColumns={isGrid ? gridColumns : 1}
-        drawDistance={120}
         // Rows are reused by place, so a keystroke changes their text and mounts nothing.
         keyExtractor={(_, index) => String(index)}
         renderItem={({ id }) => (

@@ -1,5 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import type { ListHandle } from '@/components/list';
 import { readLastInFront } from '@/db/functions/alter-recency';
 import { sortAlters, type AlterSort } from '@/domain/alter-order';
 import { useAlterSearch, type AlterSearch } from '@/hooks/use-alter-search';
@@ -21,7 +21,7 @@ export type AlterList = {
   tag: string | null;
   setTag: (tag: string | null) => void;
   /** Props for the List, so that a search can scroll it to the top. */
-  scrolling: { ref: RefObject<FlashListRef<ListedAlter> | null> };
+  scrolling: { ref: RefObject<ListHandle | null> };
 };
 
 /** The shared search, narrowed by tag and put in the chosen order. */
@@ -41,7 +41,7 @@ export function useAlterList(): AlterList {
     return query.trim() ? tagged : sortAlters(tagged, sort, lastInFront);
   }, [results, tag, query, sort, lastInFront]);
 
-  const ref = useRef<FlashListRef<ListedAlter>>(null);
+  const ref = useRef<ListHandle>(null);
   useEffect(() => {
     if (query) ref.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);

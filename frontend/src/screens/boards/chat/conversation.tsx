@@ -1,7 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { List } from '@/components/list';
+import { List, type ListHandle } from '@/components/list';
 import { listChatMessages, saveChatMessage } from '@/db/functions/chat';
 import type { MessageInput } from '@/db/functions/message';
 import type { ChatMessage } from '@/db/schema';
@@ -11,7 +10,6 @@ import { Composer, type ComposerHandle } from '../composer';
 import { EditMessageSheet } from '../message-actions';
 import { ChatRow } from './chat-row';
 
-const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
 const PADDING = { paddingHorizontal: 12, paddingTop: 4 };
 
 /** A channel's messages, oldest at the top, with the composer under them. */
@@ -23,8 +21,7 @@ export function Conversation({
   description?: string;
 }) {
   const { items, error, loadMore } = usePages(listChatMessages, { channelId });
-  const oldestFirst = useMemo(() => items && [...items].reverse(), [items]);
-  const list = useRef<FlashListRef<ChatMessage>>(null);
+  const list = useRef<ListHandle>(null);
   const composer = useRef<ComposerHandle>(null);
   const [editing, setEditing] = useState<ChatMessage>();
   const save = (message: MessageInput) =>
@@ -32,20 +29,18 @@ export function Conversation({
 
   const newestId = items?.[0]?.id;
   useEffect(
-    () => void list.current?.scrollToEnd({ animated: false }),
+    () => void list.current?.scrollToOffset({ offset: 0, animated: false }),
     [newestId],
   );
 
   return (
     <>
       <List
-        // The list decides where to start at its first render with rows.
-        key={String(Boolean(newestId))}
-        {...{ ref: list }}
-        items={oldestFirst}
+        ref={list}
+        inverted={Boolean(newestId)}
+        items={items}
         error={error}
-        onStartReached={loadMore}
-        maintainVisibleContentPosition={newestId ? FROM_THE_BOTTOM : undefined}
+        loadMore={loadMore}
         contentContainerStyle={PADDING}
         renderItem={(message) => (
           <ChatRow message={message} onEdit={() => setEditing(message)} />

@@ -7,7 +7,11 @@ import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { listHistoryIn, pageHistory, type HistoryEntry } from '@/db/functions/front-history';
+import {
+  listHistoryIn,
+  pageHistory,
+  type HistoryEntry,
+} from '@/db/functions/front-history';
 import { HOUR, now } from '@/domain/clock';
 import { asAlter } from '@/domain/front/spans';
 import { formatDay, wholeDays } from '@/domain/time';
@@ -34,7 +38,9 @@ export function HistoryScreen({ alterId }: { alterId?: string }) {
   const t = useTerms();
   const time = useNow();
   const lastStep = useLastFrontStep();
-  const [view, setView] = useState<(typeof VIEWS)[number]['value']>(alterId ? 'list' : 'day');
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>(
+    alterId ? 'list' : 'day',
+  );
   /** The last day in view. Without one, the screen follows today. */
   const [pickedDay, setPickedDay] = useState<number>();
   const [sheet, setSheet] = useState<HistoryEntry | 'add' | 'jump' | 'whoAt'>();
@@ -43,14 +49,27 @@ export function HistoryScreen({ alterId }: { alterId?: string }) {
   const days = view === 'week' ? 7 : 1;
   const range = wholeDays(addDays(day, 1 - days).getTime(), day);
   const isList = view === 'list';
-  const inRange = useRead(listHistoryIn, { ...range, alterId }, { enabled: !isList });
-  const pages = usePages(pageHistory, { alterId, before: pickedDay && range.to }, { enabled: isList });
+  const inRange = useRead(
+    listHistoryIn,
+    { ...range, alterId },
+    { enabled: !isList },
+  );
+  const pages = usePages(
+    pageHistory,
+    { alterId, before: pickedDay && range.to },
+    { enabled: isList },
+  );
   const source = isList ? pages : { items: inRange.data, error: inRange.error };
 
-  const showDay = (at: number) => setPickedDay(at < wholeDays(now()).from ? at : undefined);
+  const showDay = (at: number) =>
+    setPickedDay(at < wholeDays(now()).from ? at : undefined);
   const close = () => setSheet(undefined);
   const add = { label: 'Add a past stay', onPress: () => setSheet('add') };
-  const period = { day: formatDay(day), week: `${formatDay(range.from)} – ${formatDay(day)}`, list: `${formatDay(day)} and before` }[view];
+  const period = {
+    day: formatDay(day),
+    week: `${formatDay(range.from)} – ${formatDay(day)}`,
+    list: `${formatDay(day)} and before`,
+  }[view];
   const newStayEnd = pickedDay ? range.to - 12 * HOUR : time;
 
   function renderEntry(entry: HistoryEntry, index: number) {
@@ -58,11 +77,23 @@ export function HistoryScreen({ alterId }: { alterId?: string }) {
     return (
       <>
         {view !== 'day' && !(newer && isSameDay(newer.at, entry.at)) && (
-          <Text role="heading" aria-level={2} variant="label" tone="muted" bold className="pb-2 pl-1 pt-2">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="label"
+            tone="muted"
+            bold
+            className="pb-2 pl-1 pt-2"
+          >
             {formatDay(entry.at)}
           </Text>
         )}
-        <EntryRow entry={entry} day={view === 'day' ? day : entry.at} time={time} onPress={() => setSheet(entry)} />
+        <EntryRow
+          entry={entry}
+          day={view === 'day' ? day : entry.at}
+          time={time}
+          onPress={() => setSheet(entry)}
+        />
       </>
     );
   }
@@ -70,25 +101,70 @@ export function HistoryScreen({ alterId }: { alterId?: string }) {
   return (
     <Screen
       fill
-      title={alterId ? `${t.Front} history: ${alterNameOf(alterId)}` : `${t.Front} history`}
-      actions={<IconButton icon="search" label={`Who was ${t.fronting} at…?`} onPress={() => setSheet('whoAt')} />}
+      title={
+        alterId
+          ? `${t.Front} history: ${alterNameOf(alterId)}`
+          : `${t.Front} history`
+      }
+      actions={
+        <IconButton
+          icon="search"
+          label={`Who was ${t.fronting} at…?`}
+          onPress={() => setSheet('whoAt')}
+        />
+      }
       menu={[
-        { label: 'Jump to a date', icon: 'calendar-outline', onPress: () => setSheet('jump') },
-        { label: `Who was ${t.fronting} at…?`, icon: 'search', onPress: () => setSheet('whoAt') },
-        lastStep && { label: `Undo: ${lastStep.label}`, icon: 'arrow-undo-outline', onPress: undoFrontStep },
+        {
+          label: 'Jump to a date',
+          icon: 'calendar-outline',
+          onPress: () => setSheet('jump'),
+        },
+        {
+          label: `Who was ${t.fronting} at…?`,
+          icon: 'search',
+          onPress: () => setSheet('whoAt'),
+        },
+        lastStep && {
+          label: `Undo: ${lastStep.label}`,
+          icon: 'arrow-undo-outline',
+          onPress: undoFrontStep,
+        },
       ]}
       fab={add}
       top={
         <>
-          <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
+          <Segmented
+            label="View"
+            options={VIEWS}
+            value={view}
+            onChange={setView}
+          />
           <View className="flex-row items-center">
-            <IconButton icon="chevron-back" label="Earlier" onPress={() => showDay(addDays(day, -days).getTime())} />
-            <Touchable aria-label={`${period}: jump to a date`} onPress={() => setSheet('jump')} className="min-h-11 flex-1 justify-center">
-              <Text bold tone="accent-ink" numberOfLines={2} className="text-center">
+            <IconButton
+              icon="chevron-back"
+              label="Earlier"
+              onPress={() => showDay(addDays(day, -days).getTime())}
+            />
+            <Touchable
+              aria-label={`${period}: jump to a date`}
+              onPress={() => setSheet('jump')}
+              className="min-h-11 flex-1 justify-center"
+            >
+              <Text
+                bold
+                tone="accent-ink"
+                numberOfLines={2}
+                className="text-center"
+              >
                 {period}
               </Text>
             </Touchable>
-            <IconButton icon="chevron-forward" label="Later" disabled={!pickedDay} onPress={() => showDay(addDays(day, days).getTime())} />
+            <IconButton
+              icon="chevron-forward"
+              label="Later"
+              disabled={!pickedDay}
+              onPress={() => showDay(addDays(day, days).getTime())}
+            />
           </View>
         </>
       }
@@ -96,12 +172,17 @@ export function HistoryScreen({ alterId }: { alterId?: string }) {
       <List
         key={`${view}:${range.from}`}
         {...source}
-        getItemType={({ kind }) => kind}
         renderItem={renderEntry}
         header={
           !isList && source.items?.length ? (
             <View className="pb-3">
-              <LaneChart entries={source.items} range={range} days={days} time={time} onOpen={setSheet} />
+              <LaneChart
+                entries={source.items}
+                range={range}
+                days={days}
+                time={time}
+                onOpen={setSheet}
+              />
             </View>
           ) : undefined
         }
@@ -112,12 +193,24 @@ export function HistoryScreen({ alterId }: { alterId?: string }) {
           action: { ...add, label: 'Add a stay' },
         }}
       />
-      {typeof sheet === 'object' && <EntrySheet entry={sheet} onClose={close} />}
-      {sheet === 'add' && (
-        <NewStaySheet draftKey="stay:new" who={alterId ? asAlter(alterId) : undefined} startAt={newStayEnd - HOUR} endAt={newStayEnd} onClose={close} />
+      {typeof sheet === 'object' && (
+        <EntrySheet entry={sheet} onClose={close} />
       )}
-      {sheet === 'jump' && <JumpSheet day={day} onPick={showDay} onClose={close} />}
-      {sheet === 'whoAt' && <WhoAtSheet at={day} onShowDay={showDay} onClose={close} />}
+      {sheet === 'add' && (
+        <NewStaySheet
+          draftKey="stay:new"
+          who={alterId ? asAlter(alterId) : undefined}
+          startAt={newStayEnd - HOUR}
+          endAt={newStayEnd}
+          onClose={close}
+        />
+      )}
+      {sheet === 'jump' && (
+        <JumpSheet day={day} onPick={showDay} onClose={close} />
+      )}
+      {sheet === 'whoAt' && (
+        <WhoAtSheet at={day} onShowDay={showDay} onClose={close} />
+      )}
     </Screen>
   );
 }

@@ -64,7 +64,7 @@ export const PickRow = memo(function PickRow({ pick, act, onOpen }: Props) {
   );
 
   return (
-    <View className="mb-2 flex-row flex-wrap items-center justify-end gap-1.5 rounded-2xl bg-surface p-2">
+    <View className="flex-row flex-wrap items-center justify-end gap-1.5 rounded-2xl bg-surface p-2">
       {sheet ? (
         <Touchable
           accessibilityHint="Opens more options"
@@ -84,7 +84,7 @@ export const PickRow = memo(function PickRow({ pick, act, onOpen }: Props) {
           <SmallButton
             label="Join"
             aria-label={`Join: ${name}`}
-            
+
             disabled={level === 'front'}
             onPress={() => act({ type: 'join', who: arrivals })}
           />

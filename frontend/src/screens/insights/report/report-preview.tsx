@@ -95,7 +95,6 @@ export function ReportPreview({
       <List
         tabIndex={0}
         items={blocks}
-        getItemType={(block) => ('row' in block ? 'row' : 'section')}
         empty={{
           icon: 'document-text-outline',
           title: 'No sections are ticked',

@@ -103,8 +103,6 @@ export function TimelineScreen() {
         {...pages}
         key={JSON.stringify(filter)}
         items={items}
-        drawDistance={120}
-        getItemType={(item) => ('day' in item ? 'day' : 'entry')}
         empty={
           filter.kind || filter.alterId
             ? {
