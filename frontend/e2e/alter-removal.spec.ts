@@ -2,7 +2,15 @@ import { addAlter } from '@/db/functions/alter';
 import { posts } from '@/db/schema/board';
 import { DAY } from '@/domain/clock';
 import { withDatabase } from './support/database';
-import { button, expect, openScreen, shown, tap, test } from './support/test';
+import {
+  button,
+  expect,
+  field,
+  openScreen,
+  shown,
+  tap,
+  test,
+} from './support/test';
 
 const seed = (page) =>
   withDatabase(page, async (db) => {
@@ -60,4 +68,17 @@ test('a duplicate is merged into another alter, history and all', async ({
 
   await openMenu(page, keptId, 'Delete');
   await expect(shown(page, /Their history holds 2 posts/)).toBeVisible();
+});
+
+test('a merge waits for a half-written description', async ({ page }) => {
+  const [id] = await seed(page);
+  await openScreen(page, 'AlterEdit', { id });
+  await field(page, 'Description').fill('Likes the rain.');
+  await tap(page, /^Options for/);
+  await tap(page, 'Merge into another alter');
+  await tap(page, /^The one to keep/);
+  await tap(page, 'Bee');
+  await tap(page, 'Continue');
+  await tap(page, 'Open the editor');
+  await expect(field(page, 'Description')).toHaveText('Likes the rain.');
 });

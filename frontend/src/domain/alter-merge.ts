@@ -45,7 +45,10 @@ export const mergedDetails = (
   friendName: kept.friendName || duplicate.friendName,
   tags: [...new Set([...kept.tags, ...duplicate.tags])],
   avatarAssetId: kept.avatarAssetId ?? duplicate.avatarAssetId,
-  badge: kept.badge ?? duplicate.badge,
+  badge: (kept.badge ?? duplicate.badge) && {
+    ...duplicate.badge,
+    ...kept.badge,
+  },
   uiPresetId: kept.uiPresetId ?? duplicate.uiPresetId,
   pinned: kept.pinned || duplicate.pinned,
   privacyLevel: stricterLevel(kept.privacyLevel, duplicate.privacyLevel),

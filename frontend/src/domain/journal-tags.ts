@@ -1,10 +1,9 @@
-import { foldText } from './text';
+import { foldText, splitItems } from './text';
 
 /** Typed tags, each once, and spelled as a known tag is if they differ only in case or accents. */
 export function readTags(typed: string, known: string[]): string[] {
-  const tags = typed
-    .split(/[,،，、]/)
-    .map((tag) => tag.trim().replace(/^#+\s*/, ''))
+  const tags = splitItems(typed)
+    .map((tag) => tag.replace(/^#+\s*/, ''))
     .filter(Boolean);
   const spellings = new Map(
     [...known, ...tags].reverse().map((tag) => [foldText(tag), tag]),

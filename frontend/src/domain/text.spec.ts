@@ -1,9 +1,10 @@
 import { parseHexColor } from './color';
 import { DEFAULT_TERMS, expandTerms, fillTerms, guessForms } from './terms';
-import { foldText, initialOf } from './text';
+import { foldText, initialOf, splitAtEmoji, splitItems } from './text';
 
 it.each([
   ['Zoë', 'zoe'],
+  ['Søren Łąka', 'soren laka'],
   ['Ἴρις', 'ιρις'],
   ['하늘', '하늘'],
   ['ＡＢ', 'ab'],
@@ -27,6 +28,18 @@ it.each([
 ])('reads the colour %s as %s', (text, color) =>
   expect(parseHexColor(text)).toBe(color),
 );
+
+it('splits a list at the comma of any keyboard', () =>
+  expect(splitItems(' a, b،c，d、a,,')).toEqual(['a', 'b', 'c', 'd']));
+
+it('parts emoji from words, and keeps them whole', () =>
+  expect(splitAtEmoji('🏳️‍🌈 Ash 2 🇫🇮👋🏽')).toEqual([
+    '',
+    '🏳️‍🌈',
+    ' Ash 2 ',
+    '🇫🇮👋🏽',
+    '',
+  ]));
 
 it('fills in the forms of custom terms', () => {
   const terms = expandTerms({

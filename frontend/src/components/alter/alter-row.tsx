@@ -17,7 +17,7 @@ export function AlterRow({
   return (
     <Row
       leading={<Avatar alterId={alterId} />}
-      title={<AlterName alterId={alterId} />}
+      title={<AlterName alterId={alterId} className="text-left" />}
       subtitle={facts?.filter(Boolean).join(' · ')}
       {...row}
     />

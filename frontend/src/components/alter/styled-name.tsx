@@ -6,6 +6,7 @@ import { Text, useTextStyle, type TextProps } from '../text';
 import { GradientText, OutlinedText, shadowStyle } from './text-effects';
 
 type Props = TextProps & {
+  children: string;
   font?: FontId;
   effect: NameEffect;
   paint: NamePaint;

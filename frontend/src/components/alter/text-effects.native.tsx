@@ -1,10 +1,16 @@
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import { around } from '@/domain/look/paths';
+import { splitAtEmoji } from '@/domain/text';
 import { GradientFill } from '../gradient-fill';
 import { Text, type TextProps } from '../text';
 import { MaskedView } from './masked-view';
+import { styleEmoji } from './style-emoji';
 
-export type GradientTextProps = TextProps & { from: string; to: string };
+export type GradientTextProps = TextProps & {
+  from: string;
+  to: string;
+  children: string;
+};
 export type OutlinedTextProps = TextProps & { edge: string; width: number };
 
 export const shadowStyle = (
@@ -29,15 +35,29 @@ export function GradientText({
       className={className}
       style={{ flexDirection: 'row', flexShrink: 1, maxWidth: '100%' }}
     >
-      <MaskedView
-        androidRenderingMode="software"
-        style={{ flexShrink: 1 }}
-        maskElement={<Text {...text} aria-hidden />}
-      >
-        {/* Sizes the mask and is read aloud. The gradient covers it. */}
-        <Text {...text} />
-        <GradientFill from={from} to={to} across />
-      </MaskedView>
+      <View style={{ flexShrink: 1 }}>
+        <MaskedView
+          androidRenderingMode="software"
+          maskElement={<Text {...text} aria-hidden />}
+        >
+          {/* Sizes the mask and is read aloud. The gradient covers it. */}
+          <Text {...text} />
+          <GradientFill from={from} to={to} across />
+        </MaskedView>
+        {splitAtEmoji(text.children).length > 1 && (
+          <Text
+            {...text}
+            aria-hidden
+            style={[
+              text.style,
+              StyleSheet.absoluteFill,
+              { color: 'transparent' },
+            ]}
+          >
+            {styleEmoji(text.children, { color: from })}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { TextStyle } from 'react-native';
 import { around } from '@/domain/look/paths';
 import { Text } from '../text';
+import { styleEmoji } from './style-emoji';
 import type {
   GradientTextProps,
   OutlinedTextProps,
@@ -16,7 +17,11 @@ export function GradientText({ from, to, style, ...text }: GradientTextProps) {
     backgroundClip: 'text',
     WebkitTextFillColor: 'transparent',
   };
-  return <Text {...text} style={[style, gradient]} />;
+  return (
+    <Text {...text} style={[style, gradient]}>
+      {styleEmoji(text.children, { WebkitTextFillColor: from } as TextStyle)}
+    </Text>
+  );
 }
 
 export function OutlinedText({

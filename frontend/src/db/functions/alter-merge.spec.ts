@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { LOOKS } from '@/content/looks';
 import { flattenRun } from '@/domain/alter-merge';
 import { asAlter, endOf, newSpan } from '@/domain/front/spans';
 import { completeBlocks, newBlock } from '@/domain/look/blocks';
@@ -29,7 +30,7 @@ import { mergeAlters } from './alter-merge';
 import { readCurrentFront } from './current-front';
 import { listFields } from './field';
 import { saveGroup } from './group-edit';
-import { readProfile, saveDesign } from './profile';
+import { copyLook, listSavedLooks, readProfile, saveDesign } from './profile';
 import { readSharing } from './sharing';
 
 let connection;
@@ -104,6 +105,32 @@ test('profile pages are joined, and a content note is not dropped', async () => 
   expect([blocks[0].title, blocks.at(-1).title]).toEqual(['ID-BEE', 'ID-ASH']);
   expect(blocks.find(({ kind }) => kind === 'about').contentNote).toBe('Heavy');
   expect(await rowsOf(profileBlocks)).toHaveLength(blocks.length);
+});
+
+test.each([
+  ['merge', mergeAlters, ASH_INTO_BEE],
+  ['copy', copyLook, { alterId: ASH, look: LOOKS.Meadow }],
+])(
+  'a look that a %s displaces becomes a saved look',
+  async (_, change, input) => {
+    await run(saveDesign, { alterId: ASH, look: LOOKS.Zine });
+    await run(saveDesign, { alterId: BEE, look: LOOKS.Meadow });
+    await run(change, input);
+    expect((await run(readProfile, { id: BEE })).look).toEqual(LOOKS.Meadow);
+    expect(await run(listSavedLooks)).toMatchObject([
+      { name: 'ash', look: LOOKS.Zine },
+    ]);
+  },
+);
+
+test('a look that is taken over follows the kept alter into lists', async () => {
+  await run(saveDesign, { alterId: ASH, look: LOOKS.Zine });
+  await run(saveDesign, { alterId: BEE, emoji: '🐝' });
+  await run(mergeAlters, ASH_INTO_BEE);
+  expect(await run(readProfile, { id: BEE })).toMatchObject({
+    look: LOOKS.Zine,
+    alter: { badge: { emoji: '🐝', nameFont: LOOKS.Zine.nameFont } },
+  });
 });
 
 test('two who are in front together become one primary, and the merge can be undone', async () => {

@@ -32,6 +32,7 @@ import { readAlter, updateAlter } from './alter';
 import { listFields, saveField, setFieldValue } from './field';
 import { hasWords } from './front-window';
 import { listLifecycleEvents, refreshStatuses } from './lifecycle';
+import { readProfile, saveDisplacedLook } from './profile';
 
 /** Where both answered a field differently, the duplicate's answer gets a field of its own. */
 async function keepBothAnswers(db: Db, duplicate: Alter, alterId: string) {
@@ -191,6 +192,9 @@ export async function mergeAlters(
 
   await updateAlter(db, { ...mergedDetails(kept, duplicate), id: keptId });
   await keepBothAnswers(db, duplicate, keptId);
+  const keptLook = (await readProfile(db, { id: keptId }))?.look;
+  if (keptLook)
+    await saveDisplacedLook(db, { alterId: duplicateId, look: keptLook });
   await joinProfilePages(db, duplicateId, keptId);
   await joinMapNodes(db, duplicateId, keptId);
   await repoint(db, duplicateId, keptId);

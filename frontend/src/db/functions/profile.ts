@@ -118,6 +118,24 @@ export async function addSavedLook(
   await db.insert(savedLooks).values(saved);
 }
 
+/** Keeps an alter's look under their name, when someone else is about to put `look` in its place. */
+export async function saveDisplacedLook(
+  db: Db,
+  { alterId, look }: { alterId: string; look: Look },
+): Promise<void> {
+  const own = await readProfile(db, { id: alterId });
+  if (own?.look && JSON.stringify(own.look) !== JSON.stringify(look))
+    await addSavedLook(db, { name: own.alter.name, look: own.look });
+}
+
+export async function copyLook(
+  db: Db,
+  copy: { alterId: string; look: Look },
+): Promise<void> {
+  await saveDisplacedLook(db, copy);
+  await saveDesign(db, copy);
+}
+
 export async function updateSavedLook(
   db: Db,
   {

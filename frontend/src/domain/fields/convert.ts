@@ -1,6 +1,11 @@
 import { parseHexColor } from '../color';
-import { richTextFromPlain, richTextToPlain } from '../rich-text/document';
+import {
+  richTextFromPlain,
+  richTextToPlain,
+  type RichNode,
+} from '../rich-text/document';
 import type { FieldType, FieldValue } from '../schemas/field-value';
+import { splitItems } from '../text';
 import { fromIsoDate, toIsoDate } from './dates';
 import { MAX_RATING, type ValueOf } from './types';
 
@@ -27,21 +32,8 @@ function parseRange(text: string): ValueOf<'range'> | null {
   return from === null || to === null || from > to ? null : { from, to };
 }
 
-/** The distinct items in a piece of text. */
-export const splitItems = (
-  text: string,
-  separator: string | RegExp,
-): string[] => [
-  ...new Set(
-    text
-      .split(separator)
-      .map((item) => item.trim())
-      .filter(Boolean),
-  ),
-];
-
 const parseItems = (text: string) =>
-  splitItems(text, text.includes('\n') ? '\n' : ',');
+  text.includes('\n') ? splitItems(text, '\n') : splitItems(text);
 
 /** An address that is safe to open in a browser. A bare domain gets https. */
 export function webAddressOf(text: string): string | null {
@@ -101,12 +93,20 @@ export function valueAsText({ type, value }: FieldValue): string | null {
   }
 }
 
+const holdsMoreThanWords = (node: RichNode): boolean =>
+  node.type === 'image' ||
+  (node.marks ?? []).some(({ type }) => type === 'spoiler') ||
+  (node.content ?? []).some(holdsMoreThanWords);
+
 /**
  * A stored value as a field of `type` shows it, or null if it has no such
  * reading. Nothing is written back, so changing the type again finds it intact.
  */
 export function readAs(type: FieldType, stored: FieldValue): FieldValue | null {
   if (stored.type === type) return stored;
+  // Plain words would drop a picture and uncover a spoiler.
+  if (stored.type === 'richText' && holdsMoreThanWords(stored.value))
+    return null;
   if (Array.isArray(stored.value) && (type === 'choices' || type === 'list')) {
     return { type, value: stored.value };
   }

@@ -1,6 +1,7 @@
 import { DEFAULT_ALTER_COLOR } from '../color';
 import { now } from '../clock';
 import type { FieldType, FieldValue } from '../schemas/field-value';
+import { linesOf } from '../text';
 import { parseNumber, valueAsText, webAddressOf } from './convert';
 import { isoDayOf, isRealDate } from './dates';
 
@@ -73,10 +74,7 @@ const BOX_READERS: Partial<
   list: ([text = '']) => ({
     value: {
       type: 'list',
-      value: text
-        .split('\n')
-        .map((item) => item.trim())
-        .filter(Boolean),
+      value: linesOf(text),
     },
   }),
   partialDate: readPartialDate,

@@ -167,3 +167,11 @@ test('moving a field or a section loses none, and keeps sections whole', () => {
     ),
   );
 });
+
+it('does not uncover a spoiler when rich text is read as text', () => {
+  const secret = { type: 'text', text: 'secret', marks: [{ type: 'spoiler' }] };
+  const content = [{ type: 'paragraph', content: [secret] }];
+  expect(
+    readAs('text', { type: 'richText', value: { type: 'doc', content } }),
+  ).toBeNull();
+});

@@ -106,12 +106,6 @@ export function moveItem<Item>(
   return moved;
 }
 
-export const linesOf = (text: string): string[] =>
-  text
-    .split('\n')
-    .map((line) => line.trim())
-    .filter(Boolean);
-
 export const titleOf = ({ title, kind }: Block, terms: Terms): string =>
   title.trim() || fillTerms(BLOCK_TITLES[kind], terms);
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { TextField, type TextFieldProps } from '@/components/text-field';
-import { splitItems } from '@/domain/fields/convert';
+import { splitItems } from '@/domain/text';
 
 type Props = Omit<TextFieldProps, 'value' | 'onChange'> & {
   value: string[];
@@ -18,7 +18,7 @@ export function ListTextField({ value, onChange, ...field }: Props) {
       value={text}
       onChange={(next) => {
         setText(next);
-        onChange(splitItems(next, field.multiline ? '\n' : /[,、，]/));
+        onChange(field.multiline ? splitItems(next, '\n') : splitItems(next));
       }}
     />
   );

@@ -14,7 +14,7 @@ import {
 } from '@/db/functions/asset';
 import { listAssetUses } from '@/db/functions/asset-use';
 import { lineSchema } from '@/domain/schemas/common';
-import { countOf } from '@/domain/text';
+import { countOf, splitItems } from '@/domain/text';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { readOnce, useRead } from '@/hooks/use-read';
 import { write } from '@/hooks/write';
@@ -65,10 +65,11 @@ function AssetDetails({
     tags: asset.tags.join(', '),
   });
   const save = form.submit(async ({ name, tags }) => {
-    const list = [
-      ...new Set(tags.split(/[,،、，]/).map((tag) => tag.trim())),
-    ].filter(Boolean);
-    const stored = await write(labelAsset, { id, name, tags: list });
+    const stored = await write(labelAsset, {
+      id,
+      name,
+      tags: splitItems(tags),
+    });
     if (stored) onClose();
     return stored;
   });

@@ -64,8 +64,9 @@ export function AlterForm({
       );
       return false;
     }
-    // Choosing their level is deliberate. Leaving a group can show them by accident.
-    const store = changes.groupIds ? writeAskingFirst : write;
+    // Choosing their level is deliberate. Leaving a group, or saving someone's old draft, can show them by accident.
+    const store =
+      changes.groupIds || opened.withDraft ? writeAskingFirst : write;
     const saved = await store(saveAlterDetails, { ...changes, id });
     if (saved) {
       showToast('Saved');

@@ -34,7 +34,7 @@ type Props = {
 export function FieldSheet({ alterId, field, fields, onClose }: Props) {
   const t = useTerms();
   const { control, submit, setValue } = useDraftForm(
-    `field:${field?.id ?? 'new'}`,
+    `field:${field?.id ?? `new:${alterId ?? ''}`}`,
     fieldFormSchema,
     {
       name: '',

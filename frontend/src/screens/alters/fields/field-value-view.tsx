@@ -10,6 +10,7 @@ import type { AnsweredField } from '@/db/functions/field';
 import { readAs, valueAsText, webAddressOf } from '@/domain/fields/convert';
 import { formatPartialDate, fromIsoDate } from '@/domain/fields/dates';
 import { MAX_RATING } from '@/domain/fields/types';
+import { richTextToMessage } from '@/domain/rich-text/summary';
 import type { FieldValue } from '@/domain/schemas/field-value';
 import { go } from '@/navigation/navigate';
 import { alterNameOf } from '@/stores/alters';
@@ -30,6 +31,8 @@ export function summaryOf(value: FieldValue): string {
       return formatPartialDate(fromIsoDate(value.value) ?? {}) || value.value;
     case 'partialDate':
       return formatPartialDate(value.value);
+    case 'richText':
+      return richTextToMessage(value.value);
     case 'rating':
       return `${value.value} of ${MAX_RATING}`;
     case 'alter':

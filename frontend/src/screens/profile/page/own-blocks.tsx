@@ -5,9 +5,10 @@ import { Icon, type IconName } from '@/components/icon';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { linesOf, METER_STEPS } from '@/domain/look/blocks';
+import { METER_STEPS } from '@/domain/look/blocks';
 import { times } from '@/domain/look/paths';
 import type { BlockOf } from '@/domain/schemas/block';
+import { linesOf } from '@/domain/text';
 
 export function Gallery({ items }: BlockOf<'gallery'>) {
   const [openIndex, setOpenIndex] = useState(-1);
@@ -49,6 +50,9 @@ export function Gallery({ items }: BlockOf<'gallery'>) {
   );
 }
 
+const quoted = (words: string) =>
+  /^["“„«「]/.test(words) ? words : `“${words}”`;
+
 export function Quote({ words, source }: BlockOf<'quote'>) {
   return (
     <View className="items-center gap-2 px-2 py-2">
@@ -59,7 +63,7 @@ export function Quote({ words, source }: BlockOf<'quote'>) {
         tone="accent-ink"
         className="text-center"
       >
-        “{words.trim()}”
+        {quoted(words.trim())}
       </Text>
       {source ? (
         <Text variant="label" tone="muted" className="text-center">

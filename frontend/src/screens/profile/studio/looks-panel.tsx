@@ -7,8 +7,8 @@ import { LOOKS } from '@/content/looks';
 import { PALETTES } from '@/content/palettes';
 import {
   addLinkedPreset,
+  copyLook,
   listSavedLooks,
-  saveDesign,
 } from '@/db/functions/profile';
 import { DEFAULT_ALTER_COLOR } from '@/domain/color';
 import { isWearing, surprise, tryOn } from '@/domain/look/look';
@@ -94,7 +94,7 @@ export function LooksPanel({ studio }: PanelProps) {
   const copyTo = (alterId: string | null) =>
     alterId &&
     write(
-      saveDesign,
+      copyLook,
       { alterId, look },
       { done: `${alterNameOf(alterId)} now has this look`, undoable: true },
     );
