@@ -49,6 +49,9 @@ test('a deleted alter comes back with their history, until 30 days have passed',
   await expect(shown(page, /Their history holds 2 posts/)).toBeVisible();
   await tap(page, 'Delete, keep history');
   await expect(shown(page, 'Deleted Ash')).toBeVisible();
+  await openScreen(page, 'AlterProfile', { id });
+  await tap(page, 'Open Recently deleted');
+  await expect(button(page, 'Restore Ash')).toBeVisible();
   await page.clock.install({ time: Date.now() + 31 * DAY });
   await openScreen(page, 'DeletedAlters');
   await expect(shown(page, 'Nobody is here')).toBeVisible();

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
+import { EmptyState } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { readProfile, type Profile } from '@/db/functions/profile';
+import { isRestorable } from '@/domain/alter-deletion';
 import { useRead } from '@/hooks/use-read';
+import { go } from '@/navigation/navigate';
+import { useAlter } from '@/stores/alters';
 
 type Props = {
   id: string;
@@ -13,10 +17,23 @@ type Props = {
 /** Leaves the whole screen to `children` once there is a profile to show. */
 export function WithProfile({ id, title, children }: Props) {
   const query = useRead(readProfile, { id });
+  const alter = useAlter(id);
   if (query.data) return children(query.data);
   return (
     <Screen title={title}>
-      <Loaded query={query}>{children}</Loaded>
+      {alter && isRestorable(alter) ? (
+        <EmptyState
+          icon="trash-outline"
+          title="Former member"
+          message="This profile was deleted, and can still be restored."
+          action={{
+            label: 'Open Recently deleted',
+            onPress: () => go('DeletedAlters'),
+          }}
+        />
+      ) : (
+        <Loaded query={query}>{children}</Loaded>
+      )}
     </Screen>
   );
 }
