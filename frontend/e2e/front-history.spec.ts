@@ -15,7 +15,7 @@ test('history can be filled in, moved, split, reassigned, reopened, deleted and 
     onTheDay('18:00'),
     ['Ash', 'Bee', 'Cy'],
     [
-      [onTheDay('09:00'), 'Ash'],
+      [onTheDay('09:00:30'), 'Ash'],
       [onTheDay('11:00'), 'Bee'],
       [onTheDay('12:00')],
       [onTheDay('14:00'), 'Ash'],
@@ -38,7 +38,15 @@ test('history can be filled in, moved, split, reassigned, reopened, deleted and 
   await choose('Who', 'Cy');
   await tap(page, 'Save');
   await entry('Cy', '12:00 – 14:00').click();
+  await page.getByLabel('Until').fill('2027-03-10T13:00');
+  await tap(page, 'Close');
+  await entry('Cy', '12:00 – 14:00').click();
+  await expect(page.getByLabel('Until')).toHaveValue('2027-03-10T14:00');
   await tap(page, /^Began/);
+  await page.getByLabel('Time', { exact: true }).fill('11:45');
+  await tap(sheet('This switch'), 'Close');
+  await tap(page, /^Began/);
+  await expect(page.getByLabel('Time', { exact: true })).toHaveValue('12:00');
   await page.getByLabel('Time', { exact: true }).fill('11:30');
   await tap(sheet('This switch'), 'Save');
   await expect(entry('Bee', '11:00 – 11:30')).toBeVisible();
@@ -47,7 +55,7 @@ test('history can be filled in, moved, split, reassigned, reopened, deleted and 
   await page.getByLabel('Until').fill('2027-03-10T10:00');
   await tap(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('after the start');
-  
+
   await page.getByLabel('Until').fill('2027-03-10T14:00');
   await tap(page, 'Split this stay');
   await page.getByLabel('Split at').fill('2027-03-10T13:00');
@@ -67,6 +75,8 @@ test('history can be filled in, moved, split, reassigned, reopened, deleted and 
   await tap(page, 'Who was fronting at…?');
   await page.getByLabel('Time', { exact: true }).fill('12:15');
   await expect(sheet('Who was fronting at…?')).toContainText('Cy');
+  await page.getByLabel('Time', { exact: true }).fill('09:00');
+  await expect(sheet('Who was fronting at…?')).toContainText('Ash');
   await tap(page, 'Close');
   await tap(page, 'Back');
   await expect(button(homeFront(page), /^Bee 5 h/)).toBeVisible();

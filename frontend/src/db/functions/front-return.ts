@@ -1,10 +1,12 @@
 import { sql } from 'drizzle-orm';
-import type { Return } from '@/domain/front/catch-up';
+import { absenceOf, type Return } from '@/domain/front/catch-up';
 import type { Fronter } from '@/domain/front/spans';
 import type { TimeRange } from '@/domain/time';
 import type { Db } from '../connection';
+import { listMentions } from './away';
 import { markNotesRead } from './front-note';
 import { overlapsRange, stayStart } from './front-range';
+import { countMentionAlerts } from './mention-alert';
 import { readSettings, saveSettings } from './setting';
 
 /** Each alter in front, primary first. Time spent co-conscious counts as away. */
@@ -23,6 +25,25 @@ export async function listReturns(db: Db): Promise<Return[]> {
     arrivedAt,
     leftAt,
   }));
+}
+
+/** Those of these alters who were mentioned while away, and have not read it yet. */
+export async function listMentionedWhileAway(
+  db: Db,
+  { returns }: { returns: Return[] },
+): Promise<string[]> {
+  const alerts = await countMentionAlerts(db, {
+    alterIds: returns.map(({ alterId }) => alterId),
+    isRaised: true,
+  });
+  const mentioned: string[] = [];
+  for (const back of returns) {
+    const { alterId } = back;
+    if (!alerts.some((alert) => alert.alterId === alterId)) continue;
+    const { items } = await listMentions(db, { alterId, ...absenceOf(back) });
+    if (items.length > 0) mentioned.push(alterId);
+  }
+  return mentioned;
 }
 
 /** Who was in front during a past range, longest first. */

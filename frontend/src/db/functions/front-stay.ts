@@ -23,7 +23,12 @@ import type { TimeRange } from '@/domain/time';
 import type { Db } from '../connection';
 import { frontSessions, type FrontSession } from '../schema';
 import { readAlter } from './alter';
-import { listSessionsIn, stayEnd, stayStart } from './front-range';
+import {
+  listSessionsAt,
+  listSessionsIn,
+  stayEnd,
+  stayStart,
+} from './front-range';
 import { readWindow, saveWindow } from './front-window';
 
 export type StoredStay = Stay<FrontSession>;
@@ -70,6 +75,12 @@ async function snap(db: Db, at: number) {
     .filter((edge) => edge >= at && edge < at + MINUTE);
   return edges.length > 0 ? Math.min(...edges) : at;
 }
+
+/** Who was there in a picked minute. History lists a switch under the minute that holds it, so this agrees. */
+export const listSessionsAtPick = async (
+  db: Db,
+  { at }: { at: number },
+): Promise<FrontSession[]> => listSessionsAt(db, { at: await snap(db, at) });
 
 type StayValues = Interval & { who: Fronter; details: StayDetails };
 
@@ -142,7 +153,7 @@ export async function divideStay(
   await saveWindow(
     db,
     window,
-    splitStay(window.spans, stay.spans, { at, who }),
+    splitStay(window.spans, stay.spans, { at: await snap(db, at), who }),
   );
 }
 

@@ -43,7 +43,7 @@ export async function readSwitch(
 export async function saveSwitch(
   db: Db,
   { key, to, words }: { key: SwitchKey; to: number; words: Partial<Words> },
-): Promise<void> {
+): Promise<{ at: number }> {
   const found = await readSwitch(db, key);
   if (!found) throw new Refusal('That {switch} is no longer here.');
   const { at, log, before, after } = found;
@@ -51,15 +51,13 @@ export async function saveSwitch(
   const values = { ...words, at };
   if (log) await db.update(switchLogs).set(values).where(eq(switchLogs.id, id));
   else
-    await db
-      .insert(switchLogs)
-      .values({
-        ...values,
-        id,
-        fromAlterIds: alterIdsOf(before),
-        toAlterIds: alterIdsOf(after),
-      });
-  if (to === at) return;
+    await db.insert(switchLogs).values({
+      ...values,
+      id,
+      fromAlterIds: alterIdsOf(before),
+      toAlterIds: alterIdsOf(after),
+    });
+  if (to === at) return { at };
 
   refuseFuture(to, now());
   const window = await readWindow(db, {
@@ -75,6 +73,7 @@ export async function saveSwitch(
   // A log that was kept for its words has no sessions to follow.
   if (!hasMoved)
     await db.update(switchLogs).set({ at: to }).where(eq(switchLogs.id, id));
+  return { at: to };
 }
 
 /** Removes the log alone. Who was in front stays as it is. */

@@ -1,4 +1,5 @@
 import { DAY, MINUTE } from '../clock';
+import type { TimeRange } from '../time';
 
 /** An alter in front: when they came, and when they had last left, if ever. */
 export type Return = {
@@ -13,6 +14,12 @@ type Note = {
 };
 
 const SHORTEST_ABSENCE = 5 * MINUTE;
+
+/** Someone who is in front for the first time has missed everything. */
+export const absenceOf = ({ arrivedAt, leftAt }: Return): TimeRange => ({
+  from: leftAt ?? 0,
+  to: arrivedAt,
+});
 
 /** A note for whoever is next waits for someone who was not in front as it was written, or who has come back since. */
 export const notesFor = <Item extends Note>(

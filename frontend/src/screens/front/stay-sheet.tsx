@@ -113,13 +113,29 @@ function StayForm({ draftKey, who, startAt, endAt, stay, onClose }: FormProps) {
     customStatus: latest?.customStatus ?? '',
     maybeAlterIds: latest?.maybeAlterIds ?? [],
   };
-  const { control, submit, watch } = useDraftForm(draftKey, stayFormSchema, {
-    who,
-    startAt,
-    endAt,
-    ...stored,
-  });
+  const { control, submit, watch, setValue } = useDraftForm(
+    draftKey,
+    stayFormSchema,
+    {
+      who,
+      startAt,
+      endAt,
+      ...stored,
+    },
+  );
   const { alterId, stateId } = watch('who');
+
+  // Typed text waits as a draft. A time or a name that was given up on would later pass for the record.
+  function close() {
+    if (stay) {
+      setValue('who', who);
+      setValue('startAt', startAt);
+      setValue('endAt', endAt);
+      setValue('level', stored.level);
+      setValue('maybeAlterIds', stored.maybeAlterIds);
+    }
+    onClose();
+  }
 
   const save = submit(
     async ({ level, customStatus, maybeAlterIds, ...values }) => {
@@ -146,7 +162,7 @@ function StayForm({ draftKey, who, startAt, endAt, stay, onClose }: FormProps) {
   return (
     <Sheet
       title={stay ? 'Edit stay' : 'Add a past stay'}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label="Save" onPress={save} />}
     >
       <FormField control={control} name="who">
@@ -167,7 +183,8 @@ function StayForm({ draftKey, who, startAt, endAt, stay, onClose }: FormProps) {
           <>
             {value !== null && (
               <DateField
-                label="Until" error={error}
+                label="Until"
+                error={error}
                 mode="datetime"
                 value={value}
                 onChange={onChange}
@@ -190,7 +207,7 @@ function StayForm({ draftKey, who, startAt, endAt, stay, onClose }: FormProps) {
         </FormField>
       )}
       <FormField control={control} name="customStatus" label="Status" />
-      {stay && <StayActions stay={stay} onClose={onClose} />}
+      {stay && <StayActions stay={stay} onClose={close} />}
     </Sheet>
   );
 }

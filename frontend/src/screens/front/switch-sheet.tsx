@@ -104,6 +104,12 @@ function SwitchForm({
         after.find(({ isPrimary }) => isPrimary)?.alterId ?? undefined,
     });
 
+  // Typed text waits as a draft. A time that was given up on would later pass for the record.
+  function close() {
+    setValue('to', at);
+    onClose();
+  }
+
   async function remove(id: string) {
     if (await writeFront(deleteSwitchLog, { id }, 'Log entry deleted'))
       onClose();
@@ -112,12 +118,14 @@ function SwitchForm({
   return (
     <Sheet
       title={`This ${t.switch}`}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label="Save" onPress={saveThen()} />}
     >
       <Card className="flex-row">
         <Side label="Before" sessions={before} />
-        <View className="self-center"><Icon name="arrow-forward" tone="muted" /></View>
+        <View className="self-center">
+          <Icon name="arrow-forward" tone="muted" />
+        </View>
         <Side label="After" sessions={after} />
       </Card>
       <FormField control={control} name="to">

@@ -8,7 +8,7 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { listUnreadNotes } from '@/db/functions/front-note';
 import { finishCatchUp, listReturns } from '@/db/functions/front-return';
-import { notesFor, type Return } from '@/domain/front/catch-up';
+import { absenceOf, notesFor, type Return } from '@/domain/front/catch-up';
 import { asAlter } from '@/domain/front/spans';
 import { formatDuration, formatMoment } from '@/domain/time';
 import { useRead } from '@/hooks/use-read';
@@ -48,7 +48,7 @@ export function CatchUpScreen({ alterId }: { alterId: string }) {
   const { data: unread = [] } = useRead(listUnreadNotes);
   const back = returns.data?.find((other) => other.alterId === alterId);
   const notes = back ? notesFor(back, unread) : [];
-  const away = back && { from: back.leftAt ?? 0, to: back.arrivedAt };
+  const away = back && absenceOf(back);
 
   async function finish() {
     if (

@@ -5,7 +5,7 @@ import { FronterAvatar, FronterName } from '@/components/fronter-chip';
 import { Loaded } from '@/components/loaded';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
-import { listSessionsAt } from '@/db/functions/front-range';
+import { listSessionsAtPick } from '@/db/functions/front-stay';
 import { now } from '@/domain/clock';
 import { IN_THE_FUTURE } from '@/domain/front/acts';
 import { formatMoment } from '@/domain/time';
@@ -14,18 +14,28 @@ import { useTerms } from '@/stores/settings';
 import { PastTimeField } from '../past-time-field';
 import { joinFacts, remarksOf, roleOf } from '../words';
 
-type Props = { at: number; onShowDay: (at: number) => void; onClose: () => void };
+type Props = {
+  at: number;
+  onShowDay: (at: number) => void;
+  onClose: () => void;
+};
 
 export function WhoAtSheet({ at: initial, onShowDay, onClose }: Props) {
   const t = useTerms();
   const [at, setAt] = useState(initial);
-  const query = useRead(listSessionsAt, { at }, { keepPrevious: true });
+  const query = useRead(listSessionsAtPick, { at }, { keepPrevious: true });
   function showDay() {
     onShowDay(at);
     onClose();
   }
   return (
-    <Sheet title={`Who was ${t.fronting} at…?`} onClose={onClose} footer={<Button variant="tonal" label="Show that day" onPress={showDay} />}>
+    <Sheet
+      title={`Who was ${t.fronting} at…?`}
+      onClose={onClose}
+      footer={
+        <Button variant="tonal" label="Show that day" onPress={showDay} />
+      }
+    >
       <PastTimeField value={at} onChange={setAt} />
       <Card flush aria-live="polite">
         {at > now() ? (
@@ -34,7 +44,11 @@ export function WhoAtSheet({ at: initial, onShowDay, onClose }: Props) {
           <Loaded query={query}>
             {(sessions) =>
               sessions.length === 0 ? (
-                <Row icon="remove-circle-outline" title="Nobody is logged then" subtitle={formatMoment(at)} />
+                <Row
+                  icon="remove-circle-outline"
+                  title="Nobody is logged then"
+                  subtitle={formatMoment(at)}
+                />
               ) : (
                 sessions.map((session) => (
                   <Row

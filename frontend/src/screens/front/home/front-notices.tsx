@@ -6,7 +6,11 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { readUnusualLength } from '@/db/functions/front-habits';
 import { listUnreadNotes } from '@/db/functions/front-note';
-import { finishCatchUp, listReturns } from '@/db/functions/front-return';
+import {
+  finishCatchUp,
+  listMentionedWhileAway,
+  listReturns,
+} from '@/db/functions/front-return';
 import { readLastChangeAt } from '@/db/functions/switch-log';
 import { HOUR, MINUTE } from '@/domain/clock';
 import { isWorthCatchingUp, notesFor } from '@/domain/front/catch-up';
@@ -28,12 +32,18 @@ const NOTES_ON_HOME = 2;
 
 function WhileYouWereAway({ time }: { time: number }) {
   const caughtUp = useSetting('caughtUpArrivals');
-  const { data: returns } = useRead(listReturns);
+  const { data: returns = [] } = useRead(listReturns);
   const { data: unread = [] } = useRead(listUnreadNotes);
-  const back = returns?.find(
+  const { data: mentioned = [] } = useRead(
+    listMentionedWhileAway,
+    { returns },
+    { enabled: returns.length > 0 },
+  );
+  const back = returns.find(
     (candidate) =>
       notesFor(candidate, unread).length > 0 ||
-      (isWorthCatchingUp(candidate, time) &&
+      ((isWorthCatchingUp(candidate, time) ||
+        mentioned.includes(candidate.alterId)) &&
         caughtUp[candidate.alterId] !== candidate.arrivedAt),
   );
   if (!back) return null;
@@ -46,6 +56,7 @@ function WhileYouWereAway({ time }: { time: number }) {
     leftAt !== null &&
       arrivedAt - leftAt >= MINUTE &&
       `You were away for ${formatDuration(arrivedAt - leftAt)}.`,
+    mentioned.includes(alterId) && 'You were mentioned.',
     notes.length > 0 &&
       `${countOf(notes.length, 'note is', 'notes are')} waiting.`,
   ];
