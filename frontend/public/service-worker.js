@@ -2,6 +2,7 @@
 // puts `self.BUILD`, with the file list and its version, above this line.
 const { version, files } = self.BUILD;
 const NETWORK_WAIT_MS = 1500;
+const START_UP_MS = 10_000;
 
 self.addEventListener('install', (event) => {
   event.waitUntil(
@@ -22,24 +23,29 @@ self.addEventListener('activate', (event) => {
   event.waitUntil(caches.keys().then(dropOthers));
 });
 
-async function respond(request, path) {
-  const kept = await caches.match(path, { cacheName: version });
-  if (!kept) return fetch(request);
-  if (path !== '/') return kept;
-  // The page itself comes from the server when that answers, so an update shows at once.
+let leaveToBrowserUntil = 0;
+
+const kept = async (request, path) =>
+  (await caches.match(path, { cacheName: version })) ?? fetch(request);
+
+/** The page comes from the server when that answers, so an update shows at once. */
+async function loadPage(request) {
   const tooSlow = new Promise((resolve) =>
-    setTimeout(resolve, NETWORK_WAIT_MS, kept),
+    setTimeout(resolve, NETWORK_WAIT_MS),
   );
-  const fresh = fetch(request).then(
-    (response) => (response.ok ? response : kept),
-    () => kept,
-  );
-  return Promise.race([fresh, tooSlow]);
+  const response = await Promise.race([
+    fetch(request).catch(() => undefined),
+    tooSlow,
+  ]);
+  leaveToBrowserUntil = response?.ok ? performance.now() + START_UP_MS : 0;
+  return response?.ok ? response : kept(request, '/');
 }
 
 self.addEventListener('fetch', (event) => {
   const { origin, pathname } = new URL(event.request.url);
-  if (origin === self.location.origin && files.includes(pathname)) {
-    event.respondWith(respond(event.request, pathname));
-  }
+  if (origin !== self.location.origin || !files.includes(pathname)) return;
+  if (pathname === '/') return event.respondWith(loadPage(event.request));
+  // The browser's own cache starts the app faster, but it may not have everything later on.
+  if (performance.now() < leaveToBrowserUntil) return;
+  event.respondWith(kept(event.request, pathname));
 });

@@ -33,7 +33,34 @@ const started = start();
 started.catch(() => {}); // Each call reports it.
 const open = new Map();
 
-function query(name, sql, params) {
+const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
+
+/** Calls the wasm exports directly: the library's own `step` and `get` take several times as long a cell. */
+function readRows({ capi, wasm, oo1 }, { db, pointer, columnCount }) {
+  const c = wasm.exports;
+  function cell(column) {
+    const type = c.sqlite3_column_type(pointer, column);
+    if (type === capi.SQLITE_NULL) return null;
+    if (type === capi.SQLITE_INTEGER || type === capi.SQLITE_FLOAT)
+      return c.sqlite3_column_double(pointer, column);
+    const start = c.sqlite3_column_text(pointer, column) >>> 0;
+    const length = c.sqlite3_column_bytes(pointer, column);
+    return length === 0
+      ? ''
+      : decoder.decode(wasm.heap8u().subarray(start, start + length));
+  }
+  const rows = [];
+  let code;
+  while ((code = c.sqlite3_step(pointer)) === capi.SQLITE_ROW) {
+    const row = [];
+    for (let column = 0; column < columnCount; column++) row.push(cell(column));
+    rows.push(row);
+  }
+  if (code !== capi.SQLITE_DONE) oo1.DB.checkRc(db, code);
+  return rows;
+}
+
+function query(sqlite, name, sql, params) {
   const { db, statements } = open.get(name);
   const statement = statements.get(sql) ?? db.prepare(sql);
   statements.delete(sql);
@@ -43,10 +70,10 @@ function query(name, sql, params) {
     oldest.finalize();
     statements.delete(oldestSql);
   }
-  const rows = [];
+  let rows;
   try {
     if (params.length > 0) statement.bind(params);
-    while (statement.step()) rows.push(statement.get([]));
+    rows = readRows(sqlite, statement);
     statement.reset(true);
   } catch (error) {
     statements.delete(sql);
@@ -75,7 +102,7 @@ const calls = ({ sqlite, pool }) => ({
     open.delete(name);
   },
   exec: (name, sql) => void open.get(name).db.exec(sql),
-  values: query,
+  values: (...args) => query(sqlite, ...args),
   list: () => pool.getFileNames().map((path) => path.slice(1)),
   remove(name) {
     pool.unlink(`/${name}`);

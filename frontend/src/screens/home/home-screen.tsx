@@ -1,4 +1,4 @@
-import { createElement } from 'react';
+import { createElement, useDeferredValue } from 'react';
 import { IconButton } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { FEATURES } from '@/navigation/features';
@@ -7,8 +7,26 @@ import { FrontCard } from '@/screens/front/front-card';
 import { useLayout } from '@/stores/appearance';
 import { useSetting } from '@/stores/settings';
 
-export function HomeScreen() {
+function NoticesAndCards() {
   const { homeCards } = useLayout();
+  return (
+    <>
+      {FEATURES.map(
+        ({ homeNotice }, key) =>
+          homeNotice && createElement(homeNotice(), { key }),
+      )}
+      {homeCards.map((key) => {
+        const card = FEATURES.find((feature) => feature.homeCards?.[key])
+          ?.homeCards?.[key];
+        return card && createElement(card(), { key });
+      })}
+    </>
+  );
+}
+
+export function HomeScreen() {
+  // Who is in front does not wait for the rest.
+  const isFrontDrawn = useDeferredValue(true, false);
   return (
     <Screen
       title={useSetting('systemName') || 'Home'}
@@ -29,15 +47,7 @@ export function HomeScreen() {
       ]}
     >
       <FrontCard />
-      {FEATURES.map(
-        ({ homeNotice }, key) =>
-          homeNotice && createElement(homeNotice(), { key }),
-      )}
-      {homeCards.map((key) => {
-        const card = FEATURES.find((feature) => feature.homeCards?.[key])
-          ?.homeCards?.[key];
-        return card && createElement(card(), { key });
-      })}
+      {isFrontDrawn && <NoticesAndCards />}
     </Screen>
   );
 }
