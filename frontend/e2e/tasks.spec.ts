@@ -52,6 +52,23 @@ test('acceptance 6: completing a weekly task makes one new instance, due 7 days 
   await expect(checkbox(page, 'Bins')).toBeChecked();
 });
 
+test('a double tap does not tick the task that moves into its place', async ({
+  page,
+}) => {
+  await addTask(page, 'First');
+  await addTask(page, 'Second');
+  // Time stands still between the two taps, however slow the machine is.
+  await page.clock.install();
+  await openScreen(page, 'Tasks');
+  await checkbox(page, 'First').waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await checkbox(page, 'First').dispatchEvent('click');
+  await checkbox(page, 'Second').dispatchEvent('click');
+  await page.clock.resume();
+  await choose(page, 'Done');
+  await expect(page.getByRole('checkbox')).toHaveAccessibleName('First');
+});
+
 test('tasks show on Home with the urgent first, and live in lists', async ({
   page,
 }) => {

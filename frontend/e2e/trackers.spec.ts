@@ -141,3 +141,40 @@ test('a log from the Front panel opens the prompt, and a check-in records who is
   await choose(page, 'Check-ins');
   await expect(button(page, /^Good.*Ash/)).toBeVisible();
 });
+
+test('an earlier check-in names who was in front then, and a double tap logs once', async ({
+  page,
+}) => {
+  const at = (time) => Date.parse(`2027-03-22T${time}+01:00`);
+  await page.clock.setFixedTime(at('18:00'));
+  await withDatabase(page, async (db) =>
+    db.insert(frontSessions).values([
+      {
+        alterId: await addAlter(db, { name: 'Ash' }),
+        startAt: at('08:00'),
+        endAt: at('12:00'),
+      },
+      {
+        alterId: await addAlter(db, { name: 'Bee' }),
+        startAt: at('12:00'),
+        isPrimary: true,
+      },
+    ]),
+  );
+  await tap(page, 'Good');
+  await expect(button(page, /^Fronting:.*Bee/)).toBeVisible();
+  await choose(page, 'Earlier');
+  await page.getByLabel('Time', { exact: true }).fill('2027-03-22T09:00');
+  await expect(button(page, /^Fronting: Ash$/)).toBeVisible();
+  await tap(page, 'Save');
+  await expect(shown(page, 'Checked in')).toBeVisible();
+
+  await openScreen(page, 'Trackers');
+  await tap(page, 'Log Calm');
+  await expect(shown(page, 'Logged: Calm')).toBeVisible();
+  await tap(page, 'Log Calm');
+  await choose(page, 'Entries');
+  await expect(button(page, /^Calm/)).toHaveCount(1);
+  await choose(page, 'Check-ins');
+  await expect(button(page, /^Good.*Ash/)).toBeVisible();
+});

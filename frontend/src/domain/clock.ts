@@ -8,6 +8,9 @@ export function setClock(next: () => number = () => Date.now()): void {
   source = next;
 }
 
+/** Two taps closer than this are one gesture. */
+export const DOUBLE_TAP_MS = 350;
+
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 /** A fixed length. For calendar days, which can be 23 or 25 hours, use date-fns. */

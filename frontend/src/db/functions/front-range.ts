@@ -1,5 +1,6 @@
 import { desc, sql, type SQL } from 'drizzle-orm';
 import { DAY } from '@/domain/clock';
+import type { Fronter } from '@/domain/front/spans';
 import type { TimeRange } from '@/domain/time';
 import type { Db } from '../connection';
 import { frontSessions, IS_LONG_SESSION, type FrontSession } from '../schema';
@@ -54,21 +55,31 @@ export const listSessionsAt = (
     .where(overlapsRange({ from: at, to: at + 1 }))
     .orderBy(desc(frontSessions.isPrimary), frontSessions.startAt);
 
-/** For each instant, in the same order, the alters who were in front. Primary first. */
-export async function listAltersInFrontAt(
+/** For each instant, in the same order, the alters and states that were in front. Primary first. */
+export async function listFrontersAt(
   db: Db,
   { instants }: { instants: number[] },
-): Promise<string[][]> {
-  const rows = await db.values<[number, string]>(sql`
-    select instant.key, session."alterId"
+): Promise<Fronter[][]> {
+  const rows = await db.values<[number, string | null, string | null]>(sql`
+    select instant.key, session."alterId", session."stateId"
     from json_each(${JSON.stringify(instants)}) instant cross join front_sessions session
     where ${overlapsRange({ from: sql`instant.value`, to: sql`instant.value + 1` }, 'session')}
-      and +session."alterId" is not null and session.level = 'front'
+      and session.level = 'front'
     order by session."isPrimary" desc, session."startAt"`);
-  const result = instants.map((): string[] => []);
-  for (const [index, alterId] of rows) result[index]?.push(alterId);
+  const result = instants.map((): Fronter[] => []);
+  for (const [index, alterId, stateId] of rows)
+    result[index]?.push({ alterId, stateId });
   return result;
 }
+
+/** As `listFrontersAt`, without the states. */
+export const listAltersInFrontAt = async (
+  db: Db,
+  input: { instants: number[] },
+): Promise<string[][]> =>
+  (await listFrontersAt(db, input)).map((fronters) =>
+    fronters.flatMap(({ alterId }) => alterId ?? []),
+  );
 
 const OF_THE_SAME_FRONTER = sql.raw(
   `+other."alterId" is front_sessions."alterId" and other."stateId" is front_sessions."stateId"`,

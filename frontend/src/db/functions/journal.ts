@@ -29,7 +29,7 @@ export type JournalSummary = Pick<
 
 type JournalFilter = { query?: string; tag?: string | null; cursor?: Cursor };
 
-/** Entries that hold every word of the query, in their title, text or tags. */
+/** Entries that hold every word of the query, in their title, text or tags. A tag may be typed as it shows, with "#". */
 export async function listJournal(
   db: Db,
   { query = '', tag, cursor }: JournalFilter,
@@ -47,7 +47,7 @@ export async function listJournal(
         tag ? sql`instr(${tags}, ${JSON.stringify(tag)})` : undefined,
         ...words.map(
           (word) =>
-            sql`(instr(${searchText}, ${foldText(word)}) or instr(lower(${tags}), lower(${word})))`,
+            sql`(instr(${searchText}, ${foldText(word)}) or instr(lower(${tags}), lower(${word.replace(/^#(?=.)/, '')})))`,
         ),
       ),
     )

@@ -68,14 +68,24 @@ beforeAll(async () => {
     await db
       .insert(trackerEntries)
       .values({ at: march(4), itemId: 'Calm', alterId: 'Bee' });
-    await db
-      .insert(journalEntries)
-      .values({
-        createdAt: march(5),
-        title: 'A walk',
-        authorAlterId: 'Ash',
-        body: richTextFromPlain('Private words'),
-      });
+    await db.insert(journalEntries).values({
+      createdAt: march(5),
+      title: 'A walk',
+      authorAlterId: 'Ash',
+      body: {
+        type: 'doc',
+        content: [
+          {
+            type: 'orderedList',
+            attrs: { start: 1 },
+            content: ['Private words', 'For <@Bee>'].map((line) => ({
+              type: 'listItem',
+              content: richTextFromPlain(line).content,
+            })),
+          },
+        ],
+      },
+    });
   });
 });
 afterAll(() => setClock());
@@ -117,8 +127,8 @@ test('journal text and unticked sections stay out, and the disclaimer ends both 
     sections: ['journal'],
     withJournalText: true,
   });
-  expect(reportAsText(journal)).toContain('Private words');
-  expect(reportAsText(journal)).not.toMatch(/instant|Bee/);
+  expect(reportAsText(journal)).toContain('1. Private words\n  2. For @Bee');
+  expect(reportAsText(journal)).not.toMatch(/instant|(?<!For @)Bee/);
   expect(reportAsText(journal).trimEnd().endsWith(DISCLAIMER)).toBe(true);
   expect(
     reportAsHtml(journal).endsWith(`${DISCLAIMER}</footer></body></html>`),
@@ -126,8 +136,10 @@ test('journal text and unticked sections stay out, and the disclaimer ends both 
 });
 
 test('a report on some alters names nobody else', async () => {
-  const text = reportAsText(await report({ alterIds: ['Ash'] }));
-  expect(text).toMatch(/Ash left[^]*First instant[^]*A walk/);
+  const text = reportAsText(
+    await report({ alterIds: ['Ash'], withJournalText: true }),
+  );
+  expect(text).toMatch(/Ash left[^]*First instant[^]*A walk[^]*For @someone/);
   expect(text).not.toMatch(/Bee|Calm|Last instant/);
 });
 

@@ -12,7 +12,8 @@ import type { TaskValues } from '@/domain/schemas/daily';
 import { allDayInstant, carryReminder } from '@/domain/task';
 import type { Db } from '../connection';
 import { tasks, type Task } from '../schema';
-import { readTask } from './task';
+import { existingAuthor } from './author';
+import { listTaskListNames, readTask } from './task';
 
 const SUCCESSOR_NAMESPACE = '6f1d2c0e-8a54-4b7b-9d33-52c7e1a40b96';
 
@@ -29,6 +30,15 @@ function ruleToSave(
     : ruleFor(repeat, due);
 }
 
+/** Typing "shopping" puts a task on the list "Shopping", if there is one. */
+async function existingListName(db: Db, typed: string): Promise<string> {
+  const names = await listTaskListNames(db);
+  if (names.includes(typed)) return typed;
+  return (
+    names.find((name) => name.toLowerCase() === typed.toLowerCase()) ?? typed
+  );
+}
+
 export async function saveTask(
   db: Db,
   { id, repeat, ...values }: TaskValues & { id?: string },
@@ -40,6 +50,8 @@ export async function saveTask(
       : values.due;
   const row = {
     ...values,
+    listName: await existingListName(db, values.listName),
+    authorAlterId: await existingAuthor(db, values.authorAlterId),
     due,
     rrule: ruleToSave(repeat, due, saved),
     reminderSeen: saved?.reminderAt === values.reminderAt && saved.reminderSeen,

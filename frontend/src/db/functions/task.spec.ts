@@ -161,3 +161,12 @@ it('finds tasks by local day and by range', async () => {
     3,
   );
 });
+
+test('a task joins the list whose name differs only in case, and outlives its author', async () => {
+  await add({ listName: 'Shopping' });
+  await add({ listName: 'shopping', authorAlterId: 'merged-away' });
+  expect(await open('Shopping')).toMatchObject([
+    { authorAlterId: null },
+    { authorAlterId: null },
+  ]);
+});

@@ -26,14 +26,12 @@ const INSERT = {
       .insert(trackerEntries)
       .values({ id, at, alterId, itemId: 'emotion:calm' }),
   journal: (db, id, at, alterId) =>
-    db
-      .insert(journalEntries)
-      .values({
-        id,
-        createdAt: at,
-        authorAlterId: alterId,
-        body: richTextFromPlain(''),
-      }),
+    db.insert(journalEntries).values({
+      id,
+      createdAt: at,
+      authorAlterId: alterId,
+      body: richTextFromPlain(''),
+    }),
 };
 
 async function readAll(connection, filter) {
@@ -110,6 +108,17 @@ test('touching sessions are one entry with every status, and other entries know 
       },
     },
   ]);
+});
+
+test('an entry made while a state was in front names that state', async () => {
+  const connection = await openTestDatabase();
+  await connection.write(async (db) => {
+    await db.insert(frontSessions).values({ stateId: 'blurry', startAt: 0 });
+    await INSERT.tracker(db, 'calm', HOUR, null);
+  });
+  expect(
+    await readAll(connection, { kind: 'tracker', alterId: null }),
+  ).toMatchObject([{ inFront: [], stateIds: ['blurry'] }]);
 });
 
 test('triggers merge by name, and an item counts once for each triggered switch near it', async () => {

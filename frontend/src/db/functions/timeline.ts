@@ -14,7 +14,7 @@ import {
   switchLogs,
   trackerEntries,
 } from '../schema';
-import { beginsAStay, listAltersInFrontAt, stayEnd } from './front-range';
+import { beginsAStay, listFrontersAt, stayEnd } from './front-range';
 
 type Source = {
   id: SQLiteColumn;
@@ -116,6 +116,8 @@ export type TimelineEntry = {
   id: string;
   record: DatedRecord;
   inFront: string[];
+  /** The states, such as blurry, that were in front. */
+  stateIds: string[];
 };
 
 /** A page of one kind's keys. At one instant, a key sorts by kind and then by id. */
@@ -163,18 +165,26 @@ export async function listTimeline(
     ))
       records.set(rank + record.id, record);
   }
-  const inFront = await listAltersInFrontAt(db, {
+  const frontersAt = await listFrontersAt(db, {
     instants: keys.map(({ at }) => at),
   });
   return {
     items: keys.map(({ id }, index) => {
       const record = records.get(id)!;
+      const fronters = frontersAt[index] ?? [];
       // A check-in keeps who the user said was there.
       const recorded =
         record.kind === 'checkIn' && record.frontAlterIds.length > 0
           ? record.frontAlterIds
-          : inFront[index];
-      return { id, record, inFront: [...new Set(recorded)] };
+          : fronters.flatMap(({ alterId }) => alterId ?? []);
+      return {
+        id,
+        record,
+        inFront: [...new Set(recorded)],
+        stateIds: [
+          ...new Set(fronters.flatMap(({ stateId }) => stateId ?? [])),
+        ],
+      };
     }),
     next: rows.length > PAGE_SIZE ? keys.at(-1) : undefined,
   };

@@ -11,6 +11,7 @@ import { isSupportPromptDue, type TrackerItem } from '@/domain/tracker';
 import type { Db } from '../connection';
 import { newestFirst, type Cursor, type Page } from '../paging';
 import { trackerEntries, trackerItems, type TrackerEntry } from '../schema';
+import { existingAuthor } from './author';
 import { readSettings, saveSettings } from './setting';
 
 /** The user's own items, then the built-in ones as the user has flagged them. Hidden ones are included. */
@@ -101,10 +102,16 @@ export async function logTrackerItems(
     itemIds.includes(id),
   );
   if (items.length === 0) throw new Refusal('Choose something to log.');
+  const alterId = await existingAuthor(db, details.alterId);
   await db
     .insert(trackerEntries)
     .values(
-      items.map(({ id }) => ({ ...details, itemId: id, at: at ?? now() })),
+      items.map(({ id }) => ({
+        ...details,
+        alterId,
+        itemId: id,
+        at: at ?? now(),
+      })),
     );
 
   const offerSupport =
@@ -126,7 +133,12 @@ export async function updateTrackerEntry(
 ): Promise<void> {
   await db
     .update(trackerEntries)
-    .set({ ...details, itemId, at: at ?? now() })
+    .set({
+      ...details,
+      alterId: await existingAuthor(db, details.alterId),
+      itemId,
+      at: at ?? now(),
+    })
     .where(eq(trackerEntries.id, id));
 }
 

@@ -170,6 +170,7 @@ describe('the journal', () => {
     expect(await titles({ query: 'ЖДЕМ cafe' })).toEqual(['Café']);
     expect(await titles({ query: '%' })).toEqual(['Café']);
     expect(await titles({ query: 'WORKOUT' })).toEqual(['Gym']);
+    expect(await titles({ query: '#workout' })).toEqual(['Gym']);
     expect(await titles({ tag: 'work' })).toEqual(['Café']);
     const known = await run(listJournalTags);
     expect(known).toEqual(['out', 'work', 'workout']);

@@ -112,7 +112,7 @@ function describeEnd(startAt: number, endAt: number): string {
 
 function recordRow(
   record: DatedRecord,
-  { names, withJournalText, madeAt }: Context,
+  { names, withJournalText, madeAt, isChosen }: Context,
 ): ReportRow {
   const row = { when: moment(record.at), ...describeRecord(record, names) };
   if (record.kind === 'stay' && record.endAt !== null) {
@@ -134,7 +134,9 @@ function recordRow(
   if (record.kind === 'journal' && withJournalText) {
     return {
       ...row,
-      note: messageToPlain(richTextToMessage(record.body), names.alter),
+      note: messageToPlain(richTextToMessage(record.body), (id) =>
+        isChosen(id) ? names.alter(id) : 'someone',
+      ),
     };
   }
   return row;

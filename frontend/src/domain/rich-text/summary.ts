@@ -19,8 +19,12 @@ function lineOf(node: RichNode): string {
     case 'paragraph':
     case 'heading':
       return children.join('');
-    case 'listItem':
-      return `• ${children.join('\n')}`;
+    case 'bulletList':
+      return children.map((item) => `• ${item}`).join('\n');
+    case 'orderedList':
+      return children
+        .map((item, index) => `${Number(node.attrs?.start) + index}. ${item}`)
+        .join('\n');
     default:
       return node.text ?? children.join('\n');
   }

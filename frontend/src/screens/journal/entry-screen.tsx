@@ -19,8 +19,10 @@ import { formatMoment } from '@/domain/time';
 import { useRead } from '@/hooks/use-read';
 import { write } from '@/hooks/write';
 import { go, goBack } from '@/navigation/navigate';
+import { discardDraft } from '@/stores/drafts';
 import { primaryAlterId } from '@/stores/front';
 import { EntryEditor, type EntryDraft } from './entry-editor';
+import { entryDraftKey } from './save-entry';
 import { TagLine } from './tag-line';
 
 type Props = { id?: string; title?: string; authorAlterId?: string };
@@ -45,13 +47,15 @@ function SavedEntry({ id }: { id: string }) {
 
   async function remove() {
     if (
-      await write(
+      !(await write(
         deleteJournalEntry,
         { id },
         { done: 'Entry deleted', undoable: true },
-      )
+      ))
     )
-      goBack();
+      return;
+    discardDraft(entryDraftKey(id));
+    goBack();
   }
 
   return (

@@ -5,8 +5,9 @@ import { deleteExercise, readExercise } from '@/db/functions/exercise';
 import { useRead } from '@/hooks/use-read';
 import { write } from '@/hooks/write';
 import { goBack } from '@/navigation/navigate';
+import { discardDraft } from '@/stores/drafts';
 import { ExercisePlayer } from './exercise-player';
-import { ExerciseSheet } from './exercise-sheet';
+import { exerciseDraftKey, ExerciseSheet } from './exercise-sheet';
 
 export function ExerciseScreen({ id }: { id: string }) {
   const query = useRead(readExercise, { id });
@@ -15,13 +16,15 @@ export function ExerciseScreen({ id }: { id: string }) {
 
   async function remove() {
     if (
-      await write(
+      !(await write(
         deleteExercise,
         { id },
         { done: 'Exercise deleted', undoable: true },
-      )
+      ))
     )
-      goBack();
+      return;
+    discardDraft(exerciseDraftKey(id));
+    goBack();
   }
 
   return (

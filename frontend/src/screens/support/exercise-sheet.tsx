@@ -20,11 +20,13 @@ const PACE_FIELDS = [
   { name: 'exhale', label: 'Breathe out', min: 1 },
 ] as const;
 
+export const exerciseDraftKey = (id = 'new'): string => `exercise:${id}`;
+
 type Props = { exercise?: Exercise; onClose: () => void };
 
 export function ExerciseSheet({ exercise, onClose }: Props) {
   const { control, submit, watch } = useDraftForm(
-    `exercise:${exercise?.id ?? 'new'}`,
+    exerciseDraftKey(exercise?.id),
     exerciseSchema,
     {
       title: exercise?.title ?? '',

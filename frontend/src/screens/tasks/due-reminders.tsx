@@ -1,17 +1,17 @@
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { dismissReminder, listTaskReminders } from '@/db/functions/reminder';
+import { listTaskReminders } from '@/db/functions/reminder';
 import { now } from '@/domain/clock';
 import { formatMoment } from '@/domain/time';
 import { lastAsking } from '@/domain/who-is-here';
 import { useNow } from '@/hooks/use-now';
 import { useRead } from '@/hooks/use-read';
-import { changeSettings, write } from '@/hooks/write';
+import { changeSettings } from '@/hooks/write';
 import { go } from '@/navigation/navigate';
 import { frontStore } from '@/stores/front';
 import { useSetting } from '@/stores/settings';
 import { PermissionBanner } from './permission-banner';
-import { tickTask } from './tick-task';
+import { dismissTaskReminder, tickTask } from './task-actions';
 
 const EARLIEST_FEW = { after: 0, limit: 2 };
 
@@ -66,13 +66,7 @@ export function DueReminders() {
             variant="plain"
             label="Dismiss"
             aria-label={`Dismiss reminder: ${title}`}
-            onPress={() =>
-              write(
-                dismissReminder,
-                { id },
-                { done: 'Reminder dismissed', undoable: true },
-              )
-            }
+            onPress={() => dismissTaskReminder(id)}
           />
           <Button
             variant="plain"

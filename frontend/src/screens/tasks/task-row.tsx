@@ -10,7 +10,7 @@ import { formatDue, isOverdue } from '@/domain/task';
 import { formatMoment } from '@/domain/time';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useColors } from '@/styles/theme';
-import { tickTask, untickTask } from './tick-task';
+import { tickTask, untickTask } from './task-actions';
 
 type Fact = { icon: IconName; text: string; tone?: Tone };
 

@@ -14,6 +14,7 @@ import { parseRule } from '@/domain/recurrence';
 import { taskSchema } from '@/domain/schemas/daily';
 import { allDayInstant, URGENCIES } from '@/domain/task';
 import { capitalize } from '@/domain/text';
+import { deleteAndClose } from '@/hooks/delete-and-close';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useRead } from '@/hooks/use-read';
 import { useRecordToEdit } from '@/hooks/use-record-to-edit';
@@ -67,8 +68,9 @@ type Props = {
 
 export function TaskSheet({ task, day, listName, onClose }: Props) {
   const id = task?.id;
+  const draftKey = `task:${id ?? 'new'}`;
   const { control, setValue, submit } = useDraftForm(
-    `task:${id ?? 'new'}`,
+    draftKey,
     taskSchema,
     task
       ? {
@@ -109,12 +111,11 @@ export function TaskSheet({ task, day, listName, onClose }: Props) {
           onDelete={
             id
               ? () =>
-                  writeAndClose(
-                    onClose,
-                    deleteTask,
-                    { id },
-                    { done: 'Task deleted', undoable: true },
-                  )
+                  deleteAndClose(onClose, deleteTask, {
+                    id,
+                    draftKey,
+                    done: 'Task deleted',
+                  })
               : undefined
           }
         />

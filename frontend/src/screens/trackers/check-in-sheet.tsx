@@ -9,13 +9,18 @@ import {
   readCheckIn,
   saveCheckIn,
 } from '@/db/functions/check-in';
+import { listAltersInFrontAt } from '@/db/functions/front-range';
 import type { CheckIn } from '@/db/schema';
+import { now } from '@/domain/clock';
 import { checkInSchema } from '@/domain/schemas/daily';
 import { moodLabel } from '@/domain/tracker';
+import { deleteAndClose } from '@/hooks/delete-and-close';
 import { useDraftForm } from '@/hooks/use-draft-form';
+import { readOnce } from '@/hooks/use-read';
 import { useRecordToEdit } from '@/hooks/use-record-to-edit';
 import { writeAndClose } from '@/hooks/write-and-close';
 import { alterIdsInFront } from '@/stores/front';
+import { showError } from '@/stores/overlays';
 import { useTerms } from '@/stores/settings';
 import { MoodPicker } from './mood-picker';
 import { WhenField } from './when-field';
@@ -30,8 +35,9 @@ type FormProps = {
 export function CheckInForm({ checkIn, mood, onClose }: FormProps) {
   const t = useTerms();
   const id = checkIn?.id;
-  const { control, submit, setValue } = useDraftForm(
-    `check-in:${id ?? 'new'}`,
+  const draftKey = `check-in:${id ?? 'new'}`;
+  const { control, submit, getValues, setValue } = useDraftForm(
+    draftKey,
     checkInSchema,
     {
       mood: checkIn?.mood ?? mood ?? 0,
@@ -44,6 +50,19 @@ export function CheckInForm({ checkIn, mood, onClose }: FormProps) {
   useEffect(() => {
     if (mood) setValue('mood', mood);
   }, [mood, setValue]);
+
+  /** Names whoever was in front at the new time, unless the user has named others. */
+  async function followFront(from: number | null, to: number | null) {
+    const [before = [], after = []] = await readOnce(listAltersInFrontAt, {
+      instants: [from ?? now(), to ?? now()],
+    });
+    const named = getValues('frontAlterIds');
+    if (
+      named.length === before.length &&
+      named.every((alterId) => before.includes(alterId))
+    )
+      setValue('frontAlterIds', after);
+  }
 
   return (
     <Sheet
@@ -62,12 +81,11 @@ export function CheckInForm({ checkIn, mood, onClose }: FormProps) {
           onDelete={
             id
               ? () =>
-                  writeAndClose(
-                    onClose,
-                    deleteCheckIn,
-                    { id },
-                    { done: 'Check-in deleted', undoable: true },
-                  )
+                  deleteAndClose(onClose, deleteCheckIn, {
+                    id,
+                    draftKey,
+                    done: 'Check-in deleted',
+                  })
               : undefined
           }
         />
@@ -88,11 +106,20 @@ export function CheckInForm({ checkIn, mood, onClose }: FormProps) {
         )}
       </FormField>
       <FormField control={control} name="note" label="Note" multiline />
+      <FormField control={control} name="at">
+        {(field) => (
+          <WhenField
+            {...field}
+            isSaved={Boolean(id)}
+            onChange={(at) => {
+              followFront(field.value, at).catch(showError);
+              field.onChange(at);
+            }}
+          />
+        )}
+      </FormField>
       <FormField control={control} name="frontAlterIds">
         {(field) => <AltersField {...field} label={t.Fronting} />}
-      </FormField>
-      <FormField control={control} name="at">
-        {(field) => <WhenField {...field} isSaved={Boolean(id)} />}
       </FormField>
     </Sheet>
   );

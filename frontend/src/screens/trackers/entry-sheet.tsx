@@ -7,6 +7,7 @@ import {
 } from '@/db/functions/tracker';
 import type { TrackerEntry } from '@/db/schema';
 import { trackerLogSchema } from '@/domain/schemas/daily';
+import { deleteAndClose } from '@/hooks/delete-and-close';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useRecordToEdit } from '@/hooks/use-record-to-edit';
 import { writeAndClose } from '@/hooks/write-and-close';
@@ -20,11 +21,14 @@ function EntryForm({
   onClose: () => void;
 }) {
   const { id, itemId, alterId, at, intensity, note } = entry;
-  const { control, submit } = useDraftForm(
-    `tracker-entry:${id}`,
-    trackerLogSchema,
-    { itemIds: [itemId], alterId, at, intensity, note },
-  );
+  const draftKey = `tracker-entry:${id}`;
+  const { control, submit } = useDraftForm(draftKey, trackerLogSchema, {
+    itemIds: [itemId],
+    alterId,
+    at,
+    intensity,
+    note,
+  });
   return (
     <Sheet
       title="Edit entry"
@@ -35,12 +39,11 @@ function EntryForm({
             writeAndClose(onClose, updateTrackerEntry, { ...values, id }),
           )}
           onDelete={() =>
-            writeAndClose(
-              onClose,
-              deleteTrackerEntry,
-              { id },
-              { done: 'Entry deleted', undoable: true },
-            )
+            deleteAndClose(onClose, deleteTrackerEntry, {
+              id,
+              draftKey,
+              done: 'Entry deleted',
+            })
           }
         />
       }

@@ -17,6 +17,7 @@ import {
   type TrackerItem,
   type TrackerKind,
 } from '@/domain/tracker';
+import { deleteAndClose } from '@/hooks/delete-and-close';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { readOnce } from '@/hooks/use-read';
 import { writeAndClose } from '@/hooks/write-and-close';
@@ -30,16 +31,13 @@ const KINDS = TRACKER_KINDS.map((value) => ({
 type Props = { item?: TrackerItem; kind: TrackerKind; onClose: () => void };
 
 export function ItemSheet({ item, kind, onClose }: Props) {
-  const { control, submit } = useDraftForm(
-    `tracker-item:${item?.id ?? 'new'}`,
-    trackerItemSchema,
-    {
-      name: item?.name ?? '',
-      kind: item?.kind ?? kind,
-      distressing: item?.distressing ?? false,
-      archived: item?.archived ?? false,
-    },
-  );
+  const draftKey = `tracker-item:${item?.id ?? 'new'}`;
+  const { control, submit } = useDraftForm(draftKey, trackerItemSchema, {
+    name: item?.name ?? '',
+    kind: item?.kind ?? kind,
+    distressing: item?.distressing ?? false,
+    archived: item?.archived ?? false,
+  });
 
   async function remove({ id, name }: TrackerItem) {
     const entries = await readOnce(countEntriesOfItem, { id });
@@ -52,12 +50,11 @@ export function ItemSheet({ item, kind, onClose }: Props) {
         destructive: true,
       }));
     if (isSure)
-      await writeAndClose(
-        onClose,
-        deleteTrackerItem,
-        { id },
-        { done: 'Item deleted', undoable: true },
-      );
+      await deleteAndClose(onClose, deleteTrackerItem, {
+        id,
+        draftKey,
+        done: 'Item deleted',
+      });
   }
 
   return (

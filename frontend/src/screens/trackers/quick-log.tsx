@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Loaded } from '@/components/loaded';
@@ -6,6 +6,7 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { listTrackerItems, logTrackerItems } from '@/db/functions/tracker';
+import { DOUBLE_TAP_MS, now } from '@/domain/clock';
 import type { TrackerItem, TrackerKind } from '@/domain/tracker';
 import { useRead } from '@/hooks/use-read';
 import { write } from '@/hooks/write';
@@ -27,9 +28,13 @@ export function QuickLog() {
   const tile =
     'min-h-14 max-w-full grow flex-row items-center justify-center gap-1 rounded-2xl px-2 py-2';
   const tileWidth = { flexBasis: 110 * useTheme().textScale };
+  const lastTap = useRef({ id: '', at: 0 });
   const close = () => setSheet(null);
 
   async function log({ id, name }: TrackerItem) {
+    const last = lastTap.current;
+    lastTap.current = { id, at: now() };
+    if (last.id === id && Math.abs(now() - last.at) < DOUBLE_TAP_MS) return;
     const saved = await write(
       logTrackerItems,
       { itemIds: [id], alterId },

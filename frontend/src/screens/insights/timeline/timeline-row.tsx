@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlterChips } from '@/components/alter/alter-chip';
-import { FronterAvatar } from '@/components/fronter-chip';
+import { FronterAvatar, FronterChip } from '@/components/fronter-chip';
 import { Icon, type IconName } from '@/components/icon';
 import { MessageText } from '@/components/message-text';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { TimelineEntry } from '@/db/functions/timeline';
+import { asState } from '@/domain/front/spans';
 import {
   describeRecord,
   type DatedRecord,
@@ -63,7 +64,7 @@ type Props = {
 };
 
 export const TimelineRow = memo(function TimelineRow({
-  entry: { record, inFront },
+  entry: { record, inFront, stateIds },
   names,
   onOpen,
 }: Props) {
@@ -73,6 +74,9 @@ export const TimelineRow = memo(function TimelineRow({
   const others = isStay
     ? inFront.filter((id) => id !== record.alterId)
     : inFront;
+  const states = isStay
+    ? stateIds.filter((id) => id !== record.stateId)
+    : stateIds;
   const { front } = names.terms;
   return (
     <Touchable
@@ -112,13 +116,16 @@ export const TimelineRow = memo(function TimelineRow({
             body={excerptOf(record.body)}
           />
         )}
-        {others.length > 0 ? (
+        {others.length + states.length > 0 ? (
           <View style={styles.front}>
             <Text variant="caption" tone="muted">
               {isStay ? 'With' : `In ${front}`}
             </Text>
             <View style={styles.body}>
-              <AlterChips alterIds={others} max={3} />
+              {others.length > 0 && <AlterChips alterIds={others} max={3} />}
+              {states.map((id) => (
+                <FronterChip key={id} fronter={asState(id)} />
+              ))}
             </View>
           </View>
         ) : (
