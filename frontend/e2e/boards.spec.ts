@@ -158,8 +158,8 @@ test('a channel opens at its newest message and scrolls back through older ones'
   await field(page, 'Message').fill('Yes please');
   await tap(page, 'Send');
   await expect(page.getByRole('article')).toContainText([
-    /Ash.*Tea\?/,
     /Bee.*Yes please/,
+    /Ash.*Tea\?/,
   ]);
   await tap(page, 'Options for Kitchen');
   await tap(page, 'Delete channel');

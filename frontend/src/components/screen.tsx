@@ -66,7 +66,7 @@ export function Screen({
               variant="title"
               bold={false}
               numberOfLines={2}
-              className="shrink text-center"
+              className="min-w-0 shrink text-center"
             >
               {title}
             </Text>

@@ -2,11 +2,9 @@ import { appDatabase } from '@/db/app-database';
 import { readDrafts, saveDraft } from '@/db/functions/draft';
 import { showError } from './overlays';
 
-const SAVE_DELAY_MS = 250;
-
 let drafts = new Map<string, unknown>();
 const unsaved = new Set<string>();
-let timer: ReturnType<typeof setTimeout> | undefined;
+let saving: Promise<void> = Promise.resolve();
 
 export async function loadDrafts(): Promise<void> {
   drafts = await appDatabase().read(readDrafts);
@@ -20,9 +18,7 @@ export function forgetDrafts(): void {
 export const draftOf = <Value>(key: string): Value | undefined =>
   drafts.get(key) as Value | undefined;
 
-export async function flushDrafts(): Promise<void> {
-  clearTimeout(timer);
-  timer = undefined;
+async function saveChanged(): Promise<void> {
   const changes = [...unsaved].map((key) => ({ key, draft: drafts.get(key) }));
   unsaved.clear();
   if (changes.length === 0) return;
@@ -36,10 +32,14 @@ export async function flushDrafts(): Promise<void> {
   }
 }
 
+/** Saves at once. What is typed during one save goes together in the next. */
+export const flushDrafts = (): Promise<void> =>
+  (saving = saving.then(saveChanged));
+
 export function keepDraft(key: string, draft: unknown): void {
   drafts.set(key, draft);
   unsaved.add(key);
-  timer ??= setTimeout(flushDrafts, SAVE_DELAY_MS);
+  void flushDrafts();
 }
 
 export function discardDraft(key: string): void {
