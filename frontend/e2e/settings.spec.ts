@@ -1,4 +1,8 @@
-import { seedAlters } from './support/database';
+import { addAlter } from '@/db/functions/alter';
+import { addPreset } from '@/db/functions/preset';
+import { DEFAULT_APPEARANCE } from '@/domain/appearance';
+import { seedAlters, withDatabase } from './support/database';
+import { homeFront } from './support/front';
 import { expect, field, openScreen, shown, tap, test } from './support/test';
 
 test('tabs can be chosen and ordered, and that survives a restart', async ({
@@ -45,4 +49,36 @@ test('a preset is made, linked, deleted and brought back, and a bad colour leave
   await expect(shown(page, 'No presets yet')).toBeVisible();
   await tap(page, 'Undo');
   await expect(page.getByRole('button', { name: 'Night Wren' })).toBeVisible();
+});
+
+test('a preset without the tab in view keeps that screen and every draft', async ({
+  page,
+}) => {
+  await withDatabase(page, async (db) => {
+    const layout = { ...DEFAULT_APPEARANCE.layout, tabs: ['Tasks', 'Journal'] };
+    const uiPresetId = await addPreset(db, {
+      ...DEFAULT_APPEARANCE,
+      name: 'Work',
+      layout,
+    });
+    await addAlter(db, { name: 'Wren', uiPresetId });
+  });
+  const tab = (name: string) => page.getByRole('tab', { name });
+  await tab('Boards').click();
+  await field(page, 'Write a post').fill('Half a thought');
+  await tab('Home').click();
+  await tap(page, 'Switch to Wren');
+  await expect(page.getByRole('tab')).toContainText([
+    'Tasks',
+    'Journal',
+    'More',
+  ]);
+  await expect(homeFront(page)).toContainText('Wren');
+
+  await tab('More').click();
+  await tap(page, 'Boards');
+  await expect(field(page, 'Write a post')).toHaveValue('Half a thought');
+  await tap(page, 'Back');
+  await tap(page, 'Home');
+  await expect(homeFront(page)).toContainText('Wren');
 });

@@ -5,7 +5,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createElement, memo, useMemo } from 'react';
+import { createElement, memo, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { ErrorBoundary } from '@/components/error-boundary';
@@ -40,12 +40,19 @@ const RouteScreen = memo(function RouteScreen({
 });
 
 function Tabs() {
+  const { tabs } = useLayout();
+  // A switch can bring a preset that lacks the tab in view. That screen stays until it is left.
+  const [inView, setInView] = useState('More');
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
+      screenListeners={{
+        state: ({ data: { state } }) =>
+          setInView(state.routes[state.index]!.name),
+      }}
     >
-      {[...useLayout().tabs, 'More'].map((name) => (
+      {[...new Set([...tabs, 'More', inView])].map((name) => (
         <Tab.Screen key={name} name={name} component={RouteScreen} />
       ))}
     </Tab.Navigator>

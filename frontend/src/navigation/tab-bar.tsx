@@ -3,9 +3,10 @@ import { Text, View } from 'react-native';
 import { Icon, type IconName } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { fillTerms } from '@/domain/terms';
+import { useLayout } from '@/stores/appearance';
 import { useTerms } from '@/stores/settings';
 import { useTheme } from '@/styles/theme';
-import { DESTINATIONS, type DestinationName } from './destinations';
+import { DESTINATIONS } from './destinations';
 
 // Five labels share one line, so they grow less than other text.
 const MAX_LABEL_SCALE = 1.15;
@@ -13,6 +14,10 @@ const MAX_LABEL_SCALE = 1.15;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useTerms();
   const { colors, textScale } = useTheme();
+  const names = [...useLayout().tabs, 'More' as const];
+  // A screen that has just lost its tab now belongs under More.
+  const active =
+    names.find((name) => name === state.routes[state.index]?.name) ?? 'More';
   return (
     <View
       role="navigation"
@@ -20,12 +25,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={{ paddingBottom: insets.bottom }}
     >
       <View role="tablist" className="w-full max-w-column flex-row self-center">
-        {state.routes.map(({ key, name }, index) => {
-          const { label, icon } = DESTINATIONS[name as DestinationName];
-          const isActive = index === state.index;
+        {names.map((name) => {
+          const { label, icon } = DESTINATIONS[name];
+          const isActive = name === active;
           return (
             <Touchable
-              key={key}
+              key={name}
               role="tab"
               aria-label={fillTerms(label, t)}
               aria-selected={isActive}
