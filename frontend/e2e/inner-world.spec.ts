@@ -176,3 +176,22 @@ test('the canvas pans and zooms by mouse, buttons and touch', async ({
   await page.touchscreen.tap(lake.x, lake.y);
   await expect(heading(page, 'Lake')).toBeVisible();
 });
+
+test('a node is moved and the map is panned by keyboard alone', async ({
+  page,
+}) => {
+  await seedLocations(page);
+  await openScreen(page, 'InnerWorld');
+  const start = await placeOf(page, 'Lake');
+  await (await readyCanvas(page)).press('ArrowUp');
+  await expect
+    .poll(async () => Math.round((await placeOf(page, 'Lake')).y - start.y))
+    .toBe(60);
+
+  for (const name of ['Show as a list', 'Options for Lake', 'Move'])
+    await button(page, name).press('Enter');
+  await expect(shown(page, 'Left of Tower')).toBeVisible();
+  for (let press = 0; press < 5; press++)
+    await button(page, 'Move down').press('Enter');
+  await expect(shown(page, 'Below Tower')).toBeVisible();
+});

@@ -29,3 +29,17 @@ export function freeSpot(near: Point, taken: Point[]): Point {
       return { x, y };
   }
 }
+
+/** The closest of `others`, and the side of it that `point` is on. */
+export function nearestLandmark<Landmark extends Point>(
+  point: Point,
+  others: Landmark[],
+): { landmark: Landmark; side: string } | undefined {
+  const distanceTo = ({ x, y }: Point) => Math.hypot(point.x - x, point.y - y);
+  const [landmark] = [...others].sort((a, b) => distanceTo(a) - distanceTo(b));
+  if (!landmark) return undefined;
+  const [across, down] = [point.x - landmark.x, point.y - landmark.y];
+  if (Math.abs(across) > Math.abs(down))
+    return { landmark, side: across < 0 ? 'Left of' : 'Right of' };
+  return { landmark, side: down < 0 ? 'Above' : 'Below' };
+}

@@ -1,5 +1,4 @@
 import {
-  useCallback,
   useEffect,
   useImperativeHandle,
   useLayoutEffect,
@@ -58,7 +57,7 @@ type Props<Node> = {
 const ZOOM_STEP = 1.5;
 const GESTURES_DELAY_MS = 50;
 
-/** Nodes and links that pan and zoom by touch, mouse and buttons. It stays fitted until it is moved. */
+/** Nodes and links that pan and zoom by touch, mouse, keys and buttons. It stays fitted until it is moved. */
 export function Canvas<Node extends CanvasNode>({
   label,
   nodes,
@@ -103,12 +102,7 @@ export function Canvas<Node extends CanvasNode>({
     onDrag(by, fingers) {
       if (fingers > 1 && held.current) handlers.onDrop(true);
       const node = held.current;
-      if (!node)
-        return move((last) => ({
-          ...last,
-          x: last.x + by.x,
-          y: last.y + by.y,
-        }));
+      if (!node) return handlers.onPan(by);
       held.current = {
         ...node,
         x: node.x + by.x / camera.scale,
@@ -127,6 +121,8 @@ export function Canvas<Node extends CanvasNode>({
       )
         setDrag(null);
     },
+    onPan: (by) =>
+      move((last) => ({ ...last, x: last.x + by.x, y: last.y + by.y })),
     onZoom: (focus, factor) => move((last) => zoomAt(last, focus, factor)),
     onTap(at) {
       const node = nodeUnder(at);
@@ -143,16 +139,15 @@ export function Canvas<Node extends CanvasNode>({
   useLayoutEffect(() => {
     gestures.current = handlers;
   });
-  const inputRef = useBrowserInput(
-    useCallback((focus, factor) => gestures.current.onZoom(focus, factor), []),
-  );
+  const inputRef = useBrowserInput(gestures);
 
   useImperativeHandle(ref, () => ({
     centre: () => toDrawing(camera, centreOf(size)),
     reveal(point) {
       const isClear =
-        camera.scale >= DETAIL_SCALE && isInView(camera, size, point, -64);
-      if (moved && !isClear)
+        camera.scale >= DETAIL_SCALE &&
+        (!moved || isInView(camera, size, point, -64));
+      if (!isClear)
         setMoved(aimAt(point, centreOf(size), Math.max(0.8, camera.scale)));
     },
   }));
@@ -173,7 +168,7 @@ export function Canvas<Node extends CanvasNode>({
         role="img"
         aria-label={label}
         aria-busy={!hasGestures}
-        style={{ flex: 1 }}
+        className="flex-1 rounded-2xl web:-outline-offset-2"
         onLayout={({ nativeEvent: { layout } }) =>
           layout.width > 0 &&
           setSize({ width: layout.width, height: layout.height })

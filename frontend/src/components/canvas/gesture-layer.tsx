@@ -17,6 +17,7 @@ export type CanvasGestures = {
   onTouch: (at: Point) => void;
   onDrag: (by: Point, fingers: number) => void;
   onDrop: (isCancelled: boolean) => void;
+  onPan: (by: Point) => void;
   onZoom: (focus: Point, factor: number) => void;
   onTap: (at: Point) => void;
   onHold: (at: Point) => void;

@@ -1,6 +1,6 @@
-import type { Point } from '@/domain/canvas/camera';
+import type { CanvasGestures } from './gesture-layer';
 
-/** A phone has no wheel: it pinches. */
-export const useBrowserInput = (
-  _onZoom: (focus: Point, factor: number) => void,
-): undefined => undefined;
+/** A phone has no wheel or arrow keys: it pinches and drags. */
+export const useBrowserInput = (_gestures: {
+  current: CanvasGestures;
+}): undefined => undefined;

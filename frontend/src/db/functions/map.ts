@@ -103,14 +103,12 @@ export async function addNode(
 ): Promise<Id & Point> {
   const { nodes } = await readLayer(db, { id: layerId });
   const placed = { id: newId(), ...freeSpot(near, nodes) };
-  await db
-    .insert(mapNodes)
-    .values({
-      ...placed,
-      layerId,
-      kind,
-      ...(await withLink(db, layerId, details)),
-    });
+  await db.insert(mapNodes).values({
+    ...placed,
+    layerId,
+    kind,
+    ...(await withLink(db, layerId, details)),
+  });
   return placed;
 }
 
@@ -131,6 +129,17 @@ export async function moveNode(
   await db
     .update(mapNodes)
     .set({ x: Math.round(x), y: Math.round(y) })
+    .where(eq(mapNodes.id, id));
+}
+
+/** Moves from where the node is stored, so that quick presses add up. */
+export async function nudgeNode(
+  db: Db,
+  { id, by }: Id & { by: Point },
+): Promise<void> {
+  await db
+    .update(mapNodes)
+    .set({ x: sql`${mapNodes.x} + ${by.x}`, y: sql`${mapNodes.y} + ${by.y}` })
     .where(eq(mapNodes.id, id));
 }
 

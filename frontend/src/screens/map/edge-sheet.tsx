@@ -12,7 +12,7 @@ import {
 } from '@/db/functions/map';
 import { edgeFormSchema } from '@/domain/schemas/map';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { write } from '@/hooks/write';
+import { writeAndClose } from '@/hooks/write-and-close';
 import { nodeName, NodePicture } from './node-face';
 
 const SUGGESTIONS = [
@@ -43,12 +43,8 @@ export function EdgeSheet({
     edge,
   );
   const { fromNodeId, toNodeId } = watch();
-  const closeIf = (isDone: unknown) => {
-    if (isDone) onClose();
-    return isDone;
-  };
   const save = submit((values) =>
-    write(saveEdge, { id, layerId, ...values }).then(closeIf),
+    writeAndClose(onClose, saveEdge, { id, layerId, ...values }),
   );
   function reverse() {
     setValue('fromNodeId', toNodeId);
@@ -101,11 +97,12 @@ export function EdgeSheet({
           variant="danger"
           label="Delete"
           onPress={() =>
-            write(
+            writeAndClose(
+              onClose,
               deleteEdge,
               { id },
               { done: 'Relationship deleted', undoable: true },
-            ).then(closeIf)
+            )
           }
         />
       )}

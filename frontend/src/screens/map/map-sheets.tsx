@@ -14,6 +14,7 @@ import { go } from '@/navigation/navigate';
 import { useTerms } from '@/stores/settings';
 import { EdgeSheet } from './edge-sheet';
 import { LayerSheet, LayersSheet } from './layer-sheets';
+import { MoveSheet } from './move-sheet';
 import { nodeName } from './node-face';
 import { NodePicker } from './node-picker';
 import { NodeSheet } from './node-sheet';
@@ -21,7 +22,7 @@ import { NodeSheet } from './node-sheet';
 export type MapSheet =
   | { name: 'add' | 'pickAlter' | 'layers' }
   | { name: 'layer'; layer?: LayerSummary }
-  | { name: 'options' | 'editNode' | 'join'; node: MapNode }
+  | { name: 'options' | 'editNode' | 'moveNode' | 'join'; node: MapNode }
   | { name: 'newNode'; kind: MapNode['kind'] }
   | { name: 'edge'; edge: Omit<MapEdge, 'id'> & { id?: string } };
 
@@ -43,7 +44,7 @@ export function MapSheets({
   sheet,
   layer,
   layers,
-  contents: { nodes },
+  contents,
   onSheet,
   onPlace,
   onOpenLayer,
@@ -51,6 +52,7 @@ export function MapSheets({
   const t = useTerms();
   const onClose = () => onSheet(null);
   const layerId = layer.id;
+  const { nodes } = contents;
   switch (sheet.name) {
     case 'add':
       return (
@@ -103,6 +105,14 @@ export function MapSheets({
           }
         />
       );
+    case 'moveNode':
+      return (
+        <MoveSheet
+          {...{ contents, onClose }}
+          layerName={layer.name}
+          node={nodes.find(({ id }) => id === sheet.node.id) ?? sheet.node}
+        />
+      );
     case 'options': {
       const { node } = sheet;
       const { id, alterId } = node;
@@ -120,6 +130,11 @@ export function MapSheets({
               label: alterId ? 'Rename on this map' : 'Edit',
               icon: 'create-outline',
               onPress: () => onSheet({ name: 'editNode', node }),
+            },
+            {
+              label: 'Move',
+              icon: 'move-outline',
+              onPress: () => onSheet({ name: 'moveNode', node }),
             },
             !!alterId && {
               label: 'Open profile',
