@@ -213,3 +213,17 @@ test('a meeting is left, resumed after a restart, and posts its minutes', async 
   await tap(page, 'Open the minutes');
   await expect(heading(page, 'The trip')).toBeVisible();
 });
+
+test('a board that is open twice keeps one draft', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Boards' }).click();
+  await field(page, 'Write a post').fill('Keys');
+  await button(page, 'Post').press('Enter');
+  await expect(field(page, 'Write a post')).toBeFocused();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await tap(page, /Keys/);
+  await tap(page, 'Open its board');
+  await field(page, 'Write a post').fill('In the bowl');
+  await tap(page, 'Back');
+  await page.getByRole('tab', { name: 'Boards' }).click();
+  await expect(field(page, 'Write a post')).toHaveValue('In the bowl');
+});

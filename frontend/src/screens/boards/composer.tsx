@@ -1,5 +1,5 @@
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { AlterPicker } from '@/components/alter/alter-picker';
 import { IconButton } from '@/components/button';
 import { AuthorAvatar, UNSIGNED } from '@/components/byline';
@@ -77,6 +77,8 @@ export function Composer({
     )
       return;
     clearDraft();
+    // The send button had the keyboard's focus, and is now disabled or gone.
+    if (Platform.OS === 'web') input.ref.current?.focus();
     askToNotifyOf(parsed.mentions);
   }
 

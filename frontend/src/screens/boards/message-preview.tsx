@@ -11,7 +11,7 @@ type Props = {
   onPress: () => unknown;
 };
 
-/** The start of a post or message, as a row for a flush card. */
+/** The start of a post or message without its blank lines, as a row for a flush card. */
 export function MessagePreview({ message, place, lines = 2, onPress }: Props) {
   return (
     <Touchable onPress={onPress} className="gap-1.5 px-4 py-3">
@@ -21,7 +21,10 @@ export function MessagePreview({ message, place, lines = 2, onPress }: Props) {
           .filter(Boolean)
           .join(' · ')}
       />
-      <MessageText body={message.body} numberOfLines={lines} />
+      <MessageText
+        body={message.body.replace(/\n\s*\n/g, '\n')}
+        numberOfLines={lines}
+      />
     </Touchable>
   );
 }
