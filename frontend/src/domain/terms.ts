@@ -79,15 +79,17 @@ export function guessForms(base: BaseTerm, word: string): Partial<TermForms> {
         switching: withEnding(word, 'ing'),
         switched: withEnding(word, 'ed'),
       };
-    case 'front':
+    case 'front': {
+      const fronter = word === 'pilot' ? word : withEnding(word, 'er');
       return {
         front: word,
         fronts: plural,
         frontVerb: word,
         fronting: withEnding(word, 'ing'),
-        fronted: withEnding(word, 'ed'),
-        fronter: withEnding(word, 'er'),
-        fronters: `${withEnding(word, 'er')}s`,
+        fronted: word === 'drive' ? 'drove' : withEnding(word, 'ed'),
+        fronter,
+        fronters: `${fronter}s`,
       };
+    }
   }
 }

@@ -51,4 +51,5 @@ it('fills in the forms of custom terms', () => {
   expect(
     fillTerms('{AnAlter} is {fronting}; {alters} {switched} {other}', terms),
   ).toBe('A headmate is driving; headmates swapped {other}');
+  expect(terms.fronted).toBe('drove');
 });

@@ -71,6 +71,11 @@ export function FirstRunScreen() {
         </>
       }
     >
+      <Card>
+        <Text variant="label" tone="muted">
+          {DISCLAIMER}
+        </Text>
+      </Card>
       <EmptyState
         icon="sparkles-outline"
         title={`Start fresh, or bring your ${t.system} along`}
@@ -78,11 +83,6 @@ export function FirstRunScreen() {
       />
       <Card flush>
         <LockRows />
-      </Card>
-      <Card>
-        <Text variant="label" tone="muted">
-          {DISCLAIMER}
-        </Text>
       </Card>
     </Screen>
   );
