@@ -11,17 +11,23 @@ const LONGEST_HOLD_MS = 5 * MINUTE;
 export function startAutoLock(): () => void {
   let away: { since: number; limit: number } | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let isOwed = false;
+
+  /** A change of encryption cannot be interrupted, so the lock waits for its end. */
+  function lock() {
+    const { phase } = sessionStore.getState();
+    isOwed = phase === 'working';
+    if (phase === 'open' && lockStore.getState().mode !== 'none') void lockNow();
+  }
 
   function lockIfDue() {
-    if (
-      !away ||
-      lockStore.getState().mode === 'none' ||
-      sessionStore.getState().phase !== 'open'
-    )
-      return;
     // A clock that was set back counts as time away too.
-    if (Math.abs(now() - away.since) >= away.limit) void lockNow();
+    if (away && Math.abs(now() - away.since) >= away.limit) lock();
   }
+
+  const stopWatching = sessionStore.subscribe(() => {
+    if (isOwed) lock();
+  });
 
   const subscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') {
@@ -44,6 +50,7 @@ export function startAutoLock(): () => void {
 
   return () => {
     clearTimeout(timer);
+    stopWatching();
     subscription.remove();
   };
 }

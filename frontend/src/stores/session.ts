@@ -8,7 +8,7 @@ import { thisDevice } from '@/vault/this-device';
 import { flushDrafts, forgetDrafts, loadDrafts } from './drafts';
 import { startLiveStores } from './live-stores';
 import { showLock } from './lock';
-import { closeOverlays } from './overlays';
+import { closeOverlays, overlaysStore } from './overlays';
 
 type Session =
   | { phase: 'opening' | 'locked' | 'open' }
@@ -68,10 +68,14 @@ export function closeSession(next: Session): Promise<void> {
   if (close) {
     // The pause lets screens unmount and features stop first.
     const unmounted = new Promise((resolve) => setTimeout(resolve, 50));
+    // A job that is still running must not speak over the lock, or wait there for an answer.
+    const stopHushing = overlaysStore.subscribe(({ question, toast }) => {
+      if (question || toast) closeOverlays();
+    });
     closing = Promise.allSettled([unmounted, ...jobs])
       .then(close)
       .catch(() => undefined)
-      .then(closeOverlays);
+      .then(stopHushing);
   }
   return closing;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { reviewImport, type ImportReview } from '@/db/functions/import-review';
 import { previewBackup } from '@/hooks/backup-actions';
 import { readOnce } from '@/hooks/use-read';
@@ -74,6 +74,11 @@ export function useImportSteps(): Steps {
   }>({ step: { name: 'pick' } });
   // The picker's copy is outside encryption, so it goes as soon as it can.
   useEffect(() => file?.discard, [file]);
+  const isOnScreen = useRef(false);
+  useEffect(() => {
+    isOnScreen.current = true;
+    return () => void (isOnScreen.current = false);
+  }, []);
   useEffect(() => {
     // If this fails, so will the real import, which says why.
     const timer = setTimeout(() => warmUpImport().catch(() => undefined));
@@ -91,6 +96,8 @@ export function useImportSteps(): Steps {
           await announceSlowStep('Reading the file', onProgress);
         try {
           setState({ step: await firstStep(picked, onProgress), file: picked });
+          // The app may have locked behind the picker.
+          if (!isOnScreen.current) picked.discard();
         } catch (error) {
           picked.discard();
           throw error;
