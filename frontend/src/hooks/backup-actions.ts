@@ -3,6 +3,8 @@ import type { MergeTally } from '@/db/functions/merge-data';
 import { FEATURES } from '@/navigation/features';
 import { createFile } from '@/platform/files';
 import { databaseFiles } from '@/platform/sqlite';
+import { showError } from '@/stores/overlays';
+import { resetReminders } from '@/stores/reminders';
 import { reloadSession } from '@/stores/session';
 import type { BackupSource } from '@/transfer/backup/format';
 import {
@@ -52,6 +54,8 @@ async function replacing(work: () => Promise<void>): Promise<boolean> {
     if (beforeDataIsReplaced && !(await beforeDataIsReplaced())) return false;
   }
   await work();
+  await resetReminders().catch((error) =>
+ showError(error, 'The earlier reminders could not be cleared.'));
   await reloadSession();
   return true;
 }

@@ -1,8 +1,8 @@
 import { FEATURES } from '@/navigation/features';
 import { sweepCaches } from '@/platform/device-privacy';
-import { notifier } from '@/platform/notifier';
 import { showLock, lockStore } from '@/stores/lock';
 import { showError, showToast } from '@/stores/overlays';
+import { resetReminders } from '@/stores/reminders';
 import {
   closeSession,
   openSession,
@@ -86,7 +86,7 @@ export async function deleteAllData(): Promise<void> {
   await closeSession({ phase: 'working', message: 'Deleting everything' });
   try {
     await eraseStorage(thisDevice);
-    await notifier.cancelAll();
+    await resetReminders();
     sweepCaches();
   } finally {
     await startSession();

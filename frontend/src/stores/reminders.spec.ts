@@ -9,8 +9,8 @@ import { deviceNotifier as device } from '../platform/notifier/device';
 import { overlaysStore } from './overlays';
 import {
   askToNotify,
-  clearReminders,
   remindersStore,
+  resetReminders,
   startReminders,
 } from './reminders';
 import { sessionStore } from './session';
@@ -126,13 +126,12 @@ it('outlives the lock, and drops what is stale at the next start', async () => {
   expect(await notifier.pendingIds()).toEqual(['reminder:t1', 'other']);
 });
 
-it('clears everything for a restore, and rebuilds from what is restored', async () => {
-  await addTasks(3);
-  await clearReminders();
-  expect(pending()).toEqual([]);
-  await change((db) => db.delete(tasks));
+it('after a restore, leaves only the reminders of what is there', async () => {
+  await notifier.schedule({ id: 'other', title: '', body: '', at: now() + HOUR });
   await addTasks(2);
-  expect(pending()).toHaveLength(2);
+  await resetReminders();
+  await settled();
+  expect(await notifier.pendingIds()).toEqual(['reminder:t0', 'reminder:t1']);
 });
 
 it('shows reminders in the app when permission is denied, but not their words over the lock', async () => {

@@ -85,8 +85,10 @@ export async function askToNotify(): Promise<void> {
   requestRebuild?.();
 }
 
-/** Waits for a rebuild under way, which could otherwise put old words back afterwards. */
-export async function clearReminders(): Promise<void> {
+/** Once the data has been replaced or erased: takes back every notification, then schedules what is there now. */
+export async function resetReminders(): Promise<void> {
+  // A rebuild under way could otherwise put old words back afterwards.
   await queue;
   await notifier.cancelAll();
+  requestRebuild?.();
 }

@@ -2,7 +2,7 @@ import type { Feature } from '@/navigation/feature';
 import { SCREENS, type RouteName } from '@/navigation/features';
 import { go } from '@/navigation/navigate';
 import { notifier } from '@/platform/notifier';
-import { clearReminders, startReminders } from '@/stores/reminders';
+import { startReminders } from '@/stores/reminders';
 import { DueReminders } from './due-reminders';
 import { RemindersScreen } from './reminders-screen';
 import { TasksCard } from './tasks-card';
@@ -27,9 +27,5 @@ export const tasksFeature: Feature<TasksRoutes> = {
       stopReminders();
       stopOpening();
     };
-  },
-  async beforeDataIsReplaced() {
-    await clearReminders();
-    return true;
   },
 };
