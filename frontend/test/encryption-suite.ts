@@ -12,6 +12,7 @@ import {
   eraseStorage,
   inspectStorage,
   openStorage,
+  SCRATCH_FILE,
   setEncryption,
 } from '@/vault/storage';
 
@@ -159,6 +160,7 @@ export function describeEncryption(title: string, createDevice) {
     it('erases every file and secret', async () => {
       const { device } = await lockedDevice(true);
       device.items.set('relayIdentity', 'x').set('biometric', 'x');
+      await (await device.files.open(SCRATCH_FILE, null)).close();
       await eraseStorage(device);
       expect([await device.files.list(), device.items.size]).toEqual([[], 0]);
     });

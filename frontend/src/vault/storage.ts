@@ -8,6 +8,8 @@ import { newKey, unwrap, wrap } from './wrapping';
 
 export const PLAIN_FILE = 'app.db';
 export const ENCRYPTED_FILE = 'sealed.db';
+/** Holds an older backup while it is migrated. Only a crash leaves it behind. */
+export const SCRATCH_FILE = 'older-backup.db';
 
 async function forgetSecrets({
   secrets,
@@ -17,8 +19,8 @@ async function forgetSecrets({
   for (const name of SECRET_NAMES) await secrets.remove(name);
 }
 
-async function removeIfPresent(
-  { files }: VaultDevice,
+export async function removeIfPresent(
+  { files }: Pick<VaultDevice, 'files'>,
   name: string,
 ): Promise<void> {
   if ((await files.list()).includes(name)) await files.remove(name);
@@ -123,7 +125,7 @@ export async function setEncryption(
 
 /** The files go first: with them gone, the next launch clears any secret that is left. */
 export async function eraseStorage(device: VaultDevice): Promise<void> {
-  await removeIfPresent(device, PLAIN_FILE);
-  await removeIfPresent(device, ENCRYPTED_FILE);
+  for (const name of [SCRATCH_FILE, PLAIN_FILE, ENCRYPTED_FILE])
+    await removeIfPresent(device, name);
   await forgetSecrets(device);
 }

@@ -8,10 +8,9 @@ import {
 } from '@/db/functions/backup-pieces';
 import { migrate } from '@/db/migrate';
 import bundled from '@/db/migrations/bundled.json';
+import { removeIfPresent, SCRATCH_FILE } from '@/vault/storage';
 import { newKey } from '@/vault/wrapping';
 import { damaged, totalRows, type BackupSource } from './format';
-
-const SCRATCH_FILE = 'older-backup.db';
 
 async function load(driver: SqlDriver, source: BackupSource) {
   let loaded = 0;
@@ -55,8 +54,7 @@ export async function inCurrentVersion<Result>(
 ): Promise<Result> {
   if (source.schemaVersion === migrations.length) return work(source);
 
-  if ((await files.list()).includes(SCRATCH_FILE))
-    await files.remove(SCRATCH_FILE);
+  await removeIfPresent({ files }, SCRATCH_FILE);
   const driver = await files.open(SCRATCH_FILE, newKey());
   try {
     await migrate(driver, migrations.slice(0, source.schemaVersion));
