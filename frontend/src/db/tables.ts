@@ -30,11 +30,25 @@ function describe(table: SQLiteTable): TableInfo {
   };
 }
 
-/** The one list of entities. Backup, undo and live queries all derive from it. */
-export const TABLES = new Map(
+function parentsFirst(tables: TableInfo[]): Map<string, TableInfo> {
+  const waiting = new Map(tables.map((info) => [info.name, info]));
+  const ordered = new Map<string, TableInfo>();
+  function visit(name: string) {
+    const info = waiting.get(name);
+    if (!info) return;
+    waiting.delete(name);
+    info.parents.forEach(visit);
+    ordered.set(name, info);
+  }
+  for (const { name } of tables) visit(name);
+  return ordered;
+}
+
+/** The one list of entities, each after those that it points at. Backup, undo and live queries all derive from it. */
+export const TABLES = parentsFirst(
   Object.values<unknown>(schema)
     .filter((value) => is(value, SQLiteTable))
-    .map((table) => [getTableName(table), describe(table)]),
+    .map(describe),
 );
 
 /** The tables that a query names. */

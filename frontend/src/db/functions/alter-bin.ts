@@ -179,20 +179,6 @@ async function unbinLinks(db: Db, link: TableColumn, alterId: string) {
     );
 }
 
-function parentsFirst(): Set<TableInfo> {
-  const ordered = new Set<TableInfo>();
-  const started = new Set<string>();
-  function visit(name: string) {
-    const table = TABLES.get(name);
-    if (!table || started.has(name)) return;
-    started.add(name);
-    table.parents.forEach(visit);
-    ordered.add(table);
-  }
-  for (const name of TABLES.keys()) visit(name);
-  return ordered;
-}
-
 /**
  * Puts back whatever belongs to alters who are no longer deleted. A row whose
  * parent is missing stays in the bin, since another restore may bring that back.
@@ -201,7 +187,7 @@ export async function unbin(
   db: Db,
   { needsLiveAlter }: { needsLiveAlter: NeedsLiveAlter },
 ): Promise<void> {
-  for (const table of parentsFirst())
+  for (const table of TABLES.values())
     await unbinRows(db, table, needsLiveAlter);
 
   const links = await db

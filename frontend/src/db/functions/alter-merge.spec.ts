@@ -45,7 +45,7 @@ beforeEach(async () => {
 
 test('history, lists and mentions all move, and nothing is doubled', async () => {
   await run(mergeAlters, ASH_INTO_BEE);
-  expect(await run(tablesHolding, `"${ASH}`)).toEqual([]);
+  expect(await run(tablesHolding, `"${ASH}`)).toEqual(['merged_alters']);
   expect(
     (await rowsOf(posts)).find(({ authorAlterId }) => authorAlterId === COY),
   ).toMatchObject({

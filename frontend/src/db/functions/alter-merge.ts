@@ -24,6 +24,7 @@ import {
   lifecycleEvents,
   mapEdges,
   mapNodes,
+  mergedAlters,
   profileBlocks,
   switchLogs,
   type Alter,
@@ -129,7 +130,7 @@ async function repoint(db: Db, from: string, to: string) {
 }
 
 /** Nobody co-fronts with, switches to or splits from themself. */
-async function dropSelfReferences(db: Db, alterId: string) {
+export async function dropSelfReferences(db: Db, alterId: string): Promise<void> {
   const sessions = await db
     .select()
     .from(frontSessions)
@@ -199,6 +200,10 @@ export async function mergeAlters(
   await joinMapNodes(db, duplicateId, keptId);
   await repoint(db, duplicateId, keptId);
   await db.delete(alters).where(eq(alters.id, duplicateId));
+  await db
+    .insert(mergedAlters)
+    .values({ id: duplicateId, keptId })
+    .onConflictDoUpdate({ target: mergedAlters.id, set: { keptId } });
   await dropSelfReferences(db, keptId);
   await refreshStatuses(db, { alterIds: bearsOnStatus ? [keptId] : [] });
 }

@@ -13,21 +13,9 @@ export type Query = (text: string) => Promise<unknown[][]>;
 const PIECE_ROWS = 2000;
 const PIECE_BYTES = 500_000;
 
-const depthOf = ({ name, parents }: TableInfo, seen: string[] = []): number =>
-  Math.max(
-    0,
-    ...parents.map((parent) => {
-      const info = TABLES.get(parent);
-      return info && ![name, ...seen].includes(parent)
-        ? 1 + depthOf(info, [name, ...seen])
-        : 0;
-    }),
-  );
-
 /** Every table that a backup holds, each after those that it points at. */
 export const BACKUP_TABLES = [...TABLES.values()]
-  .filter(({ inBackup }) => inBackup)
-  .sort((a, b) => depthOf(a) - depthOf(b));
+  .filter(({ inBackup }) => inBackup);
 
 export const queryOf =
   (db: Db): Query =>

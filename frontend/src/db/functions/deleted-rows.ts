@@ -10,6 +10,9 @@ import { restoreAlter } from './alter-deletion';
 /** Primary keys as tombstones hold them, by table. */
 export type DeletedKeys = Map<string, Set<string>>;
 
+export const keyOf = ({ keyColumns }: TableInfo, row: Cells): string =>
+  JSON.stringify(keyColumns.map((column) => row[column]));
+
 /** The rows that were deleted on this device and have not been put back. */
 export async function readDeletedKeys(
   db: Db,
@@ -52,7 +55,7 @@ export function withoutDeleted<Row extends Cells>(
   );
   if (links.length === 0 && !deleted.has(info.name)) return rows;
   return rows.flatMap((row) => {
-    const key = JSON.stringify(info.keyColumns.map((column) => row[column]));
+    const key = keyOf(info, row);
     const lost = links.filter(({ parent, column }) =>
       deleted.get(parent)?.has(JSON.stringify([row[column]])),
     );

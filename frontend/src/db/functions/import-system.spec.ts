@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
+import { DAY } from '@/domain/clock';
 import { readExport } from '@/transfer/read-export';
 import { addAlters, openTestDatabase } from '../../../test/database';
 import { readAllRows } from '../../../test/random-data';
-import { fileOf, importInto, sample } from '../../../test/transfer';
+import { backUp, fileOf, importInto, restore, sample } from '../../../test/transfer';
 import {
   alters,
   frontSessions,
@@ -12,6 +13,7 @@ import {
 } from '../schema';
 import { updateAlter } from './alter';
 import { deleteAlter } from './alter-deletion';
+import { mergeAlters } from './alter-merge';
 import { readCurrentFront } from './current-front';
 import { reviewImport } from './import-review';
 
@@ -113,6 +115,45 @@ test('what was deleted here stays deleted, until it is asked for', async () => {
     (await all(frontSessions)).length,
   ]).toEqual([3, 5]);
 });
+
+test.each(['this device', 'a new device'])(
+  'on %s, new history of a merged duplicate goes to the kept alter, counted once',
+  async (device) => {
+    const front = (_id, member, from, to) => ({
+      _id,
+      member,
+      startTime: Date.UTC(2025, 0, from),
+      endTime: Date.UTC(2025, 0, to),
+    });
+    file = {
+      members: ['Sam', 'Sammy'].map((name) => ({ _id: name, name })),
+      frontHistory: [front('old', 'Sammy', 1, 2)],
+    };
+    await importInto(connection, file);
+    const [keptId, duplicateId] = [
+      (await named(alters, 'Sam')).id,
+      (await named(alters, 'Sammy')).id,
+    ];
+    await connection.write((db) => mergeAlters(db, { duplicateId, keptId }));
+    if (device === 'a new device') {
+      const backup = await backUp(connection);
+      connection = await openTestDatabase();
+      await restore(connection, backup);
+    }
+
+    file.frontHistory.push(
+      front('new', 'Sammy', 3, 6),
+      front('overlapping', 'Sam', 5, 7),
+    );
+    await importInto(connection, file);
+    expect(await importInto(connection, file)).toMatchObject({ added: 0, updated: 0 });
+    expect(await all(alters)).toMatchObject([{ id: keptId }]);
+    const sessions = await all(frontSessions);
+    expect(
+      sessions.reduce((sum, { startAt, endAt }) => sum + endAt - startAt, 0),
+    ).toBe(5 * DAY);
+  },
+);
 
 test('a later export moves the front on, and an older one does not move it back', async () => {
   await importInto(connection, file);

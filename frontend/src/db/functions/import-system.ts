@@ -9,6 +9,7 @@ import { bringBackAlters } from './deleted-rows';
 import { readDeletedFrom, readOpenFronts } from './import-review';
 import { ImportWriter, NEVER_EDITED, type ImportTally } from './import-writer';
 import { journalSearchText } from './journal';
+import { createRowSieve } from './row-sieve';
 import { readSettings, saveSettings } from './setting';
 import { breakLoops } from './tree';
 
@@ -43,7 +44,7 @@ async function createWriter(
   let written = 0;
   return new ImportWriter(
     db,
-    bringBackDeleted ? new Map() : await readDeletedFrom(db, { system }),
+    await createRowSieve(db, bringBackDeleted ? null : await readDeletedFrom(db, { system })),
     (count) => onProgress?.(Math.min(1, (written += count) / total)),
   );
 }
@@ -184,5 +185,6 @@ export async function importSystem(
   await writer.writeRows(tables.channels, system.channels);
   await writer.writeRows(tables.chatMessages, system.chat);
   await writeSystemName(db, system);
+  await writer.sieve.settle(db);
   return writer.tally;
 }

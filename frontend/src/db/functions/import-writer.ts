@@ -5,7 +5,7 @@ import { insertMany, quoted, scalar, tableNamed, type Cells } from '../bulk';
 import type { Db } from '../connection';
 import { isAmong } from '../id-list';
 import { importBaselines } from '../schema';
-import { withoutDeleted, type DeletedKeys } from './deleted-rows';
+import type { RowSieve } from './row-sieve';
 
 /** An imported row's `updatedAt` until its first edit, which tells the next import to leave it alone. */
 export const NEVER_EDITED = 0;
@@ -30,14 +30,13 @@ export class ImportWriter {
 
   constructor(
     private readonly db: Db,
-    private readonly deleted: DeletedKeys,
+    readonly sieve: RowSieve,
     private readonly onRows?: (count: number) => void,
   ) {}
 
   /** The rows that were not deleted here, without their links to what was. */
   surviving<Row extends Cells>(table: SQLiteTable, rows: Row[]): Row[] {
-    const kept = withoutDeleted(
-      this.deleted,
+    const kept = this.sieve.sift(
       tableNamed(getTableName(table)),
       rows,
     );

@@ -1,9 +1,10 @@
 import { and, gt, isNull, or, sql } from 'drizzle-orm';
+import { affectedBy } from '@/domain/lifecycle';
 import { PRIVACY_LEVELS } from '@/domain/privacy';
 import { insertMany, quoted, tableNamed, type Cells } from '../bulk';
 import type { Db } from '../connection';
 import { isAmong } from '../id-list';
-import { alters, binnedRows, friends, frontSessions } from '../schema';
+import { alters, binnedRows, friends, frontSessions, lifecycleEvents } from '../schema';
 import type { TableInfo } from '../tables';
 import {
   BACKUP_TABLES,
@@ -15,9 +16,9 @@ import { readCurrentFront } from './current-front';
 import {
   bringBackAlters,
   readDeletedKeys,
-  withoutDeleted,
 } from './deleted-rows';
-import { settleFront } from './settle-front';
+import { refreshStatuses } from './lifecycle';
+import { createRowSieve } from './row-sieve';
 import { breakLoops } from './tree';
 
 export type MergeInput = {
@@ -102,6 +103,9 @@ async function listSpared(db: Db, rows: Cells[]) {
   return living.map(({ id }) => id);
 }
 
+const listAffected = async (db: Db) =>
+  (await db.select().from(lifecycleEvents)).flatMap(affectedBy);
+
 async function countAll(db: Db) {
   return Object.values(await countBackupRows(queryOf(db))).reduce(
     (sum, count) => sum + count,
@@ -115,7 +119,9 @@ export async function mergeData(
   { pieces, createdAt, bringBackDeleted }: MergeInput,
 ): Promise<MergeTally> {
   await db.run(sql`PRAGMA defer_foreign_keys = ON`);
-  const deleted = bringBackDeleted ? new Map() : await readDeletedKeys(db);
+  const sieve = await createRowSieve(db, bringBackDeleted ? null : await readDeletedKeys(db));
+  const known = await db.select({ id: alters.id }).from(alters);
+  const affectedBefore = await listAffected(db);
   const before = await countAll(db);
   const open: Cells[] = [];
   const spared = new Set<unknown>();
@@ -123,7 +129,7 @@ export async function mergeData(
 
   for await (const piece of pieces) {
     const info = tableNamed(piece.table);
-    let rows = withoutDeleted(deleted, info, piece.rows);
+    let rows = sieve.sift(info, piece.rows);
     if (info.table === alters && bringBackDeleted) {
       const ids = rows
         .filter(({ deletedAt }) => deletedAt === null)
@@ -148,6 +154,11 @@ export async function mergeData(
   const added = Math.max(0, (await countAll(db)) - before);
 
   for (const { name } of BACKUP_TABLES) await breakLoops(db, { table: name });
-  await settleFront(db);
+  await sieve.settle(db);
+  // For an alter on both sides, the newer row and the latest event can come from different ones.
+  const affected = new Set([...affectedBefore, ...(await listAffected(db))]);
+  await refreshStatuses(db, {
+    alterIds: known.map(({ id }) => id).filter((id) => affected.has(id)),
+  });
   return { added, updated: Math.max(0, written - added) };
 }

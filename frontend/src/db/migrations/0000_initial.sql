@@ -497,6 +497,13 @@ CREATE TABLE `import_baselines` (
 	`fingerprints` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `merged_alters` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`keptId` text NOT NULL,
+	FOREIGN KEY (`keptId`) REFERENCES `alters`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `replaced_pieces` (
 	`position` integer PRIMARY KEY NOT NULL,
 	`schemaVersion` integer NOT NULL,

@@ -1,5 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { baselineSchema } from '@/domain/schemas/transfer';
+import { ownerAlterId } from './alter';
 import { deviceOnly, json, recordColumns } from './columns';
 
 /**
@@ -9,6 +10,12 @@ import { deviceOnly, json, recordColumns } from './columns';
 export const importBaselines = sqliteTable('import_baselines', {
   ...recordColumns(),
   fingerprints: json(() => baselineSchema).notNull(),
+});
+
+/** Who a duplicate was merged into, under the duplicate's id, since later exports and backups still name them. */
+export const mergedAlters = sqliteTable('merged_alters', {
+  ...recordColumns(),
+  keptId: ownerAlterId().notNull(),
 });
 
 /** The data from before the last replace, as the pieces of a backup. Here, encryption covers it. */

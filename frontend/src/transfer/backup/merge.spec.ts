@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { addAlter, readAlter, updateAlter } from '@/db/functions/alter';
 import { deleteAlter, removeAlterForGood } from '@/db/functions/alter-deletion';
+import { mergeAlters } from '@/db/functions/alter-merge';
 import { readCurrentFront } from '@/db/functions/current-front';
-import { frontSessions, groupMembers, groups } from '@/db/schema';
+import { saveLifecycleEvent } from '@/db/functions/lifecycle';
+import { checkIns, frontSessions, groupMembers, groups } from '@/db/schema';
 import { HOUR, setClock } from '@/domain/clock';
 import { openTestDatabase } from '../../../test/database';
 import { backUp, restore } from '../../../test/transfer';
@@ -118,6 +120,31 @@ test('the front here wins when both have moved on', async () => {
   expect(await sessions()).toHaveLength(3);
   expect(await here.read(readCurrentFront)).toMatchObject([
     { alterId: 'c', isPrimary: true },
+  ]);
+  expect(await mergeThereIn()).toMatchObject({ added: 0, updated: 0 });
+});
+
+test('a status follows the merged events, whichever side edited the alter last', async () => {
+  await later(there, (db) =>
+    saveLifecycleEvent(db, { alterId: 'b', type: 'dormancy', date: time, relatedAlterIds: [], note: '' }),
+  );
+  await later(here, (db) => updateAlter(db, { id: 'b', name: 'renamed' }));
+  await mergeThereIn();
+  expect(await alter('b')).toMatchObject({ name: 'renamed', status: 'dormant' });
+  expect(await mergeThereIn()).toMatchObject({ added: 0, updated: 0 });
+});
+
+test('new history of a duplicate who was merged here goes to the kept alter', async () => {
+  await later(here, (db) => mergeAlters(db, { duplicateId: 'b', keptId: 'c' }));
+  await switchTo(there, 'b');
+  await later(there, (db) =>
+    db.insert(checkIns).values({ at: time, mood: 3, frontAlterIds: ['b', 'a', 'c'] }),
+  );
+  await mergeThereIn();
+  expect(await alter('b')).toBeUndefined();
+  expect(await here.read(readCurrentFront)).toMatchObject([{ alterId: 'c' }]);
+  expect(await here.read((db) => db.select().from(checkIns))).toMatchObject([
+    { frontAlterIds: ['c', 'a'] },
   ]);
   expect(await mergeThereIn()).toMatchObject({ added: 0, updated: 0 });
 });

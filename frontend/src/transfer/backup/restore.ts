@@ -10,7 +10,6 @@ import {
 import {
   listFormerAmong,
   readDeletedKeys,
-  withoutDeleted,
 } from '@/db/functions/deleted-rows';
 import { mergeData, type MergeTally } from '@/db/functions/merge-data';
 import {
@@ -18,6 +17,7 @@ import {
   readReplacedData,
   replaceData,
 } from '@/db/functions/replace-data';
+import { createRowSieve } from '@/db/functions/row-sieve';
 import { readSharing } from '@/db/functions/sharing';
 import { Refusal } from '@/domain/refusal';
 import { exportIdentity, importIdentity } from '@/relay/identity-backup';
@@ -57,7 +57,7 @@ export function reviewBackup(
 ): Promise<BackupReview> {
   const { connection, onProgress } = context;
   return inCurrentVersion(backup, context, async (source) => {
-    const deleted = await connection.read((db) => readDeletedKeys(db));
+    const sieve = await connection.read(async (db) => createRowSieve(db, await readDeletedKeys(db)));
     const sharingPieces: Piece[] = [];
     let deletedHere = 0;
     await checkBackup(source, {
@@ -66,7 +66,7 @@ export function reviewBackup(
         if (SHARING_TABLES.includes(piece.table)) sharingPieces.push(piece);
         deletedHere +=
           piece.rows.length -
-          withoutDeleted(deleted, tableNamed(piece.table), piece.rows).length;
+          sieve.sift(tableNamed(piece.table), piece.rows).length;
       },
     });
     const rowsOf = (name: string) =>
