@@ -24,7 +24,7 @@ const DAYS = [
   [['wren', 'juniper'], ['ash'], ['wren', 'pip', 'yuki']],
 ];
 
-async function addRows(db: Db, rowsByTable: Record<string, object[]>) {
+export async function addRows(db: Db, rowsByTable: Record<string, object[]>) {
   for (const [name, rows] of Object.entries(rowsByTable))
     await db.insert(TABLES.get(name).table).values(rows);
 }
@@ -53,24 +53,22 @@ async function addAlters(db: Db) {
     });
     await saveDesign(db, { alterId: id, look: LOOKS[look], emoji });
   }
-  await db
-    .insert(TABLES.get('profile_blocks').table)
-    .values(
-      [
-        block('wren-likes', 'likes', {
-          likes: 'Rainy days\nOld maps\nJasmine tea',
-          dislikes: 'Phone calls',
-        }),
-        block('wren-meters', 'meters', {
-          items: [{ label: 'Energy', value: 3 }],
-        }),
-      ].map((row, index) => ({
-        id: row.id,
-        alterId: 'wren',
-        position: index + 20,
-        block: row,
-      })),
-    );
+  await db.insert(TABLES.get('profile_blocks').table).values(
+    [
+      block('wren-likes', 'likes', {
+        likes: 'Rainy days\nOld maps\nJasmine tea',
+        dislikes: 'Phone calls',
+      }),
+      block('wren-meters', 'meters', {
+        items: [{ label: 'Energy', value: 3 }],
+      }),
+    ].map((row, index) => ({
+      id: row.id,
+      alterId: 'wren',
+      position: index + 20,
+      block: row,
+    })),
+  );
 }
 
 async function addHistory(db: Db, at: number) {

@@ -81,11 +81,15 @@ export function sealOf(passphrase: string) {
 /** The text of a backup. `store` stands in for the disk, and can spoil what it is given. */
 export async function backUp(
   connection,
-  { passphrase = '', store = (text: string) => text } = {},
+  {
+    passphrase = '',
+    seal = passphrase ? sealOf(passphrase) : undefined,
+    store = (text: string) => text,
+  } = {},
 ) {
   const parts: string[] = [];
   await writeBackup(connection, {
-    seal: passphrase ? sealOf(passphrase) : undefined,
+    seal,
     createFile: () => ({
       append: async (text) => void parts.push(store(text)),
       finish: () => fileOf(parts.join('')),
