@@ -55,7 +55,8 @@ async function replacing(work: () => Promise<void>): Promise<boolean> {
   }
   await work();
   await resetReminders().catch((error) =>
- showError(error, 'The earlier reminders could not be cleared.'));
+    showError(error, 'The earlier reminders could not be cleared.'),
+  );
   await reloadSession();
   return true;
 }

@@ -17,7 +17,8 @@ export function startAutoLock(): () => void {
   function lock() {
     const { phase } = sessionStore.getState();
     isOwed = phase === 'working';
-    if (phase === 'open' && lockStore.getState().mode !== 'none') void lockNow();
+    if (phase === 'open' && lockStore.getState().mode !== 'none')
+      void lockNow();
   }
 
   function lockIfDue() {

@@ -46,15 +46,13 @@ async function change(work) {
 }
 const addTasks = (count = 1) =>
   change((db) =>
-    db
-      .insert(tasks)
-      .values(
-        Array.from({ length: count }, (_, index) => ({
-          id: `t${index}`,
-          title: 'Therapy',
-          reminderAt: now() + (index + 1) * HOUR,
-        })),
-      ),
+    db.insert(tasks).values(
+      Array.from({ length: count }, (_, index) => ({
+        id: `t${index}`,
+        title: 'Therapy',
+        reminderAt: now() + (index + 1) * HOUR,
+      })),
+    ),
   );
 
 beforeEach(async () => {
@@ -127,7 +125,12 @@ it('outlives the lock, and drops what is stale at the next start', async () => {
 });
 
 it('after a restore, leaves only the reminders of what is there', async () => {
-  await notifier.schedule({ id: 'other', title: '', body: '', at: now() + HOUR });
+  await notifier.schedule({
+    id: 'other',
+    title: '',
+    body: '',
+    at: now() + HOUR,
+  });
   await addTasks(2);
   await resetReminders();
   await settled();

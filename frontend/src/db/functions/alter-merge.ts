@@ -130,7 +130,10 @@ async function repoint(db: Db, from: string, to: string) {
 }
 
 /** Nobody co-fronts with, switches to or splits from themself. */
-export async function dropSelfReferences(db: Db, alterId: string): Promise<void> {
+export async function dropSelfReferences(
+  db: Db,
+  alterId: string,
+): Promise<void> {
   const sessions = await db
     .select()
     .from(frontSessions)

@@ -14,8 +14,9 @@ const PIECE_ROWS = 2000;
 const PIECE_BYTES = 500_000;
 
 /** Every table that a backup holds, each after those that it points at. */
-export const BACKUP_TABLES = [...TABLES.values()]
-  .filter(({ inBackup }) => inBackup);
+export const BACKUP_TABLES = [...TABLES.values()].filter(
+  ({ inBackup }) => inBackup,
+);
 
 export const queryOf =
   (db: Db): Query =>

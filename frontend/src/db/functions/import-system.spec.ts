@@ -3,7 +3,13 @@ import { DAY } from '@/domain/clock';
 import { readExport } from '@/transfer/read-export';
 import { addAlters, openTestDatabase } from '../../../test/database';
 import { readAllRows } from '../../../test/random-data';
-import { backUp, fileOf, importInto, restore, sample } from '../../../test/transfer';
+import {
+  backUp,
+  fileOf,
+  importInto,
+  restore,
+  sample,
+} from '../../../test/transfer';
 import {
   alters,
   frontSessions,
@@ -146,7 +152,10 @@ test.each(['this device', 'a new device'])(
       front('overlapping', 'Sam', 5, 7),
     );
     await importInto(connection, file);
-    expect(await importInto(connection, file)).toMatchObject({ added: 0, updated: 0 });
+    expect(await importInto(connection, file)).toMatchObject({
+      added: 0,
+      updated: 0,
+    });
     expect(await all(alters)).toMatchObject([{ id: keptId }]);
     const sessions = await all(frontSessions);
     expect(

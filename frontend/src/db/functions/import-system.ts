@@ -44,7 +44,10 @@ async function createWriter(
   let written = 0;
   return new ImportWriter(
     db,
-    await createRowSieve(db, bringBackDeleted ? null : await readDeletedFrom(db, { system })),
+    await createRowSieve(
+      db,
+      bringBackDeleted ? null : await readDeletedFrom(db, { system }),
+    ),
     (count) => onProgress?.(Math.min(1, (written += count) / total)),
   );
 }

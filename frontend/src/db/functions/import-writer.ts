@@ -36,10 +36,7 @@ export class ImportWriter {
 
   /** The rows that were not deleted here, without their links to what was. */
   surviving<Row extends Cells>(table: SQLiteTable, rows: Row[]): Row[] {
-    const kept = this.sieve.sift(
-      tableNamed(getTableName(table)),
-      rows,
-    );
+    const kept = this.sieve.sift(tableNamed(getTableName(table)), rows);
     this.tally.stillDeleted += rows.length - kept.length;
     return kept;
   }

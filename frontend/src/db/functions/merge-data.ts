@@ -4,7 +4,13 @@ import { PRIVACY_LEVELS } from '@/domain/privacy';
 import { insertMany, quoted, tableNamed, type Cells } from '../bulk';
 import type { Db } from '../connection';
 import { isAmong } from '../id-list';
-import { alters, binnedRows, friends, frontSessions, lifecycleEvents } from '../schema';
+import {
+  alters,
+  binnedRows,
+  friends,
+  frontSessions,
+  lifecycleEvents,
+} from '../schema';
 import type { TableInfo } from '../tables';
 import {
   BACKUP_TABLES,
@@ -13,10 +19,7 @@ import {
   type Piece,
 } from './backup-pieces';
 import { readCurrentFront } from './current-front';
-import {
-  bringBackAlters,
-  readDeletedKeys,
-} from './deleted-rows';
+import { bringBackAlters, readDeletedKeys } from './deleted-rows';
 import { refreshStatuses } from './lifecycle';
 import { createRowSieve } from './row-sieve';
 import { breakLoops } from './tree';
@@ -119,7 +122,10 @@ export async function mergeData(
   { pieces, createdAt, bringBackDeleted }: MergeInput,
 ): Promise<MergeTally> {
   await db.run(sql`PRAGMA defer_foreign_keys = ON`);
-  const sieve = await createRowSieve(db, bringBackDeleted ? null : await readDeletedKeys(db));
+  const sieve = await createRowSieve(
+    db,
+    bringBackDeleted ? null : await readDeletedKeys(db),
+  );
   const known = await db.select({ id: alters.id }).from(alters);
   const affectedBefore = await listAffected(db);
   const before = await countAll(db);

@@ -21,7 +21,9 @@ type Merge = { id: string; keptId: string };
 function renamedIn(json: string, { id, keptId }: Merge): unknown {
   return JSON.parse(json, (_, value: unknown) => {
     if (typeof value === 'string')
-      return value === id ? keptId : value.replaceAll(`<@${id}>`, `<@${keptId}>`);
+      return value === id
+        ? keptId
+        : value.replaceAll(`<@${id}>`, `<@${keptId}>`);
     return Array.isArray(value) && value.includes(keptId)
       ? [...new Set(value)]
       : value;
@@ -56,7 +58,10 @@ export async function createRowSieve(
         .select()
         .from(mergedAlters)
         .where(
-          notInArray(mergedAlters.id, db.select({ id: alters.id }).from(alters)),
+          notInArray(
+            mergedAlters.id,
+            db.select({ id: alters.id }).from(alters),
+          ),
         )
     : [];
   const receivers = new Set<string>();

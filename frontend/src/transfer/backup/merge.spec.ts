@@ -126,11 +126,20 @@ test('the front here wins when both have moved on', async () => {
 
 test('a status follows the merged events, whichever side edited the alter last', async () => {
   await later(there, (db) =>
-    saveLifecycleEvent(db, { alterId: 'b', type: 'dormancy', date: time, relatedAlterIds: [], note: '' }),
+    saveLifecycleEvent(db, {
+      alterId: 'b',
+      type: 'dormancy',
+      date: time,
+      relatedAlterIds: [],
+      note: '',
+    }),
   );
   await later(here, (db) => updateAlter(db, { id: 'b', name: 'renamed' }));
   await mergeThereIn();
-  expect(await alter('b')).toMatchObject({ name: 'renamed', status: 'dormant' });
+  expect(await alter('b')).toMatchObject({
+    name: 'renamed',
+    status: 'dormant',
+  });
   expect(await mergeThereIn()).toMatchObject({ added: 0, updated: 0 });
 });
 
@@ -138,7 +147,9 @@ test('new history of a duplicate who was merged here goes to the kept alter', as
   await later(here, (db) => mergeAlters(db, { duplicateId: 'b', keptId: 'c' }));
   await switchTo(there, 'b');
   await later(there, (db) =>
-    db.insert(checkIns).values({ at: time, mood: 3, frontAlterIds: ['b', 'a', 'c'] }),
+    db
+      .insert(checkIns)
+      .values({ at: time, mood: 3, frontAlterIds: ['b', 'a', 'c'] }),
   );
   await mergeThereIn();
   expect(await alter('b')).toBeUndefined();

@@ -7,10 +7,7 @@ import {
   type Piece,
   type RowCounts,
 } from '@/db/functions/backup-pieces';
-import {
-  listFormerAmong,
-  readDeletedKeys,
-} from '@/db/functions/deleted-rows';
+import { listFormerAmong, readDeletedKeys } from '@/db/functions/deleted-rows';
 import { mergeData, type MergeTally } from '@/db/functions/merge-data';
 import {
   hasRecords,
@@ -57,7 +54,9 @@ export function reviewBackup(
 ): Promise<BackupReview> {
   const { connection, onProgress } = context;
   return inCurrentVersion(backup, context, async (source) => {
-    const sieve = await connection.read(async (db) => createRowSieve(db, await readDeletedKeys(db)));
+    const sieve = await connection.read(async (db) =>
+      createRowSieve(db, await readDeletedKeys(db)),
+    );
     const sharingPieces: Piece[] = [];
     let deletedHere = 0;
     await checkBackup(source, {
