@@ -44,14 +44,12 @@ test('a mention alone brings a catch-up', async ({ page }) => {
     [[onTheDay('09:00'), 'Ash']],
   );
   await withDatabase(page, async (db) => {
-    await db
-      .insert(posts)
-      .values({
-        id: 'post',
-        body: `<@${Bee}> welcome`,
-        mentions: [Bee],
-        createdAt: onTheDay('10:00'),
-      });
+    await db.insert(posts).values({
+      id: 'post',
+      body: `<@${Bee}> welcome`,
+      mentions: [Bee],
+      createdAt: onTheDay('10:00'),
+    });
     await db.insert(mentionAlerts).values({ alterId: Bee, recordId: 'post' });
   });
   const away = page.getByRole('region', { name: 'While you were away' });
@@ -78,4 +76,34 @@ test('undo takes a switch back for friends too', async ({
   await expectCard(ben, 'Ann', 'Dashiell');
   await tap(ann, 'Undo: Switched to Dashiell');
   await expectCard(ben, 'Ann', 'Cordelia');
+});
+
+test('a note for whoever is next waits through sleep, and reaches someone who is unsure', async ({
+  page,
+}) => {
+  await seedFront(
+    page,
+    onTheDay('12:00'),
+    ['Ash'],
+    [[onTheDay('09:00'), 'Ash']],
+  );
+  await tap(page, 'Add or change');
+  await tap(page, 'Leave a note');
+  await field(page, 'Note').fill('The keys are in the bowl');
+  await tap(page, 'Leave it');
+  await tap(page, 'Back');
+  async function switchTo(state: string) {
+    await tap(page, 'Add or change');
+    await radio(page, 'States').click();
+    await tap(page, `Switch to ${state}`);
+    await tap(page, 'Back');
+    await expect(homeFront(page)).toContainText(state);
+  }
+  const left = page.getByRole('region', { name: 'Left for you' });
+  await switchTo('Asleep');
+  await expect(left).toBeHidden();
+  await switchTo('Unsure');
+  await expect(left).toContainText('The keys are in the bowl');
+  await tap(left, 'Got it');
+  await expect(left).toBeHidden();
 });

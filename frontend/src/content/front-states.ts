@@ -6,11 +6,12 @@ export type FrontState = {
   description: string;
 };
 
+export const ASLEEP_STATE_ID = 'asleep';
 export const UNSURE_STATE_ID = 'unsure';
 
 export const BUILT_IN_STATES = [
   {
-    id: 'asleep',
+    id: ASLEEP_STATE_ID,
     name: 'Asleep',
     color: '#5c6bc0',
     description: 'The body is resting',

@@ -145,6 +145,21 @@ describe('changing the front', () => {
     expect([await events(), await sessions()]).toEqual([[], []]);
   });
 
+  it('asks before a backdated new presence erases a later stay, and adds nobody until told', async () => {
+    await actAt(10, switchTo(a));
+    setClock(() => at(12));
+    const arrival = { alter: { name: 'New' }, joins: false, at: at(9) };
+    const events = () => run((db) => db.select().from(lifecycleEvents));
+    expect(await run(addNewPresence, arrival)).toMatchObject({
+      laterStayAt: at(10),
+    });
+    expect(await events()).toEqual([]);
+    await run(addNewPresence, { ...arrival, later: 'replace' });
+    expect(await front()).toMatchObject([
+      { alterId: (await events())[0].alterId, since: at(9) },
+    ]);
+  });
+
   it('holds 150 co-fronters', async () => {
     const crowd = (
       await addAlters(connection, ...Array.from({ length: 150 }, String))

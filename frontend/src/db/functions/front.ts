@@ -15,13 +15,14 @@ import { addAlter } from './alter';
 import { readWindow, saveWindow } from './front-window';
 import { listAltersDueToLeave } from './settle-front';
 
-export type FrontChange = {
-  act: FrontAct;
+export type Timing = {
   /** A past instant. Without one, the change is as of now. */
   at?: number;
   /** What a backdated switch does about stays that began after it. Without this, it changes nothing and asks. */
   later?: 'replace' | 'keep';
 };
+
+export type FrontChange = Timing & { act: FrontAct };
 
 export type FrontOutcome = { at: number; laterStayAt?: number };
 
@@ -52,8 +53,14 @@ export async function changeFront(
 /** Makes an alter who is a new presence, and brings them to the front. */
 export async function addNewPresence(
   db: Db,
-  { alter, joins, at }: { alter: NewAlter; joins: boolean; at?: number },
+  { alter, joins, at, later }: Timing & { alter: NewAlter; joins: boolean },
 ): Promise<FrontOutcome> {
+  // Asks before there is an alter, who would otherwise be left behind by a "Cancel".
+  if (!joins && at !== undefined && !later) {
+    const { spans } = await readWindow(db, { from: at, to: Infinity });
+    const laterStayAt = firstErasedAt(spans, [], at, now());
+    if (laterStayAt !== undefined) return { at, laterStayAt };
+  }
   const alterId = await addAlter(db, alter);
   const arrivals = [asAlter(alterId)];
   const outcome = await changeFront(db, {
@@ -61,7 +68,7 @@ export async function addNewPresence(
       ? { type: 'join', who: arrivals }
       : { type: 'switch', to: arrivals },
     at,
-    later: 'keep',
+    later,
   });
   await db
     .insert(lifecycleEvents)

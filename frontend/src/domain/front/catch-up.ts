@@ -32,6 +32,13 @@ export const notesFor = <Item extends Note>(
       : !frontAlterIds.includes(alterId) || arrivedAt > createdAt,
   );
 
+/** Whoever is next may not know who they are: a state that began after such a note is shown it too. */
+export const notesForState = <Item extends Note>(
+  since: number,
+  notes: Item[],
+): Item[] =>
+  notes.filter(({ toAlterId, createdAt }) => !toAlterId && createdAt < since);
+
 /** Whether an absence is long enough, and its end recent enough, to offer a catch-up for. */
 export const isWorthCatchingUp = (
   { arrivedAt, leftAt }: Return,

@@ -20,13 +20,14 @@ import { useTheme } from '@/styles/theme';
 import { chartColor } from './parts/bar-row';
 
 /** How many of the strongest pairs are drawn at each step. The list holds them all. */
-const STEPS = [10, 20, 40, 80, 160, 320, 640, 1280];
-/** Up to this many lines, each has room for its figure. */
+const STEPS = [5, 10, 20, 40, 80, 160, 320, 640, 1280];
+/** Up to this many lines, each has room for its figure, unless the canvas is cramped. */
 const LABELLED_LINKS = 5;
 /** Past this many, there is no clear way round the circles to look for. */
 const ROUTED_LINKS = 80;
 /** A shorter window, or larger text, starts with fewer pairs so that names stay readable. */
-const ROOMY_HEIGHT = 640;
+const ROOMY_HEIGHT = 760;
+const CRAMPED_HEIGHT = 600;
 
 function AlterNode({ id, radius }: CanvasNode) {
   return (
@@ -50,17 +51,23 @@ export function CoFrontGraph({ pairs, onOpen }: Props) {
     colors: { surface },
     textScale,
   } = useTheme();
-  const isRoomy = useWindowDimensions().height / textScale >= ROOMY_HEIGHT;
+  const height = useWindowDimensions().height / textScale;
+  const isCramped = height < CRAMPED_HEIGHT;
   const alters = altersStore(({ byId }) => byId);
-  const [step, setStep] = useState(isRoomy ? 1 : 0);
+  const [limit, setLimit] = useState(
+    isCramped ? 5 : height < ROOMY_HEIGHT ? 10 : 20,
+  );
   const [focusId, setFocusId] = useState<string>();
-  const shown = useMemo(() => pairs.slice(0, STEPS[step]), [pairs, step]);
+  const shown = useMemo(() => pairs.slice(0, limit), [pairs, limit]);
 
   // Keyed by who is joined, so that a passing minute does not lay the graph out again.
   const joined = JSON.stringify(
     shown.map(({ first, second }) => [first.id, second.id]),
   );
-  const places = useMemo(() => layOutGraph(JSON.parse(joined)), [joined]);
+  const places = useMemo(
+    () => layOutGraph(JSON.parse(joined), { isCramped }),
+    [joined, isCramped],
+  );
 
   const nodes = useMemo(() => {
     const times = [
@@ -92,16 +99,19 @@ export function CoFrontGraph({ pairs, onOpen }: Props) {
         width: 2 + 10 * weight,
         opacity: hasFocus ? (isInFocus(pair) ? 0.9 : 0.1) : 0.45 + 0.3 * weight,
         label:
-          shown.length <= LABELLED_LINKS || pair.id === focusId
+          shown.length <= (isCramped ? 1 : LABELLED_LINKS) ||
+          pair.id === focusId
             ? formatDuration(pair.time)
             : undefined,
       };
     });
     // The strongest are drawn last, on top.
     return drawn.reverse();
-  }, [shown, nodes, focusId]);
+  }, [shown, nodes, focusId, isCramped]);
 
   const hasMore = shown.length < pairs.length;
+  const fewer = STEPS.filter((step) => step < shown.length).at(-1);
+  const more = hasMore ? STEPS.find((step) => step > limit) : undefined;
   const count = countOf(pairs.length, 'pair');
   return (
     <View className="flex-1 gap-1 px-4 pb-1">
@@ -124,21 +134,21 @@ export function CoFrontGraph({ pairs, onOpen }: Props) {
             ? `Top ${shown.length.toLocaleString()} of ${count}`
             : `${count}. Tap a circle or a line.`}
         </Text>
-        {step > 0 && pairs.length > STEPS[0]! && (
+        {fewer !== undefined && (
           <Button
             variant="plain"
             label="Fewer"
             className="px-2"
             aria-label="Show fewer pairs"
-            onPress={() => setStep(step - 1)}
+            onPress={() => setLimit(fewer)}
           />
         )}
-        {hasMore && step < STEPS.length - 1 && (
+        {more !== undefined && (
           <Button
             variant="plain"
             label="More"
             aria-label="Show more pairs"
-            onPress={() => setStep(step + 1)}
+            onPress={() => setLimit(more)}
           />
         )}
       </View>

@@ -4,8 +4,9 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { ASLEEP_STATE_ID } from '@/content/front-states';
 import { readUnusualLength } from '@/db/functions/front-habits';
-import { listUnreadNotes } from '@/db/functions/front-note';
+import { listUnreadNotes, markNotesRead } from '@/db/functions/front-note';
 import {
   finishCatchUp,
   listMentionedWhileAway,
@@ -13,7 +14,11 @@ import {
 } from '@/db/functions/front-return';
 import { readLastChangeAt } from '@/db/functions/switch-log';
 import { HOUR, MINUTE } from '@/domain/clock';
-import { isWorthCatchingUp, notesFor } from '@/domain/front/catch-up';
+import {
+  isWorthCatchingUp,
+  notesFor,
+  notesForState,
+} from '@/domain/front/catch-up';
 import { LONG_STAY } from '@/domain/front/habits';
 import { countOf } from '@/domain/text';
 import { formatDuration } from '@/domain/time';
@@ -23,7 +28,7 @@ import { useRead } from '@/hooks/use-read';
 import { changeSettings, write } from '@/hooks/write';
 import { go } from '@/navigation/navigate';
 import { alterNameOf } from '@/stores/alters';
-import { frontStore } from '@/stores/front';
+import { alterIdsInFront, frontStore } from '@/stores/front';
 import { useSetting, useTerms } from '@/stores/settings';
 import { NoteQuote } from '../notes/note-quote';
 import { listNames } from '../words';
@@ -93,6 +98,40 @@ function WhileYouWereAway({ time }: { time: number }) {
   );
 }
 
+/** Notes for whoever is next, while that is a state such as "unsure" and no alter. */
+function NotesForState() {
+  const since = frontStore((front) =>
+    alterIdsInFront(front).length > 0
+      ? 0
+      : Math.max(
+          0,
+          ...front.sessions.map(({ stateId, since }) =>
+            stateId && stateId !== ASLEEP_STATE_ID ? since : 0,
+          ),
+        ),
+  );
+  const { data: unread = [] } = useRead(listUnreadNotes);
+  const shown = notesForState(since, unread).slice(0, NOTES_ON_HOME);
+  if (shown.length === 0) return null;
+  return (
+    <Card role="region" aria-label="Left for you">
+      <Text bold>Left for you</Text>
+      {shown.map((note) => (
+        <NoteQuote key={note.id} note={note} />
+      ))}
+      <View className="items-end">
+        <Button
+          variant="plain"
+          label="Got it"
+          onPress={() =>
+            write(markNotesRead, { ids: shown.map(({ id }) => id) })
+          }
+        />
+      </View>
+    </Card>
+  );
+}
+
 /** Asks once about a stay that has gone on for much longer than this system's stays do. */
 function StillHere({ time }: { time: number }) {
   const t = useTerms();
@@ -139,6 +178,7 @@ export function FrontNotices() {
   return (
     <>
       <WhileYouWereAway time={time} />
+      <NotesForState />
       <StillHere time={time} />
     </>
   );

@@ -10,8 +10,8 @@ import { presenceFormSchema } from '@/domain/schemas/front';
 import { formatDate } from '@/domain/time';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { altersStore } from '@/stores/alters';
-import { writeFront } from '@/stores/front-undo';
 import { useTerms } from '@/stores/settings';
+import { writeTimed } from '../use-act';
 
 const COLORS = Object.values(SWATCHES);
 
@@ -22,12 +22,19 @@ export function PresenceSheet({ name, at, onClose }: Props) {
   const [unnamed] = useState(() => `Someone new (${formatDate(at ?? now())})`);
   const { control, submit } = useDraftForm('new-presence', presenceFormSchema, {
     name,
-    color: COLORS[(altersStore.getState().list.length * 5 + 6) % COLORS.length] ?? SWATCHES.Sky,
+    color:
+      COLORS[(altersStore.getState().list.length * 5 + 6) % COLORS.length] ??
+      SWATCHES.Sky,
   });
   const arrive = (joins: boolean) =>
     submit(async (values) => {
       const alter = { ...values, name: values.name || unnamed };
-      const saved = await writeFront(addNewPresence, { alter, joins, at }, joins ? `${alter.name} joined` : `${t.Switched} to ${alter.name}`);
+      const saved = await writeTimed(
+        addNewPresence,
+        { alter, joins, at },
+        joins ? `${alter.name} joined` : `${t.Switched} to ${alter.name}`,
+        t,
+      );
       if (saved) onClose();
       return saved;
     });
@@ -42,7 +49,13 @@ export function PresenceSheet({ name, at, onClose }: Props) {
         </>
       }
     >
-      <FormField control={control} name="name" label="Name" placeholder={unnamed} hint="A name can wait. They are noted as a new presence." />
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder={unnamed}
+        hint="A name can wait. They are noted as a new presence."
+      />
       <FormField control={control} name="color">
         {(field) => <ColorField label="Colour" {...field} />}
       </FormField>
