@@ -1,3 +1,7 @@
+import { saveSettings } from '@/db/functions/setting';
+import { DEFAULT_APPEARANCE } from '@/domain/appearance';
+import { withDatabase } from './support/database';
+import { SMALL_PHONE } from './support/device';
 import {
   button,
   expect,
@@ -90,4 +94,20 @@ test('a lesson keeps its reflection and progress, and resources open only on a t
   await expect
     .poll(() => page.evaluate(() => window.opened))
     .toEqual(['https://www.isst-d.org/']);
+});
+
+test('with large text on a small phone, a feeling’s suggestions come into view', async ({
+  page,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await withDatabase(page, (db) =>
+    saveSettings(db, { appearance: { ...DEFAULT_APPEARANCE, textScale: 1.6 } }),
+  );
+  await openScreen(page, 'Support');
+  await page.getByRole('radio', { name: /Panicky/ }).click();
+  await expect(button(page, /Grounding|Breathing/).first()).toBeInViewport({
+    ratio: 0.5,
+  });
+  await tap(page, 'Another feeling');
+  await expect(page.getByRole('radio')).toHaveCount(4);
 });

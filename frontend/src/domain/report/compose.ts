@@ -88,7 +88,11 @@ function frontTimeRows({
   return [
     ...alters,
     ...states,
-    row(`Nobody in ${names.terms.front}`, figures.nobody),
+    row(
+      `Nobody in ${names.terms.front}`,
+      figures.nobody,
+      'Includes any time that was not logged',
+    ),
   ];
 }
 

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Button } from '@/components/button';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -13,48 +14,62 @@ const LOOKS: Record<Feeling, { icon: IconName; hint: string }> = {
   panicky: { icon: 'flash-outline', hint: 'Scared or racing' },
 };
 
-type Props = { value: Feeling | null; onChange: (feeling: Feeling) => void };
+type Props = {
+  value: Feeling | null;
+  onChange: (feeling: Feeling | null) => void;
+};
 
 export function FeelingPicker({ value, onChange }: Props) {
   const isLargeText = useTheme().textScale > 1.1;
+  // With large text the four fill the screen, and would hide what a tap suggests.
+  const isFolded = isLargeText && value !== null;
   return (
-    <View
-      role="radiogroup"
-      aria-label="How does it feel?"
-      className="flex-row flex-wrap gap-2"
-    >
-      {FEELINGS.map((feeling) => {
-        const isChosen = feeling === value;
-        const tone = isChosen ? 'accent-ink' : 'ink';
-        return (
-          <Touchable
-            key={feeling}
-            springs
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChange(feeling)}
-            className={`grow gap-2 rounded-2xl border-2 p-3 ${isLargeText ? 'w-full flex-row items-center' : 'basis-2/5'} ${
-              isChosen
-                ? 'border-accent bg-accent-soft'
-                : 'border-surface bg-surface'
-            }`}
-          >
-            <Icon
-              name={isChosen ? 'checkmark-circle' : LOOKS[feeling].icon}
-              size={26}
-              tone="accent-ink"
-            />
-            <View className="shrink">
-              <Text bold tone={tone}>
-                {capitalize(feeling)}
-              </Text>
-              <Text variant="caption" tone={isChosen ? tone : 'muted'}>
-                {LOOKS[feeling].hint}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <View
+        role="radiogroup"
+        aria-label="How does it feel?"
+        className="flex-row flex-wrap gap-2"
+      >
+        {(isFolded ? [value] : FEELINGS).map((feeling) => {
+          const isChosen = feeling === value;
+          const tone = isChosen ? 'accent-ink' : 'ink';
+          return (
+            <Touchable
+              key={feeling}
+              springs
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(feeling)}
+              className={`grow gap-2 rounded-2xl border-2 p-3 ${isLargeText ? 'w-full flex-row items-center' : 'basis-2/5'} ${
+                isChosen
+                  ? 'border-accent bg-accent-soft'
+                  : 'border-surface bg-surface'
+              }`}
+            >
+              <Icon
+                name={isChosen ? 'checkmark-circle' : LOOKS[feeling].icon}
+                size={26}
+                tone="accent-ink"
+              />
+              <View className="shrink">
+                <Text bold tone={tone}>
+                  {capitalize(feeling)}
+                </Text>
+                <Text variant="caption" tone={isChosen ? tone : 'muted'}>
+                  {LOOKS[feeling].hint}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+      {isFolded && (
+        <Button
+          variant="plain"
+          label="Another feeling"
+          onPress={() => onChange(null)}
+        />
+      )}
+    </>
   );
 }
