@@ -6,7 +6,15 @@ import { DAY } from '@/domain/clock';
 import { randomData, readAllRows, storeData } from '../test/random-data';
 import { seedAlters, withDatabase } from './support/database';
 import { chooseFile } from './support/import';
-import { expect, heading, openScreen, shown, tap, test } from './support/test';
+import {
+  button,
+  expect,
+  heading,
+  openScreen,
+  shown,
+  tap,
+  test,
+} from './support/test';
 
 const PASSPHRASE = 'tangerine harbour lamp';
 
@@ -16,7 +24,7 @@ const secret = (page, label: string) => page.getByLabel(label, { exact: true });
 async function saveBackup(page, path: string) {
   await tap(page, 'Make a backup');
   const download = page.waitForEvent('download');
-  await tap(page, 'Save file');
+  await button(page, 'Save file').dblclick({ delay: 150 });
   await (await download).saveAs(path);
   return path;
 }

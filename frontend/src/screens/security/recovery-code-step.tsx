@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -7,6 +7,9 @@ import { Text } from '@/components/text';
 import { showToast } from '@/stores/overlays';
 import { useTerms } from '@/stores/settings';
 import { newRecoveryCode } from '@/vault/passcode';
+
+/** The button appears where the last step's was, and a double tap must not skip the code. */
+const ARMING_MS = 700;
 
 /** The code takes effect only once the user says that they have kept it. */
 export function RecoveryCodeStep({
@@ -16,6 +19,11 @@ export function RecoveryCodeStep({
 }) {
   const t = useTerms();
   const [code] = useState(newRecoveryCode);
+  const [isArmed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), ARMING_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <View className="gap-4">
       <Text tone="muted">
@@ -43,7 +51,11 @@ export function RecoveryCodeStep({
           )
         }
       />
-      <Button label="I have kept it" onPress={() => onKept(code)} />
+      <Button
+        label="I have kept it"
+        disabled={!isArmed}
+        onPress={() => onKept(code)}
+      />
     </View>
   );
 }

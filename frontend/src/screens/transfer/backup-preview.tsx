@@ -92,9 +92,6 @@ export function BackupPreview({ backup, review, onBack, onDone }: Props) {
         />
       }
     >
-      <Section title={`Backup made: ${formatMoment(createdAt)}`}>
-        <CountList counts={backupCounts(counts, t)} />
-      </Section>
       <Section title="How to bring it in">
         <Segmented
           label="How to bring it in"
@@ -127,6 +124,9 @@ export function BackupPreview({ backup, review, onBack, onDone }: Props) {
           />
         </Card>
       )}
+      <Section title={`Backup made: ${formatMoment(createdAt)}`}>
+        <CountList counts={backupCounts(counts, t)} />
+      </Section>
     </JobScreen>
   );
 }

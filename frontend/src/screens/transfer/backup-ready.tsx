@@ -44,7 +44,11 @@ export function BackupReady({
       onBack={onClose}
       footer={
         wasOffered ? (
-          <Button label="Yes, it is saved" onPress={confirmSaved} />
+          // In this order, a double tap on "Save file" cannot answer the question.
+          <>
+            <Button label="Yes, it is saved" onPress={confirmSaved} />
+            <Button variant="plain" label="Save it again" onPress={offer} />
+          </>
         ) : (
           <Button icon="download-outline" label="Save file" onPress={offer} />
         )
@@ -62,9 +66,7 @@ export function BackupReady({
           icon="help-circle-outline"
           title="Did it save?"
           message="The app cannot see where the file went. Check that it is there before you count on it."
-        >
-          <Button variant="plain" label="Save it again" onPress={offer} />
-        </Banner>
+        />
       ) : (
         <Text tone="muted" className="px-1">
           Keep it somewhere other than this device, where only you can reach it.
