@@ -4,8 +4,11 @@ import { join } from 'node:path';
 import sirv from 'sirv';
 import { frontend } from './run.mjs';
 
-/** Serves the production web build on loopback. Port 0 takes a free one. */
-export async function serveWeb(port) {
+/**
+ * Serves the production web build on loopback. Port 0 takes a free one.
+ * `localRelay` gives the address of a relay beside it, which the app can ask for.
+ */
+export async function serveWeb(port, localRelay = async () => '') {
   const files = sirv(join(frontend, 'dist/web'), {
     etag: true,
     setHeaders(response, path) {
@@ -16,7 +19,12 @@ export async function serveWeb(port) {
       );
     },
   });
-  const server = createServer(files).listen(port, '127.0.0.1');
+  const server = createServer(async (request, response) => {
+    if (request.url !== '/local-relay') return files(request, response);
+    response.setHeader('Cache-Control', 'no-store');
+    response.setHeader('Content-Type', 'text/plain');
+    response.end(await localRelay());
+  }).listen(port, '127.0.0.1');
   await once(server, 'listening');
   return { server, url: `http://127.0.0.1:${server.address().port}` };
 }

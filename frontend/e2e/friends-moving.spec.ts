@@ -1,7 +1,9 @@
 import { rmSync } from 'node:fs';
+import { serveWeb } from '../../scripts/serve-web.mjs';
 import { chooseFile } from './support/import';
 import {
   CLIPBOARD,
+  copyInvite,
   CORDELIA,
   expectCard,
   friendCard,
@@ -10,7 +12,15 @@ import {
   test,
   twoDevices,
 } from './support/relay';
-import { expect, field, heading, openScreen, shown, tap } from './support/test';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  openScreen,
+  shown,
+  tap,
+} from './support/test';
 
 const PASSPHRASE = 'lantern orchard pebble';
 
@@ -67,4 +77,60 @@ test('friends survive a new phone and a relay that lost its data, and deleting e
   await tap(ann, 'Delete everything');
   await expect(heading(ann, 'Welcome')).toBeVisible();
   await expectCard(ben, 'Ann', 'No status');
+});
+
+test('a friend who is added again with a new code does not see whom they were kept from', async ({
+  newDevice,
+  relay,
+}) => {
+  const [{ page: ann }, { page: ben }] = await twoDevices(newDevice);
+  await seedFronters(ben, [CORDELIA]);
+  await pair(ann, ben, relay);
+  await friendCard(ben, 'Ann').click();
+  await tap(ben, 'Choose who they see');
+  await tap(ben, /Cordelia/);
+  await ben.getByRole('switch', { name: 'Hide from Ann' }).click();
+
+  await tap(ann, 'Options for Friends');
+  await tap(ann, 'Take a new code');
+  await tap(
+    ann.getByRole('dialog', { name: 'Take a new code?' }),
+    'Take a new code',
+  );
+  await expect(friendCard(ann, 'Ben')).toContainText('Add each other again');
+  await ben.goto(`/?${(await copyInvite(ann)).split('?')[1]}`);
+  await expect(
+    ben.getByRole('group', { name: 'Seen from the start' }),
+  ).toContainText('Cordelia');
+  await field(ben, 'Label').fill('ann');
+  await tap(ben, 'Add friend');
+  await tap(ben, 'Replace their code');
+  await expect(shown(ben, 'Hidden from them: Cordelia')).toBeVisible();
+  await expectCard(ann, 'Ben', 'Nobody to show');
+});
+
+test('the relay that was started with the app is found on any port, and a wrong address can be left', async ({
+  newDevice,
+  relay,
+}) => {
+  const { server, url } = await serveWeb(0, async () => relay.url);
+  const page = await (await newDevice({ baseURL: url })).firstRun();
+  await openScreen(page, 'Friends');
+  await tap(page, 'Set up Friends');
+  await field(page, 'Relay address').fill(`${relay.url}/typo`);
+  await tap(page, 'Turn on');
+  await expect(button(page, 'Reconnect')).toBeVisible();
+
+  await tap(page, 'Options for Friends');
+  await tap(page, 'Use another relay');
+  await tap(page, 'Use this computer’s relay');
+  await expect(field(page, 'Relay address')).toHaveValue(relay.url);
+  await tap(page, 'Use this relay');
+  await expect(
+    shown(page, 'No friend can see a status of yours'),
+  ).toBeVisible();
+  await tap(page, 'Turn off anyway');
+  await expect(shown(page, /^On, through [\d.:]+$/)).toBeVisible();
+  await expect(button(page, 'Reconnect')).toBeHidden();
+  server.close();
 });

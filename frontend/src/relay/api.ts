@@ -3,7 +3,7 @@ import { base64 } from '@scure/base';
 import axios, { type AxiosAdapter } from 'axios';
 import type { Identity } from './identity';
 
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 
 export type Outcome =
   | { is: 'done'; body: unknown }

@@ -1,6 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { newId } from '@/domain/id';
 import { Refusal } from '@/domain/refusal';
+import { foldText } from '@/domain/text';
 import type { Db } from '../connection';
 import { friends, type Friend } from '../schema';
 import { deleteChannel, readChannel, saveChannel } from './friend-channel';
@@ -13,6 +14,16 @@ export const readFriend = (
   { id }: { id: string },
 ): Promise<Friend | undefined> =>
   db.select().from(friends).where(eq(friends.id, id)).get();
+
+/** A friend who has this label already, whatever its case and accents. */
+export async function findNamesake(
+  db: Db,
+  { label }: { label: string },
+): Promise<Friend | undefined> {
+  return (await db.select().from(friends)).find(
+    ({ displayLabel }) => foldText(displayLabel) === foldText(label),
+  );
+}
 
 /** Why a code cannot be given to a friend, or null if it can. */
 export async function codeProblem(

@@ -1,15 +1,18 @@
 import { useState } from 'react';
 import { z } from 'zod';
 import { Button } from '@/components/button';
+import { Card, Section } from '@/components/card';
 import { FormField } from '@/components/form-field';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import {
   addFriend,
   codeProblem,
+  findNamesake,
   replaceFriendCode,
 } from '@/db/functions/friend';
 import { lineSchema } from '@/domain/schemas/common';
+import { shownList } from '@/domain/shown-list';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { readOnce } from '@/hooks/use-read';
 import { write } from '@/hooks/write';
@@ -20,9 +23,12 @@ import {
   type Invite,
   type InviteParams,
 } from '@/relay/invite';
+import { choose } from '@/stores/overlays';
 import { settingsStore } from '@/stores/settings';
 import { ConnectSheet } from './connect-sheet';
+import { NameChips } from './name-chips';
 import { friendLabelSchema } from './rename-sheet';
+import { useSharing } from './use-sharing';
 
 const inviteSchema = z.string().refine(parseInvite, {
   error: ({ input }) =>
@@ -32,6 +38,44 @@ const inviteSchema = z.string().refine(parseInvite, {
 });
 const addSchema = z.object({ invite: inviteSchema, label: friendLabelSchema });
 const replaceSchema = addSchema.extend({ label: lineSchema });
+
+/**
+ * A friend with a new code, added afresh, would see whoever was hidden from them.
+ * Gives that friend's id, null for someone new, or undefined if it is called off.
+ */
+async function askIfKnown(label: string): Promise<string | null | undefined> {
+  const namesake = await readOnce(findNamesake, { label });
+  if (!namesake) return null;
+  return choose({
+    title: `Is this ${namesake.displayLabel}’s new code?`,
+    message:
+      'You already have a friend with this label. Replacing their code keeps whom you hid from them. Someone new starts with nobody hidden.',
+    choices: [
+      { label: 'Replace their code', value: namesake.id },
+      { label: 'Add someone new', value: null },
+    ],
+  });
+}
+
+/** Whom a new friend sees straight away, since pairing can be over before their page is read. */
+function SeenFromTheStart() {
+  const list = shownList(
+    useSharing().data?.alters.filter(({ level }) => level === 'friends') ?? [],
+  );
+  return (
+    list.length > 0 && (
+      <Section title="Who a new friend can see">
+        <Card role="group" aria-label="Seen from the start">
+          <NameChips list={list} max={24} />
+          <Text variant="label" tone="muted">
+            Their privacy is Friends, so they can be seen as soon as you have
+            added each other. To hide any of them first, pause sharing.
+          </Text>
+        </Card>
+      </Section>
+    )
+  );
+}
 
 export function AddFriendScreen({
   friendId,
@@ -45,18 +89,21 @@ export function AddFriendScreen({
   );
 
   async function store({ code, fingerprint }: Invite, displayLabel: string) {
-    if (friendId) {
-      const replaced = await write(
-        replaceFriendCode,
-        { id: friendId, code, fingerprint },
-        { done: 'Code replaced' },
-      );
-      if (replaced) goBack();
-      return replaced;
+    const id = friendId ?? (await askIfKnown(displayLabel));
+    if (id === undefined) return false;
+    if (id === null) {
+      const added = await write(addFriend, { code, fingerprint, displayLabel });
+      if (added) replaceWith('Friend', { id: added.result });
+      return added;
     }
-    const added = await write(addFriend, { code, fingerprint, displayLabel });
-    if (added) replaceWith('Friend', { id: added.result });
-    return added;
+    const replaced = await write(
+      replaceFriendCode,
+      { id, code, fingerprint },
+      { done: 'Code replaced' },
+    );
+    if (replaced && friendId) goBack();
+    else if (replaced) replaceWith('Friend', { id });
+    return replaced;
   }
 
   const save = submit(async ({ invite: text, label }) => {
@@ -108,6 +155,7 @@ export function AddFriendScreen({
           onSubmitEditing={save}
         />
       )}
+      {!friendId && <SeenFromTheStart />}
       {awaitingConsent && (
         <ConnectSheet
           invitedTo={awaitingConsent.address}

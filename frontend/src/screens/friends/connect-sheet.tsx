@@ -9,12 +9,10 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { isLoopback, parseRelayAddress } from '@/domain/relay-address';
 import { useDraftForm } from '@/hooks/use-draft-form';
+import { findLocalRelay } from '@/relay/local-relay';
 import { useSetting, useTerms } from '@/stores/settings';
 import { connectTo } from './relay-actions';
 import { hostOf } from './wording';
-
-/** Where `npm start` puts its relay, unless told otherwise. */
-const LOCAL_RELAY = 'http://127.0.0.1:4681';
 
 const schema = z.object({
   address: z
@@ -60,7 +58,7 @@ export function ConnectSheet({ invitedTo, onConnected, onClose }: Props) {
   const isOn = useSetting('relayOn');
   const knownAddress =
     useSetting('relayAddress') || process.env.EXPO_PUBLIC_RELAY_URL || '';
-  const { control, submit, setValue } = useDraftForm(
+  const { control, submit, setValue, setError } = useDraftForm(
     `relay-address:${invitedTo ?? ''}`,
     schema,
     {
@@ -75,6 +73,18 @@ export function ConnectSheet({ invitedTo, onConnected, onClose }: Props) {
     }
     return isConnected;
   });
+
+  const isServedLocally =
+    Platform.OS === 'web' && isLoopback(location.hostname);
+  async function fillInLocalRelay() {
+    const address = await findLocalRelay();
+    if (address) setValue('address', address, { shouldValidate: true });
+    else
+      setError('address', {
+        message:
+          'No relay was started with this app. Enter the address of another.',
+      });
+  }
 
   return (
     <Sheet
@@ -115,21 +125,18 @@ export function ConnectSheet({ invitedTo, onConnected, onClose }: Props) {
           onSubmitEditing={connect}
         />
       )}
+      {!invitedTo && isServedLocally && (
+        <Button
+          variant="tonal"
+          label="Use this computer’s relay"
+          onPress={fillInLocalRelay}
+        />
+      )}
       {!invitedTo && !knownAddress && (
         <Banner
           title="No address yet?"
           message="This copy of the app comes without a relay. A friend’s invite link brings theirs with it, or anyone with a server can run one: it is part of this app’s source code."
-        >
-          {Platform.OS === 'web' && isLoopback(location.hostname) && (
-            <Button
-              variant="plain"
-              label="Use this computer’s relay"
-              onPress={() =>
-                setValue('address', LOCAL_RELAY, { shouldValidate: true })
-              }
-            />
-          )}
-        </Banner>
+        />
       )}
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button } from '@/components/button';
+import { Button, IconButton } from '@/components/button';
 import { Card, Section } from '@/components/card';
 import { Loaded } from '@/components/loaded';
 import { LinkRow, Row } from '@/components/row';
@@ -20,6 +20,7 @@ import { useSetting, useTerms } from '@/stores/settings';
 import { CodeSheet } from './code-sheet';
 import { FriendStatus } from './friend-status';
 import { NameChips } from './name-chips';
+import { refresh } from './relay-actions';
 import { RelayNotices } from './relay-notices';
 import { RenameSheet } from './rename-sheet';
 import { SafetySheet } from './safety-sheet';
@@ -128,10 +129,16 @@ function FriendPage({ friend, peer }: { friend: Friend; peer: Peer }) {
 
 export function FriendScreen({ id }: { id: string }) {
   useFriendReading();
+  const isOn = useSetting('relayOn');
   const { data: peers, error } = useRead(readPeers);
   const peer = peers && (peers.find(({ friend }) => friend?.id === id) ?? null);
   return (
-    <Screen title={peer?.friend?.displayLabel ?? 'Friend'}>
+    <Screen
+      title={peer?.friend?.displayLabel ?? 'Friend'}
+      actions={
+        isOn && <IconButton icon="refresh" label="Refresh" onPress={refresh} />
+      }
+    >
       <Loaded query={{ data: peer, error }}>
         {(found) =>
           found.friend && <FriendPage friend={found.friend} peer={found} />

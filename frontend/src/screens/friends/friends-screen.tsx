@@ -7,25 +7,18 @@ import { Screen } from '@/components/screen';
 import { useRead } from '@/hooks/use-read';
 import { go } from '@/navigation/navigate';
 import { readPeers } from '@/relay/peers';
-import { relayStore } from '@/relay/service';
 import { useSetting } from '@/stores/settings';
 import { CodeSheet } from './code-sheet';
 import { ConnectSheet } from './connect-sheet';
 import { FriendCard } from './friend-card';
 import { FriendStatus } from './friend-status';
 import { FriendsOff } from './friends-off';
-import { setPaused, takeNewCode, turnRelayOff } from './relay-actions';
+import { refresh, setPaused, takeNewCode, turnRelayOff } from './relay-actions';
 import { RelayNotices } from './relay-notices';
 import { useFriendReading } from './use-friend-reading';
 import { hostOf } from './wording';
 
 const addFriend = { label: 'Add a friend', onPress: () => go('AddFriend') };
-
-async function refresh() {
-  const { client } = relayStore.getState();
-  client?.retryNow();
-  await client?.refresh();
-}
 
 function FriendList({ onShowCode }: { onShowCode: () => void }) {
   useFriendReading();
@@ -85,7 +78,7 @@ function FriendList({ onShowCode }: { onShowCode: () => void }) {
         icon: 'heart-outline',
         title: 'No friends added yet',
         message:
-          'Send a friend your code, and add theirs. They see nobody until you choose.',
+          'Send a friend your code, and add theirs. You choose who they see.',
         action: { ...addFriend, label: 'Add their code' },
       }}
     />

@@ -1,4 +1,5 @@
 import { listFriendCodes } from '@/db/functions/friend';
+import { listChannels } from '@/db/functions/friend-channel';
 import { readOnce } from '@/hooks/use-read';
 import { changeSettings, write } from '@/hooks/write';
 import { turnOff, turnOn } from '@/relay/membership';
@@ -11,16 +12,19 @@ import { hostOf } from './wording';
 const PAIR_AGAIN =
   'You and each friend must then add each other again. Their labels and whom they see are kept.';
 
-/** Clears this device's entry from the relay, then turns it off. False if the user keeps it on. */
-export async function turnRelayOff(): Promise<boolean> {
+async function leaveOrAsk(): Promise<boolean> {
   while (settingsStore.getState().relayOn) {
     showToast('Clearing your status from the relay…');
     const hasLeft = await withoutAutoLock(tryToLeave).finally(hideToast);
     if (hasLeft) break;
+    const hasPublished = (await readOnce(listChannels, undefined)).some(
+      ({ sentCounter }) => sentCounter > 0,
+    );
     const choice = await choose({
       title: 'The relay could not be reached',
-      message:
-        'If you turn Friends off now, your last status stays on the relay, and friends can still see it.',
+      message: hasPublished
+        ? 'If you turn Friends off now, your last status stays on the relay, and friends can still see it.'
+        : 'No friend can see a status of yours there. If you turn Friends off now, your code may stay on the relay.',
       choices: [
         { label: 'Try again', value: 'retry' },
         { label: 'Turn off anyway', value: 'off', destructive: true },
@@ -31,6 +35,15 @@ export async function turnRelayOff(): Promise<boolean> {
   }
   return true;
 }
+
+let leaving: Promise<boolean> | undefined;
+
+/**
+ * Clears this device's entry from the relay, then turns it off. False if the user
+ * keeps it on. A second tap joins the first, so that nothing is published between two deletes.
+ */
+export const turnRelayOff = (): Promise<boolean> =>
+  (leaving ??= leaveOrAsk().finally(() => (leaving = undefined)));
 
 /** Turns the relay on at this address, leaving any other first. */
 export async function connectTo(address: string): Promise<boolean> {
@@ -46,6 +59,13 @@ export async function connectTo(address: string): Promise<boolean> {
       return false;
   }
   return Boolean(await write(turnOn, { address }));
+}
+
+/** Sends what is waiting, and reads every friend. */
+export async function refresh(): Promise<void> {
+  const { client } = relayStore.getState();
+  client?.retryNow();
+  await client?.refresh();
 }
 
 export const reconnect = (): Promise<boolean> =>

@@ -31,7 +31,7 @@ export function SafetySheet({ friend, keyPublic, onClose }: Props) {
                 <Text
                   key={index}
                   variant="heading"
-                  className="w-1/3 text-center"
+                  className="min-w-[30%] grow px-1.5 text-center"
                   style={{ fontVariant: ['tabular-nums'] }}
                 >
                   {digits}

@@ -58,7 +58,7 @@ function Editor({ friend, sharing }: { friend: Friend; sharing: SharingView }) {
           list={couldSee}
           max={24}
           empty={
-            friend.visibility === 'none'
+            friend.visibility === 'none' || hidden.length > 0
               ? 'Nobody'
               : 'Nobody yet. Everyone starts private.'
           }

@@ -49,7 +49,7 @@ export function incomingStanding(
   if (channel?.mustPairAgain) {
     return {
       icon: 'repeat-outline',
-      text: 'Add each other again: send them your new code.',
+      text: 'Add each other again: send them your new code, and replace theirs if it has changed.',
     };
   }
   if (!keyPublic)
