@@ -8,6 +8,8 @@ import {
   tap,
   test,
 } from './support/test';
+import { seedSampleSystem } from '../test/sample-system';
+import { withDatabase } from './support/database';
 
 const choose = (page, name) =>
   page.getByRole('radio', { name, exact: true }).click();
@@ -134,4 +136,19 @@ test('“who’s here?” leads to the Front panel, and details need a yes', asy
   await expect(button(page, 'Say who')).toBeVisible();
   await tap(page, 'Open');
   await expect(heading(page, 'Front')).toBeVisible();
+});
+
+test('a task is swiped away without opening, and Undo brings it back', async ({ page }) => {
+  await withDatabase(page, (db) => seedSampleSystem(db, Date.now()));
+  await openScreen(page, 'Tasks');
+  const task = page.getByRole('button', { name: /^Collect the parcel/ });
+  const { x, y, width } = await task.boundingBox();
+  await page.mouse.move(x + width - 10, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + 20, { steps: 12 });
+  await page.mouse.up();
+  await expect(task).toBeHidden();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await tap(page, 'Undo');
+  await expect(task).toBeVisible();
 });

@@ -8,6 +8,7 @@ import { FlatList, View, type FlatListProps } from 'react-native';
 import { useIsCompact } from '@/stores/appearance';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { Loaded } from './loaded';
+import { SwipeToDelete } from './swipe-to-delete';
 
 export type ListHandle = Pick<ComponentRef<typeof FlatList>, 'scrollToOffset'>;
 
@@ -17,6 +18,8 @@ type Props<Item> = Omit<FlatListProps<Item>, 'data' | 'renderItem'> & {
   error?: Error | null;
   loadMore?: () => void;
   renderItem: (item: Item, index: number) => ReactElement;
+  /** Lets a row be swiped left to delete it. */
+  onSwipeAway?: (id: string) => unknown;
   header?: ReactElement;
   empty: EmptyStateProps;
   ref?: Ref<ListHandle>;
@@ -32,6 +35,7 @@ export function List<Item extends { id: string }>({
   error = null,
   loadMore,
   renderItem,
+  onSwipeAway,
   header,
   empty,
   ref,
@@ -42,10 +46,10 @@ export function List<Item extends { id: string }>({
   const renderCell = useCallback(
     ({ item, index }: { item: Item; index: number }) => (
       <View className={gap} style={{ width: `${100 / columns}%` }}>
-        {renderItem(item, index)}
+        {onSwipeAway ? <SwipeToDelete onDelete={() => onSwipeAway(item.id)}>{renderItem(item, index)}</SwipeToDelete> : renderItem(item, index)}
       </View>
     ),
-    [renderItem, gap, columns],
+    [renderItem, onSwipeAway, gap, columns],
   );
   return (
     <FlatList

@@ -1,35 +1,46 @@
-import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useRef, useState, type ReactNode } from 'react';
+import { Animated, PanResponder, View } from 'react-native';
 import { Icon } from './icon';
+
+const STARTS_AT = 16;
+const DELETES_AT = 120;
 
 type Props = { onDelete: () => unknown; children: ReactNode };
 
-const DeleteHint = () => (
-  <View className="ml-2 w-20 items-center justify-center rounded-2xl bg-danger-soft">
-    <Icon name="trash-outline" tone="danger" />
-  </View>
-);
-
-/** A shortcut only: the same deletion must also have a visible control. */
+/** A shortcut only: the same deletion must have a visible control, and an Undo. */
 export function SwipeToDelete({ onDelete, children }: Props) {
-  const row = useRef<SwipeableMethods>(null);
+  const [offset] = useState(() => new Animated.Value(0));
+  const [isSwiping, setSwiping] = useState(false);
+  const latest = useRef(onDelete);
+  latest.current = onDelete;
+
+  // PanResponder, because a list must open without loading the gesture and animation libraries.
+  const [{ panHandlers }] = useState(() => {
+    function settle() {
+      offset.setValue(0);
+      setSwiping(false);
+    }
+    return PanResponder.create({
+      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => dx < -STARTS_AT && -dx > 3 * Math.abs(dy),
+      onPanResponderGrant: () => setSwiping(true),
+      onPanResponderMove: (_, { dx }) => offset.setValue(Math.min(0, dx)),
+      onPanResponderTerminationRequest: () => false,
+      onPanResponderTerminate: settle,
+      onPanResponderRelease(_, { dx }) {
+        settle();
+        if (dx < -DELETES_AT) latest.current();
+      },
+    });
+  });
+
   return (
-    <GestureHandlerRootView style={{}}>
-      <Swipeable
-        ref={row}
-        rightThreshold={80}
-        renderRightActions={DeleteHint}
-        onSwipeableOpen={() => {
-          row.current?.reset();
-          onDelete();
-        }}
-      >
-        {children}
-      </Swipeable>
-    </GestureHandlerRootView>
+    <View {...panHandlers} className="web:touch-pan-y web:select-none">
+      {isSwiping && (
+        <View className="absolute inset-0 items-end justify-center rounded-2xl bg-danger-soft pr-6">
+          <Icon name="trash-outline" tone="danger" />
+        </View>
+      )}
+      <Animated.View style={{ transform: [{ translateX: offset }] }}>{children}</Animated.View>
+    </View>
   );
 }

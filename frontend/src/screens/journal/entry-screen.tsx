@@ -8,7 +8,6 @@ import { RichTextView } from '@/components/rich-text/rich-text-view';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import {
-  deleteJournalEntry,
   listJournalDrafts,
   readJournalEntry,
 } from '@/db/functions/journal';
@@ -17,13 +16,11 @@ import { newId } from '@/domain/id';
 import { EMPTY_RICH_TEXT } from '@/domain/rich-text/document';
 import { formatMoment } from '@/domain/time';
 import { useRead } from '@/hooks/use-read';
-import { write } from '@/hooks/write';
 import { go, goBack } from '@/navigation/navigate';
-import { discardDraft } from '@/stores/drafts';
 import { primaryAlterId } from '@/stores/front';
 import { EntryEditor, type EntryDraft } from './entry-editor';
-import { entryDraftKey } from './save-entry';
 import { TagLine } from './tag-line';
+import { removeEntry } from './remove-entry';
 
 type Props = { id?: string; title?: string; authorAlterId?: string };
 
@@ -45,18 +42,7 @@ function SavedEntry({ id }: { id: string }) {
     (draft) => draft.id === id,
   );
 
-  async function remove() {
-    if (
-      !(await write(
-        deleteJournalEntry,
-        { id },
-        { done: 'Entry deleted', undoable: true },
-      ))
-    )
-      return;
-    discardDraft(entryDraftKey(id));
-    goBack();
-  }
+  const remove = async () => (await removeEntry(id)) && goBack();
 
   return (
     <Screen

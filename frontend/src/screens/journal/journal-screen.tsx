@@ -19,6 +19,7 @@ import {
 import { formatMoment } from '@/domain/time';
 import { usePages, useRead } from '@/hooks/use-read';
 import { go } from '@/navigation/navigate';
+import { removeEntry } from './remove-entry';
 import { TagLine } from './tag-line';
 
 /** Search finds the rest. */
@@ -129,6 +130,7 @@ export function JournalScreen() {
       <List
         {...entries}
         header={isFiltered ? undefined : <Drafts />}
+        onSwipeAway={removeEntry}
         renderItem={(entry) => <EntryRow {...entry} />}
         empty={
           isFiltered

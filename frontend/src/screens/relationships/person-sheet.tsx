@@ -1,11 +1,12 @@
 import { FormField } from '@/components/form-field';
 import { SaveOrDelete } from '@/components/save-or-delete';
 import { Sheet } from '@/components/sheet';
-import { deletePerson, savePerson } from '@/db/functions/person';
+import { savePerson } from '@/db/functions/person';
 import type { ExternalPerson } from '@/db/schema';
 import { personSchema } from '@/domain/schemas/person';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { write } from '@/hooks/write';
+import { personDraftKey, removePerson } from './remove-person';
 
 export function PersonSheet({
   person,
@@ -15,7 +16,7 @@ export function PersonSheet({
   onClose: () => void;
 }) {
   const { control, submit } = useDraftForm(
-    `person:${person?.id ?? 'new'}`,
+    personDraftKey(person?.id),
     personSchema,
     person ?? { name: '', relation: '', notes: '' },
   );
@@ -26,16 +27,7 @@ export function PersonSheet({
     return saved;
   });
 
-  async function remove({ id, name }: ExternalPerson) {
-    if (
-      await write(
-        deletePerson,
-        { id },
-        { done: `Deleted ${name}`, undoable: true },
-      )
-    )
-      onClose();
-  }
+  const remove = async ({ id }: ExternalPerson) => (await removePerson(id)) && onClose();
 
   return (
     <Sheet

@@ -11,6 +11,7 @@ import { initialOf } from '@/domain/text';
 import { usePages } from '@/hooks/use-read';
 import { useTerms } from '@/stores/settings';
 import { PersonSheet } from './person-sheet';
+import { removePerson } from './remove-person';
 
 export function RelationshipsScreen() {
   const t = useTerms();
@@ -32,6 +33,7 @@ export function RelationshipsScreen() {
     >
       <List
         {...people}
+        onSwipeAway={removePerson}
         renderItem={(person) => (
           <Row
             card

@@ -60,8 +60,6 @@ function TaskCheckbox({ task: { id, title, done } }: { task: Task }) {
   const colors = useColors();
   return (
     <BouncyCheckbox
-      // A recycled row must not show the last task's tick.
-      key={id}
       role="checkbox"
       aria-label={title}
       aria-checked={done}

@@ -8,13 +8,12 @@ import { Segmented } from '@/components/segmented';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
 import { listTaskListNames, readTask } from '@/db/functions/task';
-import { deleteTask, saveTask } from '@/db/functions/task-change';
+import { saveTask } from '@/db/functions/task-change';
 import type { Task } from '@/db/schema';
 import { parseRule } from '@/domain/recurrence';
 import { taskSchema } from '@/domain/schemas/daily';
 import { allDayInstant, URGENCIES } from '@/domain/task';
 import { capitalize } from '@/domain/text';
-import { deleteAndClose } from '@/hooks/delete-and-close';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useRead } from '@/hooks/use-read';
 import { useRecordToEdit } from '@/hooks/use-record-to-edit';
@@ -23,6 +22,7 @@ import { primaryAlterId } from '@/stores/front';
 import { showError } from '@/stores/overlays';
 import { askToNotify } from '@/stores/reminders';
 import { ScheduleFields } from './schedule-fields';
+import { removeTask, taskDraftKey } from './remove-task';
 
 const URGENCY_OPTIONS = URGENCIES.map((value) => ({
   value,
@@ -68,7 +68,7 @@ type Props = {
 
 export function TaskSheet({ task, day, listName, onClose }: Props) {
   const id = task?.id;
-  const draftKey = `task:${id ?? 'new'}`;
+  const draftKey = taskDraftKey(id);
   const { control, setValue, submit } = useDraftForm(
     draftKey,
     taskSchema,
@@ -110,12 +110,7 @@ export function TaskSheet({ task, day, listName, onClose }: Props) {
           onSave={save}
           onDelete={
             id
-              ? () =>
-                  deleteAndClose(onClose, deleteTask, {
-                    id,
-                    draftKey,
-                    done: 'Task deleted',
-                  })
+              ? async () => (await removeTask(id)) && onClose()
               : undefined
           }
         />

@@ -8,6 +8,7 @@ import { usePages } from '@/hooks/use-read';
 import { remindersStore } from '@/stores/reminders';
 import { MonthGrid } from './month-grid';
 import { PermissionBanner } from './permission-banner';
+import { removeTask } from './remove-task';
 import { TaskRow } from './task-row';
 
 type ViewProps = { onOpen: (task: Task) => void; onAdd: () => void };
@@ -30,6 +31,7 @@ export function TaskList({
           </View>
         ) : undefined
       }
+      onSwipeAway={removeTask}
       renderItem={(task) => <TaskRow card task={task} onOpen={onOpen} />}
       empty={{
         icon: 'checkbox-outline',
@@ -58,6 +60,7 @@ export function TaskCalendar({
           <Section title={formatDay(day)}>{null}</Section>
         </View>
       }
+      onSwipeAway={removeTask}
       renderItem={(task) => <TaskRow card task={task} onOpen={onOpen} />}
       empty={{
         icon: 'calendar-outline',

@@ -102,8 +102,7 @@ export function DropZone({
   useEffect(() => {
     const mounted = box.current;
     if (mounted) zones.set(id, mounted);
-    // A recycled row may have taken this id over already.
-    return () => void (zones.get(id) === mounted && zones.delete(id));
+    return () => void zones.delete(id);
   }, [id, zones]);
 
   return (

@@ -1,0 +1,6 @@
+import { deleteTask } from '@/db/functions/task-change';
+import { deleteRecord } from '@/hooks/delete-record';
+
+export const taskDraftKey = (id = 'new'): string => `task:${id}`;
+
+export const removeTask = (id: string): Promise<boolean> => deleteRecord(deleteTask, { id, draftKey: taskDraftKey(id), done: 'Task deleted' });
