@@ -13,3 +13,4 @@ permissions:
     skills: false
 patchedDependencies:
   '@evolu/sqlite-wasm': patches/@evolu__sqlite-wasm.patch
+  react-native-element-dropdown: patches/react-native-element-dropdown.patch

@@ -60,6 +60,7 @@ export function List<Item extends { id: string }>({
       keyExtractor={idOf}
       renderItem={renderCell}
       onEndReached={loadMore}
+      onEndReachedThreshold={1}
       initialNumToRender={Math.ceil(10 / columns)}
       maxToRenderPerBatch={6}
       windowSize={5}

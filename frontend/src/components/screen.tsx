@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useContext, useEffect, type ReactNode } from 'react';
+import { BackHandler, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCompact } from '@/stores/appearance';
 import { Fab, IconButton, type FabProps } from './button';
@@ -12,7 +12,7 @@ type Props = {
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
   menu?: MenuItems;
-  /** Replaces what the back button does. */
+  /** Replaces what the back button does, Android's included. */
   onBack?: () => void;
   /** Stays in view under the header, for search or a segmented switch. */
   top?: ReactNode;
@@ -41,6 +41,15 @@ export function Screen({
   const isTab = navigation?.getState().type === 'tab';
   const goBack =
     onBack ?? (navigation && !isTab ? () => navigation.goBack() : undefined);
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      const isInView = navigation?.isFocused() ?? true;
+      if (isInView) onBack();
+      return isInView;
+    });
+    return () => subscription.remove();
+  }, [onBack, navigation]);
   const gap = useIsCompact() ? 'gap-3' : 'gap-5';
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

@@ -40,7 +40,8 @@ export function SwipeToDelete({ onDelete, children }: Props) {
           <Icon name="trash-outline" tone="danger" />
         </View>
       )}
-      <Animated.View style={{ transform: [{ translateX: offset }] }}>{children}</Animated.View>
+      {/* In a browser, letting go over the row would also click it. */}
+<Animated.View pointerEvents={isSwiping ? 'none' : 'auto'} style={{ transform: [{ translateX: offset }] }}>{children}</Animated.View>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Platform, Pressable, type PressableProps } from 'react-native';
 import { showError } from '@/stores/overlays';
 
 export type TouchableProps = Omit<PressableProps, 'onPress'> & {
@@ -30,12 +30,22 @@ export function Touchable({
     }
   }
 
+  // react-native-web lets Space press buttons, but not radios, checkboxes or tabs.
+  const spaceKey = Platform.OS === 'web' && props.role && props.role !== 'button' && {
+    onKeyDown(event: { key?: string; preventDefault(): void }) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      void press();
+    },
+  };
+
   const feedback = springs
     ? 'scale-100 transition-transform active:scale-95'
     : '';
   return (
     <Pressable
       role="button"
+      {...spaceKey}
       {...props}
       onPress={press}
       className={`${props.disabled ? 'opacity-40' : ''} active:opacity-70 ${feedback} ${className}`}

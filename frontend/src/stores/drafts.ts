@@ -6,8 +6,17 @@ let drafts = new Map<string, unknown>();
 const unsaved = new Set<string>();
 let saving: Promise<void> = Promise.resolve();
 
+const listeners = new Set<() => void>();
+const announce = () => listeners.forEach((listener) => listener());
+
+export function onDraftChange(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
 export async function loadDrafts(): Promise<void> {
   drafts = await appDatabase().read(readDrafts);
+  announce();
 }
 
 export function forgetDrafts(): void {
@@ -39,11 +48,13 @@ export const flushDrafts = (): Promise<void> =>
 export function keepDraft(key: string, draft: unknown): void {
   drafts.set(key, draft);
   unsaved.add(key);
+  announce();
   void flushDrafts();
 }
 
 export function discardDraft(key: string): void {
   if (!drafts.delete(key)) return;
   unsaved.add(key);
+  announce();
   void flushDrafts();
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/button';
@@ -20,8 +19,6 @@ export function Board({ groupId }: { groupId: string | null }) {
   const composer = useRef<ComposerHandle>(null);
   const [editing, setEditing] = useState<BoardPost>();
   const [isAsking, setAsking] = useState(false);
-  // A board can be open twice, as a tab and over it, so the composer reads its draft again on return.
-  const isFocused = useIsFocused();
   const showNewest = () =>
     list.current?.scrollToOffset({ offset: 0, animated: false });
 
@@ -51,7 +48,6 @@ export function Board({ groupId }: { groupId: string | null }) {
       />
       <View className="px-3 py-2">
         <Composer
-          key={String(isFocused)}
           ref={composer}
           draftKey={`board:${groupId ?? ''}`}
           label="Write a post"

@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
 import type { LayerSummary } from '@/db/functions/map';
 import { extendTrail } from '@/domain/inner-world';
 
@@ -19,18 +17,6 @@ export function useLayerTrail(layers: LayerSummary[], firstId: string): Trail {
   );
   const layer = walked.at(-1) ?? layers[0]!;
   const previous = walked.at(-2);
-  const previousId = previous?.id;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || !previousId) return;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIds((last) => extendTrail(last, previousId));
-        return true;
-      });
-      return () => listener.remove();
-    }, [previousId]),
-  );
 
   const open = (id: string) =>
     setIds(extendTrail(extendTrail(ids, layer.id), id));
