@@ -5,10 +5,13 @@ import {
   type Ref,
 } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
+import { keepListsUpdating } from '@/platform/list-updates';
 import { useIsCompact } from '@/stores/appearance';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { Loaded } from './loaded';
 import { SwipeToDelete } from './swipe-to-delete';
+
+keepListsUpdating();
 
 export type ListHandle = Pick<ComponentRef<typeof FlatList>, 'scrollToOffset'>;
 
@@ -46,7 +49,13 @@ export function List<Item extends { id: string }>({
   const renderCell = useCallback(
     ({ item, index }: { item: Item; index: number }) => (
       <View className={gap} style={{ width: `${100 / columns}%` }}>
-        {onSwipeAway ? <SwipeToDelete onDelete={() => onSwipeAway(item.id)}>{renderItem(item, index)}</SwipeToDelete> : renderItem(item, index)}
+        {onSwipeAway ? (
+          <SwipeToDelete onDelete={() => onSwipeAway(item.id)}>
+            {renderItem(item, index)}
+          </SwipeToDelete>
+        ) : (
+          renderItem(item, index)
+        )}
       </View>
     ),
     [renderItem, onSwipeAway, gap, columns],

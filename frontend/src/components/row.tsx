@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsCompact } from '@/stores/appearance';
+import { useTheme } from '@/styles/theme';
 import { Icon, type IconName } from './icon';
 import { Text, type Tone } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -31,6 +32,7 @@ export function Row({
   className = '',
   ...press
 }: RowProps) {
+  const { textScale } = useTheme();
   const layout = `flex-1 flex-row items-center gap-3 pl-4 ${actions ? '' : 'pr-4'} ${
     useIsCompact() ? 'min-h-11 py-1' : 'min-h-14 py-2'
   }`;
@@ -40,7 +42,11 @@ export function Row({
       <View className="flex-1">
         {typeof title === 'string' ? <Text tone={tone}>{title}</Text> : title}
         {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={3}>
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={Math.round(3 * textScale ** 2)}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -3,16 +3,27 @@ import { useEffect, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
+  type FieldErrors,
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import { discardDraft, draftOf, keepDraft } from '@/stores/drafts';
+import { showToast } from '@/stores/overlays';
 
 type DraftForm<Values extends FieldValues> = UseFormReturn<Values> & {
   /** A press handler that validates, saves, and drops the draft if `save` gives a truthy result. */
   submit: (save: (values: Values) => Promise<unknown>) => () => Promise<void>;
 };
+
+/** A text field with an error takes the focus. Any other may be out of sight, and Save would seem dead. */
+function pointToErrors(errors: FieldErrors): void {
+  const takesFocus = Object.values(errors).some(
+    (error) => error?.ref && 'focus' in error.ref,
+  );
+  if (!takesFocus)
+    showToast('Not saved yet. One of the fields needs a change.');
+}
 
 /**
  * A validated form whose edits survive leaving, a lock and a restart. Only
@@ -54,6 +65,6 @@ export function useDraftForm<Values extends FieldValues>(
     submit: (save) => () =>
       handleSubmit(async (values) => {
         if (await save(values)) discardDraft(key);
-      })(),
+      }, pointToErrors)(),
   };
 }
