@@ -16,7 +16,9 @@ const command = process.argv.slice(2).join(' ');
 if (command === '') {
   // Apart from the data of a relay that is run by itself.
   const dataHome = process.env.XDG_DATA_HOME || join(homedir(), '.local/share');
-  await serve({ RELAY_DATA_DIR: join(dataHome, 'plural-system-tracker/local-relay') });
+  await serve({
+    RELAY_DATA_DIR: join(dataHome, 'plural-system-tracker/local-relay'),
+  });
 } else if (command === 'relay') {
   await import('../backend/dist/main.js');
 } else if (['-h', '--help', 'help'].includes(command)) {

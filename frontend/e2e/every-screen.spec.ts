@@ -12,7 +12,11 @@ import { expect, openScreen, test } from './support/test';
 test.describe.configure({ timeout: 480_000 });
 
 /** Opens each screen on the sample system, and collects what `inspect` finds wrong there. */
-async function problemsOnEveryScreen(page: Page, settings, inspect: (name: string) => Promise<string[]>) {
+async function problemsOnEveryScreen(
+  page: Page,
+  settings,
+  inspect: (name: string) => Promise<string[]>,
+) {
   await withDatabase(page, async (db) => {
     await seedSampleSystem(db, Date.now());
     await saveSettings(db, settings);
@@ -20,19 +24,30 @@ async function problemsOnEveryScreen(page: Page, settings, inspect: (name: strin
   const problems: string[] = [];
   for (const [name, params] of Object.entries(ROUTES)) {
     await openScreen(page, name, params);
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-    await expect(page.getByText(/could not be (shown|read)|no longer here/), name).toHaveCount(0);
+    await expect(
+      page.getByRole('progressbar', { name: 'Loading' }),
+    ).toHaveCount(0);
+    await expect(
+      page.getByText(/could not be (shown|read)|no longer here/),
+      name,
+    ).toHaveCount(0);
     await page.evaluate(() => document.fonts.ready.then(() => true));
-    problems.push(...(await inspect(name)).map((problem) => `${name}: ${problem}`));
+    problems.push(
+      ...(await inspect(name)).map((problem) => `${name}: ${problem}`),
+    );
   }
   return problems;
 }
 
 for (const colorScheme of ['light', 'dark']) {
-  test(`axe finds nothing serious on any screen in ${colorScheme}`, async ({ newDevice }) => {
+  test(`axe finds nothing serious on any screen in ${colorScheme}`, async ({
+    newDevice,
+  }) => {
     const { page } = await newDevice({ colorScheme });
     const problems = await problemsOnEveryScreen(page, {}, async () => {
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .analyze();
       return violations
         .filter(({ impact }) => ['serious', 'critical'].includes(impact))
         .map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 200)}`);
@@ -41,17 +56,27 @@ for (const colorScheme of ['light', 'dark']) {
   });
 }
 
-test('no control is cut off at 320 wide with the largest text', async ({ newDevice }) => {
+test('no control is cut off at 320 wide with the largest text', async ({
+  newDevice,
+}) => {
   const { page } = await newDevice({ viewport: SMALL_PHONE });
   const appearance = { ...DEFAULT_APPEARANCE, textScale: 1.6 };
   const problems = await problemsOnEveryScreen(page, { appearance }, () =>
     page.evaluate(() => {
       const scrollsSideways = (element) =>
-        element !== null && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
-      return [...document.querySelectorAll('button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab], h1, h2')]
+        element !== null &&
+        (getComputedStyle(element).overflowX === 'auto' ||
+          scrollsSideways(element.parentElement));
+      return [
+        ...document.querySelectorAll(
+          'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab], h1, h2',
+        ),
+      ]
         .filter((element) => {
           const { left, right } = element.getBoundingClientRect();
-          return (left < -1 || right > innerWidth + 1) && !scrollsSideways(element);
+          return (
+            (left < -1 || right > innerWidth + 1) && !scrollsSideways(element)
+          );
         })
         .map((element) => element.ariaLabel ?? element.textContent);
     }),
@@ -59,7 +84,9 @@ test('no control is cut off at 320 wide with the largest text', async ({ newDevi
   expect(problems).toEqual([]);
 });
 
-test('no default term is left on any screen or in the report', async ({ newDevice }) => {
+test('no default term is left on any screen or in the report', async ({
+  newDevice,
+}) => {
   const { page } = await newDevice();
   const terms = {
     ...DEFAULT_TERMS,
@@ -68,15 +95,29 @@ test('no default term is left on any screen or in the report', async ({ newDevic
     ...guessForms('switch', 'hop'),
     ...guessForms('front', 'perch'),
   };
-  const defaults = new RegExp(`.*(\\b(${Object.values(DEFAULT_TERMS).join('|')})\\b|\\{\\w+\\}).*`, 'gi');
-  const problems = await problemsOnEveryScreen(page, { terms }, async (name) => {
-    // This is where the defaults are offered as choices.
-    if (name === 'Terms') return [];
-    if (name === 'Report') {
-      await page.getByRole('button', { name: 'Preview' }).click();
-      await page.getByText(/gives no medical advice/).last().waitFor();
-    }
-    return (await page.locator('body').ariaSnapshot()).replace(/^\s*- '?switch\b/gm, '').match(defaults) ?? [];
-  });
+  const defaults = new RegExp(
+    `.*(\\b(${Object.values(DEFAULT_TERMS).join('|')})\\b|\\{\\w+\\}).*`,
+    'gi',
+  );
+  const problems = await problemsOnEveryScreen(
+    page,
+    { terms },
+    async (name) => {
+      // This is where the defaults are offered as choices.
+      if (name === 'Terms') return [];
+      if (name === 'Report') {
+        await page.getByRole('button', { name: 'Preview' }).click();
+        await page
+          .getByText(/gives no medical advice/)
+          .last()
+          .waitFor();
+      }
+      return (
+        (await page.locator('body').ariaSnapshot())
+          .replace(/^\s*- '?switch\b/gm, '')
+          .match(defaults) ?? []
+      );
+    },
+  );
   expect(problems).toEqual([]);
 });

@@ -45,33 +45,27 @@ const seedMarch = (page) =>
       { alterId: bee, startAt: march(15, '22:00'), endAt: march(16, '04:00') },
       { alterId: ash, startAt: march(16, '03:00'), endAt: march(16, '04:00') },
     ]);
-    await db
-      .insert(switchLogs)
-      .values({
-        at: march(2, '09:00'),
-        toAlterIds: [ash],
-        triggered: true,
-        triggerText: 'Doorbell',
-      });
-    await db
-      .insert(trackerEntries)
-      .values({
-        at: march(2, '09:30'),
-        itemId: 'emotion:anxious',
-        alterId: bee,
-      });
-    await db
-      .insert(checkIns)
-      .values([
-        { at: march(1, '00:00'), mood: 2, note: 'First <b>minute</b>' },
-        { at: march(15, '23:59'), mood: 4, note: 'Last minute' },
-        { at: march(16, '00:00'), mood: 5, note: 'Too late' },
-        ...Array.from({ length: 40 }, (_, back) => ({
-          at: march(1, '00:00') - 1 - back * 3e6,
-          mood: 1,
-          note: `Too early ${back}`,
-        })),
-      ]);
+    await db.insert(switchLogs).values({
+      at: march(2, '09:00'),
+      toAlterIds: [ash],
+      triggered: true,
+      triggerText: 'Doorbell',
+    });
+    await db.insert(trackerEntries).values({
+      at: march(2, '09:30'),
+      itemId: 'emotion:anxious',
+      alterId: bee,
+    });
+    await db.insert(checkIns).values([
+      { at: march(1, '00:00'), mood: 2, note: 'First <b>minute</b>' },
+      { at: march(15, '23:59'), mood: 4, note: 'Last minute' },
+      { at: march(16, '00:00'), mood: 5, note: 'Too late' },
+      ...Array.from({ length: 40 }, (_, back) => ({
+        at: march(1, '00:00') - 1 - back * 3e6,
+        mood: 1,
+        note: `Too early ${back}`,
+      })),
+    ]);
     await saveJournalEntry(db, {
       createdAt: march(5),
       authorAlterId: ash,
@@ -148,13 +142,11 @@ test('a day on which the clocks change keeps its real length and its hours', asy
   page,
 }) => {
   await withDatabase(page, async (db) =>
-    db
-      .insert(frontSessions)
-      .values({
-        alterId: await addAlter(db, { name: 'Ash' }),
-        startAt: march(28, '20:00'),
-        endAt: Date.parse('2026-03-29T04:00+02:00'),
-      }),
+    db.insert(frontSessions).values({
+      alterId: await addAlter(db, { name: 'Ash' }),
+      startAt: march(28, '20:00'),
+      endAt: Date.parse('2026-03-29T04:00+02:00'),
+    }),
   );
   await openScreen(page, 'Analytics');
   await tap(page, /^Range/);

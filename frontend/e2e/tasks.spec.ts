@@ -138,7 +138,9 @@ test('“who’s here?” leads to the Front panel, and details need a yes', asy
   await expect(heading(page, 'Front')).toBeVisible();
 });
 
-test('a task is swiped away without opening, and Undo brings it back', async ({ page }) => {
+test('a task is swiped away without opening, and Undo brings it back', async ({
+  page,
+}) => {
   await withDatabase(page, (db) => seedSampleSystem(db, Date.now()));
   await openScreen(page, 'Tasks');
   const task = page.getByRole('button', { name: /^Collect the parcel/ });

@@ -30,14 +30,12 @@ const withIds = (
 ) =>
   fc.tuple(
     ...ids.map((id, index) =>
-      fc
-        .tuple(level, more(index))
-        .map(([privacyLevel, rest]) => ({
-          id,
-          name: id.toUpperCase(),
-          privacyLevel,
-          ...rest,
-        })),
+      fc.tuple(level, more(index)).map(([privacyLevel, rest]) => ({
+        id,
+        name: id.toUpperCase(),
+        privacyLevel,
+        ...rest,
+      })),
     ),
   );
 

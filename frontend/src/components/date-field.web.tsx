@@ -37,9 +37,9 @@ export function DateField({ mode, value, onChange, ...field }: DateFieldProps) {
         className={`${FIELD_BOX} w-full min-w-0`}
         style={{
           color: String(color),
-          
-// The input cannot wrap, so its text must fit the screen.
-fontSize: `min(${fontSize}px, 6vw)`,
+
+          // The input cannot wrap, so its text must fit the screen.
+          fontSize: `min(${fontSize}px, 6vw)`,
           colorScheme: useTheme().scheme,
         }}
       />

@@ -1,6 +1,12 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, type ReactNode } from 'react';
-import { BackHandler, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCompact } from '@/stores/appearance';
 import { Fab, IconButton, type FabProps } from './button';
@@ -43,11 +49,14 @@ export function Screen({
     onBack ?? (navigation && !isTab ? () => navigation.goBack() : undefined);
   useEffect(() => {
     if (!onBack || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      const isInView = navigation?.isFocused() ?? true;
-      if (isInView) onBack();
-      return isInView;
-    });
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        const isInView = navigation?.isFocused() ?? true;
+        if (isInView) onBack();
+        return isInView;
+      },
+    );
     return () => subscription.remove();
   }, [onBack, navigation]);
   const gap = useIsCompact() ? 'gap-3' : 'gap-5';

@@ -21,7 +21,8 @@ export function SwipeToDelete({ onDelete, children }: Props) {
       setSwiping(false);
     }
     return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => dx < -STARTS_AT && -dx > 3 * Math.abs(dy),
+      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
+        dx < -STARTS_AT && -dx > 3 * Math.abs(dy),
       onPanResponderGrant: () => setSwiping(true),
       onPanResponderMove: (_, { dx }) => offset.setValue(Math.min(0, dx)),
       onPanResponderTerminationRequest: () => false,
@@ -41,7 +42,12 @@ export function SwipeToDelete({ onDelete, children }: Props) {
         </View>
       )}
       {/* In a browser, letting go over the row would also click it. */}
-<Animated.View pointerEvents={isSwiping ? 'none' : 'auto'} style={{ transform: [{ translateX: offset }] }}>{children}</Animated.View>
+      <Animated.View
+        pointerEvents={isSwiping ? 'none' : 'auto'}
+        style={{ transform: [{ translateX: offset }] }}
+      >
+        {children}
+      </Animated.View>
     </View>
   );
 }

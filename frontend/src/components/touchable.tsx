@@ -31,13 +31,15 @@ export function Touchable({
   }
 
   // react-native-web lets Space press buttons, but not radios, checkboxes or tabs.
-  const spaceKey = Platform.OS === 'web' && props.role && props.role !== 'button' && {
-    onKeyDown(event: { key?: string; preventDefault(): void }) {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      void press();
-    },
-  };
+  const spaceKey = Platform.OS === 'web' &&
+    props.role &&
+    props.role !== 'button' && {
+      onKeyDown(event: { key?: string; preventDefault(): void }) {
+        if (event.key !== ' ') return;
+        event.preventDefault();
+        void press();
+      },
+    };
 
   const feedback = springs
     ? 'scale-100 transition-transform active:scale-95'

@@ -60,10 +60,3 @@ export const suggestedFor = (feeling: Feeling, all: Exercise[]): Exercise[] =>
   all
     .filter(({ feelings }) => feelings.includes(feeling))
     .sort((a, b) => a.feelings.indexOf(feeling) - b.feelings.indexOf(feeling));
-
-/** The editor takes one step on each line. */
-export const stepsOf = (text: string): string[] =>
-  text
-    .split('\n')
-    .map((line) => line.trim())
-    .filter(Boolean);

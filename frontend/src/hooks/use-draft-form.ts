@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
+  type FieldError,
   type FieldErrors,
   type FieldValues,
   type UseFormReturn,
@@ -18,8 +19,8 @@ type DraftForm<Values extends FieldValues> = UseFormReturn<Values> & {
 
 /** A text field with an error takes the focus. Any other may be out of sight, and Save would seem dead. */
 function pointToErrors(errors: FieldErrors): void {
-  const takesFocus = Object.values(errors).some(
-    (error) => error?.ref && 'focus' in error.ref,
+  const takesFocus = (Object.values(errors) as FieldError[]).some(
+    (error) => error.ref?.focus,
   );
   if (!takesFocus)
     showToast('Not saved yet. One of the fields needs a change.');

@@ -1,5 +1,10 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { discardDraft, draftOf, keepDraft, onDraftChange } from '@/stores/drafts';
+import {
+  discardDraft,
+  draftOf,
+  keepDraft,
+  onDraftChange,
+} from '@/stores/drafts';
 
 /**
  * State that survives leaving, a lock and a restart. Call `clear` once it is

@@ -108,14 +108,12 @@ async function observe(system, secretOf, steps, { withSecrets }) {
     for (const row of system.memberships)
       if (isPresent(row.alterId)) await db.insert(groupMembers).values(row);
     for (const [index, { code, keyPublic }] of readers.entries()) {
-      await db
-        .insert(friends)
-        .values({
-          ...system.friends[index],
-          id: String(index),
-          code,
-          keyPublic: base64.encode(keyPublic),
-        });
+      await db.insert(friends).values({
+        ...system.friends[index],
+        id: String(index),
+        code,
+        keyPublic: base64.encode(keyPublic),
+      });
     }
   });
   for (const [change, pause] of steps) {

@@ -8,7 +8,7 @@ import { thisDevice } from '@/vault/this-device';
 import { flushDrafts, forgetDrafts, loadDrafts } from './drafts';
 import { startLiveStores } from './live-stores';
 import { showLock } from './lock';
-import { closeOverlays, overlaysStore } from './overlays';
+import { closeOverlays, overlaysStore, type ToastMessage } from './overlays';
 
 type Session =
   | { phase: 'opening' | 'locked' | 'open' }
@@ -21,6 +21,8 @@ const enter = (session: Session) => sessionStore.setState(session, true);
 
 const jobs = new Set<Promise<unknown>>();
 let closeDatabase: (() => Promise<void>) | undefined;
+/** From behind the lock, to be shown once it is passed. */
+let missedFailure: ToastMessage | undefined;
 let closing: Promise<void> = Promise.resolve();
 
 async function showingFailure(work: () => Promise<void>): Promise<void> {
@@ -57,6 +59,8 @@ export const openSession = (secret: string | null): Promise<void> =>
     stops.push(stopStores, keepQueriesFresh(connection));
     showLock(lock);
     enter({ phase: 'open' });
+    if (missedFailure) overlaysStore.setState({ toast: missedFailure });
+    missedFailure = undefined;
   });
 
 /** Takes the app off the screen at once, and closes the database when its work is done. */
@@ -70,6 +74,7 @@ export function closeSession(next: Session): Promise<void> {
     const unmounted = new Promise((resolve) => setTimeout(resolve, 50));
     // A job that is still running must not speak over the lock, or wait there for an answer.
     const stopHushing = overlaysStore.subscribe(({ question, toast }) => {
+      if (toast?.isError) missedFailure = toast;
       if (question || toast) closeOverlays();
     });
     closing = Promise.allSettled([unmounted, ...jobs])

@@ -1,12 +1,8 @@
 import { desc, eq, like } from 'drizzle-orm';
 import { BUILT_IN_EXERCISES } from '@/content/exercises';
-import {
-  stepsOf,
-  suggestedFor,
-  type Exercise,
-  type Feeling,
-} from '@/domain/exercise';
+import { suggestedFor, type Exercise, type Feeling } from '@/domain/exercise';
 import type { ExerciseValues } from '@/domain/schemas/daily';
+import { linesOf } from '@/domain/text';
 import type { Db } from '../connection';
 import { newestFirst, type Cursor, type Page } from '../paging';
 import { exercises } from '../schema';
@@ -65,7 +61,7 @@ export async function saveExercise(
   db: Db,
   { id, steps, ...values }: ExerciseValues & { id?: string },
 ): Promise<void> {
-  const row = { ...values, steps: stepsOf(steps) };
+  const row = { ...values, steps: linesOf(steps) };
   await db
     .insert(exercises)
     .values({ id, ...row })

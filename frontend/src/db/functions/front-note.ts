@@ -19,12 +19,10 @@ export async function saveFrontNote(
       .set({ ...values, readAt: null })
       .where(eq(frontNotes.id, id));
   else
-    await db
-      .insert(frontNotes)
-      .values({
-        ...values,
-        frontAlterIds: alterIdsOf(await readCurrentFront(db)),
-      });
+    await db.insert(frontNotes).values({
+      ...values,
+      frontAlterIds: alterIdsOf(await readCurrentFront(db)),
+    });
 }
 
 export async function deleteFrontNote(

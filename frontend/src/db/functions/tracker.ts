@@ -103,16 +103,14 @@ export async function logTrackerItems(
   );
   if (items.length === 0) throw new Refusal('Choose something to log.');
   const alterId = await existingAuthor(db, details.alterId);
-  await db
-    .insert(trackerEntries)
-    .values(
-      items.map(({ id }) => ({
-        ...details,
-        alterId,
-        itemId: id,
-        at: at ?? now(),
-      })),
-    );
+  await db.insert(trackerEntries).values(
+    items.map(({ id }) => ({
+      ...details,
+      alterId,
+      itemId: id,
+      at: at ?? now(),
+    })),
+  );
 
   const offerSupport =
     items.some(({ distressing }) => distressing) &&

@@ -32,12 +32,12 @@ export type FrontAct =
       details: Partial<Omit<SpanDetails, 'isPrimary'>>;
     };
 
-export const IN_THE_FUTURE = 'That time has not happened yet. Pick an earlier one.';
+export const IN_THE_FUTURE =
+  'That time has not happened yet. Pick an earlier one.';
 export const ENDS_BEFORE_START = 'The end has to come after the start.';
 
 export function refuseFuture(at: number, currentTime: number): void {
-  if (at > currentTime)
-    throw new Refusal(IN_THE_FUTURE);
+  if (at > currentTime) throw new Refusal(IN_THE_FUTURE);
 }
 
 export function refuseBackwards({ from, to }: TimeRange): void {

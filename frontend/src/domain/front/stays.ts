@@ -4,7 +4,8 @@ import {
   endOf,
   fronterOf,
   type Fronter,
-  type Interval, type Level,
+  type Interval,
+  type Level,
 } from './spans';
 
 /** One unbroken time of one alter or state, made of touching spans. */
@@ -62,12 +63,29 @@ export function gapsIn(
   return range.to > from ? [...gaps, { from, to: range.to }] : gaps;
 }
 
-export type Lane<Item> = { fronter: Fronter; spans: Item[]; frontTime: number; coconsciousTime: number };
+export type Lane<Item> = {
+  fronter: Fronter;
+  spans: Item[];
+  frontTime: number;
+  coconsciousTime: number;
+};
 
 /** Each fronter's spans with their totals inside a range, most front time first. */
-export function lanesOf<Item extends Fronter & Interval & { level: Level }>(spans: readonly Item[], range: TimeRange): Lane<Item>[] {
-  const timeAs = (lane: Item[], level: Level) => timeWithin(lane.filter((span) => span.level === level), range);
+export function lanesOf<Item extends Fronter & Interval & { level: Level }>(
+  spans: readonly Item[],
+  range: TimeRange,
+): Lane<Item>[] {
+  const timeAs = (lane: Item[], level: Level) =>
+    timeWithin(
+      lane.filter((span) => span.level === level),
+      range,
+    );
   return byFronter(spans)
-    .map((lane) => ({ fronter: fronterOf(lane[0]), spans: lane, frontTime: timeAs(lane, 'front'), coconsciousTime: timeAs(lane, 'coconscious') }))
+    .map((lane) => ({
+      fronter: fronterOf(lane[0]),
+      spans: lane,
+      frontTime: timeAs(lane, 'front'),
+      coconsciousTime: timeAs(lane, 'coconscious'),
+    }))
     .sort((a, b) => b.frontTime - a.frontTime);
 }

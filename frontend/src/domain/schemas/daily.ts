@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MINUTE, now } from '../clock';
-import { EXERCISE_TYPES, stepsOf } from '../exercise';
+import { EXERCISE_TYPES } from '../exercise';
+import { linesOf } from '../text';
 import { MAX_REPEAT_INTERVAL, REPEAT_UNITS } from '../recurrence';
 import { URGENCIES } from '../task';
 import { MAX_INTENSITY, MOOD_LABELS, TRACKER_KINDS } from '../tracker';
@@ -76,7 +77,7 @@ export const exerciseSchema = z
     feelings: stringListSchema,
   })
   .refine(
-    ({ type, steps }) => type === 'breathing' || stepsOf(steps).length > 0,
+    ({ type, steps }) => type === 'breathing' || linesOf(steps).length > 0,
     {
       path: ['steps'],
       message: 'Write at least one step.',

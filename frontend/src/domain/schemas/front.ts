@@ -18,14 +18,19 @@ const fronterSchema = (message: string) =>
       message,
     );
 
-export const stayFormSchema = z.object({
-  who: fronterSchema('Choose who it was.'),
-  startAt: pastInstant,
-endAt: pastInstant.nullable(),
-  level: z.enum(['front', 'coconscious']),
-  customStatus: z.string().trim(),
-  maybeAlterIds: stringListSchema,
-}).refine(({ startAt, endAt }) => endAt === null || endAt > startAt, { path: ['endAt'], message: ENDS_BEFORE_START });
+export const stayFormSchema = z
+  .object({
+    who: fronterSchema('Choose who it was.'),
+    startAt: pastInstant,
+    endAt: pastInstant.nullable(),
+    level: z.enum(['front', 'coconscious']),
+    customStatus: z.string().trim(),
+    maybeAlterIds: stringListSchema,
+  })
+  .refine(({ startAt, endAt }) => endAt === null || endAt > startAt, {
+    path: ['endAt'],
+    message: ENDS_BEFORE_START,
+  });
 
 export const splitFormSchema = z.object({
   at: pastInstant,

@@ -31,13 +31,20 @@ export function AlterFrontHistory({ alterId }: { alterId: string }) {
             items.map(
               (entry) =>
                 entry.kind === 'stay' && (
-                  <Touchable key={entry.id} onPress={() => setSessionId(entry.id)} className="min-h-11 justify-center py-1">
+                  <Touchable
+                    key={entry.id}
+                    onPress={() => setSessionId(entry.id)}
+                    className="min-h-11 justify-center py-1"
+                  >
                     <View className="flex-row flex-wrap justify-between gap-x-2">
                       <Text bold>{formatDay(entry.at)}</Text>
                       <Text>{stayLength(entry.stay, time)}</Text>
                     </View>
                     <Text variant="caption" tone="muted" numberOfLines={2}>
-                      {joinFacts(formatInterval(entry.stay), ...stayFacts(entry.stay))}
+                      {joinFacts(
+                        formatInterval(entry.stay),
+                        ...stayFacts(entry.stay),
+                      )}
                     </Text>
                   </Touchable>
                 ),
@@ -45,8 +52,17 @@ export function AlterFrontHistory({ alterId }: { alterId: string }) {
           )
         }
       </Loaded>
-      <Button variant="plain" label={`Open ${t.front} history`} onPress={() => go('FrontHistory', { alterId })} />
-      {sessionId && <StaySheet sessionId={sessionId} onClose={() => setSessionId(undefined)} />}
+      <Button
+        variant="plain"
+        label={`Open ${t.front} history`}
+        onPress={() => go('FrontHistory', { alterId })}
+      />
+      {sessionId && (
+        <StaySheet
+          sessionId={sessionId}
+          onClose={() => setSessionId(undefined)}
+        />
+      )}
     </View>
   );
 }

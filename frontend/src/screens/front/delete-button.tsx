@@ -11,7 +11,17 @@ type Props = {
 
 export function DeleteButton({ what, id, remove, onDeleted }: Props) {
   async function press() {
-    if (await write(remove, { id }, { done: `${what} deleted`, undoable: true })) onDeleted();
+    if (
+      await write(remove, { id }, { done: `${what} deleted`, undoable: true })
+    )
+      onDeleted();
   }
-  return <Button variant="danger" icon="trash-outline" label="Delete" onPress={press} />;
+  return (
+    <Button
+      variant="danger"
+      icon="trash-outline"
+      label="Delete"
+      onPress={press}
+    />
+  );
 }

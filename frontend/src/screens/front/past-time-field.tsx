@@ -21,7 +21,8 @@ export function PastTimeField({ value, onChange, error }: Props) {
       </View>
       <View className="max-w-full grow">
         <DateField
-          label="Day" error={error}
+          label="Day"
+          error={error}
           mode="date"
           value={value}
           onChange={(at) => {

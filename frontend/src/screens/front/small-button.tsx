@@ -2,10 +2,20 @@ import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable, type TouchableProps } from '@/components/touchable';
 
-type Props = Omit<TouchableProps, 'children'> & { label: string; icon?: IconName; isTonal?: boolean };
+type Props = Omit<TouchableProps, 'children'> & {
+  label: string;
+  icon?: IconName;
+  isTonal?: boolean;
+};
 
 /** A button narrow enough for two to share a row with a name. */
-export function SmallButton({ label, icon, isTonal, className = '', ...press }: Props) {
+export function SmallButton({
+  label,
+  icon,
+  isTonal,
+  className = '',
+  ...press
+}: Props) {
   const tone = isTonal ? 'accent-ink' : 'ink';
   return (
     <Touchable
@@ -13,7 +23,13 @@ export function SmallButton({ label, icon, isTonal, className = '', ...press }: 
       className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-xl px-3 ${isTonal ? 'bg-accent-soft' : 'bg-background'} ${className}`}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      <Text variant="label" bold tone={tone} numberOfLines={1} className="shrink">
+      <Text
+        variant="label"
+        bold
+        tone={tone}
+        numberOfLines={1}
+        className="shrink"
+      >
         {label}
       </Text>
     </Touchable>

@@ -7,8 +7,14 @@ import { useColors } from '@/styles/theme';
 const TINT = 0.12;
 
 /** A card's background with a wash of a fronter's colour. */
-export function useTint(fronter: Fronter | undefined): { backgroundColor: string } {
+export function useTint(fronter: Fronter | undefined): {
+  backgroundColor: string;
+} {
   const { surface } = useColors();
   const { lookOf } = useFronters();
-  return { backgroundColor: fronter ? mixColors(surface, lookOf(fronter).color, TINT) : surface };
+  return {
+    backgroundColor: fronter
+      ? mixColors(surface, lookOf(fronter).color, TINT)
+      : surface,
+  };
 }

@@ -3,7 +3,13 @@ import { now } from '@/domain/clock';
 import type { FrontAct } from '@/domain/front/acts';
 import type { Fronter, Interval, SpanDetails } from '@/domain/front/spans';
 import type { Terms } from '@/domain/terms';
-import { formatDay, formatDuration, formatMoment, formatTime, wholeDays } from '@/domain/time';
+import {
+  formatDay,
+  formatDuration,
+  formatMoment,
+  formatTime,
+  wholeDays,
+} from '@/domain/time';
 import { alterNameOf } from '@/stores/alters';
 
 export const COCONSCIOUS = 'Co-conscious';
@@ -64,12 +70,19 @@ export const joinFacts = (...facts: (string | false | undefined)[]): string =>
 export function stayFacts({ spans }: StoredStay): string[] {
   const roles = spans.map(roleOf);
   return [
-    ...[...new Set(roles)].map((role) => (!role || roles.every((other) => other === role) ? role : `Partly ${role.toLowerCase()}`)),
+    ...[...new Set(roles)].map((role) =>
+      !role || roles.every((other) => other === role)
+        ? role
+        : `Partly ${role.toLowerCase()}`,
+    ),
     ...new Set(spans.flatMap(remarksOf)),
   ];
 }
 
-export const stayLength = ({ startAt, endAt }: StoredStay, time: number): string => formatDuration((endAt ?? time) - startAt);
+export const stayLength = (
+  { startAt, endAt }: StoredStay,
+  time: number,
+): string => formatDuration((endAt ?? time) - startAt);
 
 export function describeAct(
   act: FrontAct,

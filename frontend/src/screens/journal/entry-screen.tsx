@@ -7,10 +7,7 @@ import { Loaded } from '@/components/loaded';
 import { RichTextView } from '@/components/rich-text/rich-text-view';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import {
-  listJournalDrafts,
-  readJournalEntry,
-} from '@/db/functions/journal';
+import { listJournalDrafts, readJournalEntry } from '@/db/functions/journal';
 import { now } from '@/domain/clock';
 import { newId } from '@/domain/id';
 import { EMPTY_RICH_TEXT } from '@/domain/rich-text/document';

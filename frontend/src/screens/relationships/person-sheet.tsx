@@ -27,7 +27,8 @@ export function PersonSheet({
     return saved;
   });
 
-  const remove = async ({ id }: ExternalPerson) => (await removePerson(id)) && onClose();
+  const remove = async ({ id }: ExternalPerson) =>
+    (await removePerson(id)) && onClose();
 
   return (
     <Sheet

@@ -11,17 +11,34 @@ const KINDS = [
   { value: 'libraries', label: 'Libraries' },
 ];
 
-const fonts = Object.values(FONTS).map(({ name, licence, copyright }) => ({ id: name, licence, copyright }));
+const fonts = Object.values(FONTS).map(({ name, licence, copyright }) => ({
+  id: name,
+  licence,
+  copyright,
+}));
 
 export function LicencesScreen() {
   const [kind, setKind] = useState('fonts');
   return (
-    <Screen fill title="Licences" top={<Segmented label="Kind" options={KINDS} value={kind} onChange={setKind} />}>
+    <Screen
+      fill
+      title="Licences"
+      top={
+        <Segmented
+          label="Kind"
+          options={KINDS}
+          value={kind}
+          onChange={setKind}
+        />
+      }
+    >
       <List
         key={kind}
         tabIndex={0}
         items={kind === 'fonts' ? fonts : libraries}
-        renderItem={({ id, licence, copyright }) => <Row card title={id} subtitle={`${licence}\n${copyright}`.trim()} />}
+        renderItem={({ id, licence, copyright }) => (
+          <Row card title={id} subtitle={`${licence}\n${copyright}`.trim()} />
+        )}
         empty={{ icon: 'ribbon-outline', title: 'Nothing is listed' }}
       />
     </Screen>

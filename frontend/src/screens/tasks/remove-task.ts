@@ -3,4 +3,9 @@ import { deleteRecord } from '@/hooks/delete-record';
 
 export const taskDraftKey = (id = 'new'): string => `task:${id}`;
 
-export const removeTask = (id: string): Promise<boolean> => deleteRecord(deleteTask, { id, draftKey: taskDraftKey(id), done: 'Task deleted' });
+export const removeTask = (id: string): Promise<boolean> =>
+  deleteRecord(deleteTask, {
+    id,
+    draftKey: taskDraftKey(id),
+    done: 'Task deleted',
+  });

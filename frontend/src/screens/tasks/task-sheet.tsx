@@ -109,9 +109,7 @@ export function TaskSheet({ task, day, listName, onClose }: Props) {
         <SaveOrDelete
           onSave={save}
           onDelete={
-            id
-              ? async () => (await removeTask(id)) && onClose()
-              : undefined
+            id ? async () => (await removeTask(id)) && onClose() : undefined
           }
         />
       }

@@ -87,7 +87,10 @@ export function BackupPreview({ backup, review, onBack, onDone }: Props) {
         <Button
           label={isReplace ? 'Replace' : 'Merge'}
           onPress={() =>
-            job.run('Nothing was changed.', isReplace ? replace : merge)
+            job.run(
+              'Your records were not changed.',
+              isReplace ? replace : merge,
+            )
           }
         />
       }

@@ -31,7 +31,7 @@ export function LastReplace({
       action: 'Go back',
     });
     if (!isSure) return;
-    await job.run('Nothing was changed.', async (onProgress) => {
+    await job.run('Your records were not changed.', async (onProgress) => {
       if (!(await undoReplace(onProgress))) return;
       showToast('The earlier records are back');
       onUndone?.();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { describeError } from '@/stores/overlays';
-import { withoutAutoLock } from '@/stores/session';
+import { describeError, showError } from '@/stores/overlays';
+import { sessionStore, withoutAutoLock } from '@/stores/session';
 import type { OnProgress, Progress } from '@/transfer/progress';
 
 /** A job that ends sooner shows no progress, which would only flicker. */
@@ -43,7 +43,10 @@ export function useJob(): Job {
           }),
         );
       } catch (cause) {
-        setError(describeError(cause, failure));
+        // Once the app has locked, this screen is gone.
+        if (sessionStore.getState().phase === 'open')
+          setError(describeError(cause, failure));
+        else showError(cause, failure);
       } finally {
         clearTimeout(timer);
         setProgress(null);

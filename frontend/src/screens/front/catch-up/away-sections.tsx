@@ -27,7 +27,11 @@ import { joinFacts } from '../words';
 
 const FIRST_ROWS = 5;
 const MOST_ROWS = 30;
-const MENTION_ROUTES = { post: 'Post', chat: 'Channel', journal: 'JournalEntry' } as const;
+const MENTION_ROUTES = {
+  post: 'Post',
+  chat: 'Channel',
+  journal: 'JournalEntry',
+} as const;
 
 type Props = {
   title: string;
@@ -108,9 +112,7 @@ export function Mentions(input: TimeRange & { alterId: string }) {
     <WrittenRow
       key={mention.id}
       {...mention}
-      onPress={() =>
-        go(MENTION_ROUTES[mention.kind], { id: mention.targetId })
-      }
+      onPress={() => go(MENTION_ROUTES[mention.kind], { id: mention.targetId })}
     />
   ));
   return <AwaySection title="You were mentioned" rows={rows} error={error} />;
@@ -122,7 +124,11 @@ export function Posts(range: TimeRange) {
     limit: MOST_ROWS,
   });
   const rows = data?.items.map((post) => (
-    <WrittenRow key={post.id} {...post} onPress={() => go('Post', { id: post.id })} />
+    <WrittenRow
+      key={post.id}
+      {...post}
+      onPress={() => go('Post', { id: post.id })}
+    />
   ));
   const title =
     data && data.total > MOST_ROWS

@@ -9,7 +9,11 @@ import { formatDuration, formatTime } from '@/domain/time';
 import { useTerms } from '@/stores/settings';
 import { formatInterval, joinFacts, stayFacts, stayLength } from '../words';
 
-const Badge = ({ icon }: { icon: 'add' | 'flash-outline' | 'document-text-outline' }) => (
+const Badge = ({
+  icon,
+}: {
+  icon: 'add' | 'flash-outline' | 'document-text-outline';
+}) => (
   <View className="h-10 w-10 items-center justify-center">
     <Icon name={icon} tone={icon === 'add' ? 'accent-ink' : 'muted'} />
   </View>
@@ -49,7 +53,10 @@ export function EntryRow({ entry, day, time, onPress }: Props) {
         className="rounded-2xl border border-dashed border-muted"
         leading={<Badge icon="add" />}
         title={`Gap of ${formatDuration(Math.min(to, time) - from)}`}
-        subtitle={joinFacts(formatInterval(intervalOf(entry.gap), day), 'Tap to fill it in')}
+        subtitle={joinFacts(
+          formatInterval(intervalOf(entry.gap), day),
+          'Tap to fill it in',
+        )}
         onPress={onPress}
       />
     );
@@ -57,8 +64,12 @@ export function EntryRow({ entry, day, time, onPress }: Props) {
   const { triggered, triggerText, note } = entry.log;
   return (
     <Row
-      leading={<Badge icon={triggered ? 'flash-outline' : 'document-text-outline'} />}
-      title={<Text variant="label">{`${triggered ? `Triggered ${t.switch}` : t.Switch} at ${formatTime(entry.at)}`}</Text>}
+      leading={
+        <Badge icon={triggered ? 'flash-outline' : 'document-text-outline'} />
+      }
+      title={
+        <Text variant="label">{`${triggered ? `Triggered ${t.switch}` : t.Switch} at ${formatTime(entry.at)}`}</Text>
+      }
       subtitle={joinFacts(triggerText, note)}
       onPress={onPress}
     />

@@ -4,7 +4,11 @@ import { DateField } from '@/components/date-field';
 import { Sheet } from '@/components/sheet';
 import { now } from '@/domain/clock';
 
-type Props = { day: number; onPick: (day: number) => void; onClose: () => void };
+type Props = {
+  day: number;
+  onPick: (day: number) => void;
+  onClose: () => void;
+};
 
 export function JumpSheet({ day, onPick, onClose }: Props) {
   const [picked, setPicked] = useState(day);
@@ -19,7 +23,11 @@ export function JumpSheet({ day, onPick, onClose }: Props) {
       footer={
         <>
           <Button label="Go" onPress={() => jump(picked)} />
-          <Button variant="plain" label="Back to today" onPress={() => jump(now())} />
+          <Button
+            variant="plain"
+            label="Back to today"
+            onPress={() => jump(now())}
+          />
         </>
       }
     >

@@ -5,7 +5,11 @@ import { formatMoment } from '@/domain/time';
 import { alterNameOf } from '@/stores/alters';
 import { joinFacts } from '../words';
 
-export const describeNote = ({ authorAlterId, toAlterId, createdAt }: FrontNote): string =>
+export const describeNote = ({
+  authorAlterId,
+  toAlterId,
+  createdAt,
+}: FrontNote): string =>
   joinFacts(
     `For ${toAlterId ? alterNameOf(toAlterId) : 'whoever is next'}${authorAlterId ? `, from ${alterNameOf(authorAlterId)}` : ''}`,
     formatMoment(createdAt),

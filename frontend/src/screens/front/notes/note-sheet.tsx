@@ -13,26 +13,53 @@ import { DeleteButton } from '../delete-button';
 type Props = { note?: FrontNote; toAlterId?: string; onClose: () => void };
 
 export function NoteSheet({ note, toAlterId, onClose }: Props) {
-  const { control, submit } = useDraftForm(`front-note:${note?.id ?? toAlterId ?? 'next'}`, noteFormSchema, {
-    toAlterId: note ? note.toAlterId : (toAlterId ?? null),
-    authorAlterId: note ? note.authorAlterId : primaryAlterId(),
-    body: note?.body ?? '',
-  });
+  const { control, submit } = useDraftForm(
+    `front-note:${note?.id ?? toAlterId ?? 'next'}`,
+    noteFormSchema,
+    {
+      toAlterId: note ? note.toAlterId : (toAlterId ?? null),
+      authorAlterId: note ? note.authorAlterId : primaryAlterId(),
+      body: note?.body ?? '',
+    },
+  );
   const save = submit(async (values) => {
-    const saved = await write(saveFrontNote, { ...values, id: note?.id }, { done: 'The note will be waiting on Home' });
+    const saved = await write(
+      saveFrontNote,
+      { ...values, id: note?.id },
+      { done: 'The note will be waiting on Home' },
+    );
     if (saved) onClose();
     return saved;
   });
   return (
-    <Sheet title={note ? 'Edit note' : 'Leave a note'} onClose={onClose} footer={<Button label={note ? 'Save' : 'Leave it'} onPress={save} />}>
-      <FormField control={control} name="body" label="Note" placeholder="Where we are, what was going on, what is next" multiline />
+    <Sheet
+      title={note ? 'Edit note' : 'Leave a note'}
+      onClose={onClose}
+      footer={<Button label={note ? 'Save' : 'Leave it'} onPress={save} />}
+    >
+      <FormField
+        control={control}
+        name="body"
+        label="Note"
+        placeholder="Where we are, what was going on, what is next"
+        multiline
+      />
       <FormField control={control} name="toAlterId">
-        {(field) => <AlterField label="For" noneLabel="Whoever is next" {...field} />}
+        {(field) => (
+          <AlterField label="For" noneLabel="Whoever is next" {...field} />
+        )}
       </FormField>
       <FormField control={control} name="authorAlterId">
         {(field) => <AlterField label="From" noneLabel="Unsigned" {...field} />}
       </FormField>
-      {note && <DeleteButton what="Note" id={note.id} remove={deleteFrontNote} onDeleted={onClose} />}
+      {note && (
+        <DeleteButton
+          what="Note"
+          id={note.id}
+          remove={deleteFrontNote}
+          onDeleted={onClose}
+        />
+      )}
     </Sheet>
   );
 }

@@ -21,9 +21,14 @@ export function NotesScreen() {
         renderItem={(note) => (
           <Row
             card
-            icon={note.readAt === null ? 'mail-unread-outline' : 'mail-open-outline'}
+            icon={
+              note.readAt === null ? 'mail-unread-outline' : 'mail-open-outline'
+            }
             title={note.body}
-            subtitle={joinFacts(describeNote(note), note.readAt === null ? 'Waiting' : 'Read')}
+            subtitle={joinFacts(
+              describeNote(note),
+              note.readAt === null ? 'Waiting' : 'Read',
+            )}
             onPress={() => setEditing({ note })}
           />
         )}
@@ -34,7 +39,9 @@ export function NotesScreen() {
           action: { ...create, label: 'Write the first' },
         }}
       />
-      {editing && <NoteSheet {...editing} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <NoteSheet {...editing} onClose={() => setEditing(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,12 @@ import { useTerms } from '@/stores/settings';
 import type { Act } from '../use-act';
 import type { PanelSheet } from './panel-sheets';
 
-type Props = { alterId: string; act: Act; onOpen: (sheet: PanelSheet) => void; onClose: () => void };
+type Props = {
+  alterId: string;
+  act: Act;
+  onOpen: (sheet: PanelSheet) => void;
+  onClose: () => void;
+};
 
 export function AlterOptions({ alterId, act, onOpen, onClose }: Props) {
   const t = useTerms();
@@ -19,12 +24,38 @@ export function AlterOptions({ alterId, act, onOpen, onClose }: Props) {
       title={displayName(alter)}
       onClose={onClose}
       items={[
-        { label: `${t.SwitchVerb} to them, in place of everyone`, icon: 'swap-horizontal', onPress: () => act({ type: 'switch', to: [who] }) },
-        { label: 'Join whoever is here', icon: 'add', onPress: () => act({ type: 'join', who: [who] }) },
-        { label: 'Join as co-conscious', icon: 'eye-outline', onPress: () => act({ type: 'join', who: [{ ...who, level: 'coconscious' }] }) },
-        { label: 'Leave them a note', icon: 'mail-outline', onPress: () => onOpen({ type: 'note', toAlterId: alterId }) },
-        { label: alter?.pinned ? 'Unpin' : 'Pin to the top', icon: 'pin-outline', onPress: () => write(updateAlter, { id: alterId, pinned: !alter?.pinned }) },
-        { label: 'Open profile', icon: 'person-outline', onPress: () => go('AlterProfile', { id: alterId }) },
+        {
+          label: `${t.SwitchVerb} to them, in place of everyone`,
+          icon: 'swap-horizontal',
+          onPress: () => act({ type: 'switch', to: [who] }),
+        },
+        {
+          label: 'Join whoever is here',
+          icon: 'add',
+          onPress: () => act({ type: 'join', who: [who] }),
+        },
+        {
+          label: 'Join as co-conscious',
+          icon: 'eye-outline',
+          onPress: () =>
+            act({ type: 'join', who: [{ ...who, level: 'coconscious' }] }),
+        },
+        {
+          label: 'Leave them a note',
+          icon: 'mail-outline',
+          onPress: () => onOpen({ type: 'note', toAlterId: alterId }),
+        },
+        {
+          label: alter?.pinned ? 'Unpin' : 'Pin to the top',
+          icon: 'pin-outline',
+          onPress: () =>
+            write(updateAlter, { id: alterId, pinned: !alter?.pinned }),
+        },
+        {
+          label: 'Open profile',
+          icon: 'person-outline',
+          onPress: () => go('AlterProfile', { id: alterId }),
+        },
       ]}
     />
   );

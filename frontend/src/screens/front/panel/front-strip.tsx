@@ -5,7 +5,12 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { OpenSession } from '@/db/functions/current-front';
-import { fronterId, fronterOf, sameFronter, type Fronter } from '@/domain/front/spans';
+import {
+  fronterId,
+  fronterOf,
+  sameFronter,
+  type Fronter,
+} from '@/domain/front/spans';
 import { formatDuration } from '@/domain/time';
 import { useFronters } from '@/hooks/use-fronters';
 import { useNow } from '@/hooks/use-now';
@@ -25,14 +30,27 @@ const CARD_WIDTH = 164;
 const VACANCY_MS = 600;
 
 type Actions = { act: Act; onOpen: (who: Fronter) => void };
-type CardProps = Actions & { session: OpenSession; time: number; size: object; onEnd: () => unknown };
+type CardProps = Actions & {
+  session: OpenSession;
+  time: number;
+  size: object;
+  onEnd: () => unknown;
+};
 
 function FronterCard({ session, time, size, act, onOpen, onEnd }: CardProps) {
   const who = fronterOf(session);
   const { name } = useFronters().lookOf(who);
-  const remarks = joinFacts(session.level !== 'front' && COCONSCIOUS, ...remarksOf(session));
+  const remarks = joinFacts(
+    session.level !== 'front' && COCONSCIOUS,
+    ...remarksOf(session),
+  );
   return (
-    <View role="group" aria-label={name} className="justify-between gap-1 rounded-2xl p-2" style={[size, useTint(who)]}>
+    <View
+      role="group"
+      aria-label={name}
+      className="justify-between gap-1 rounded-2xl p-2"
+      style={[size, useTint(who)]}
+    >
       <Touchable onPress={() => onOpen(who)} className="gap-1 px-1 pt-1">
         <View className="flex-row items-center gap-2">
           <FronterAvatar fronter={who} size={38} />
@@ -44,7 +62,12 @@ function FronterCard({ session, time, size, act, onOpen, onEnd }: CardProps) {
           </View>
         </View>
         <View className="flex-row items-center">
-          <Text variant="caption" tone={remarks ? 'ink' : 'muted'} numberOfLines={1} className="shrink">
+          <Text
+            variant="caption"
+            tone={remarks ? 'ink' : 'muted'}
+            numberOfLines={1}
+            className="shrink"
+          >
             {remarks || (who.alterId ? 'Status and feelings' : 'Add details')}
           </Text>
           <Icon name="chevron-forward" size={14} tone="muted" />
@@ -63,7 +86,12 @@ function FronterCard({ session, time, size, act, onOpen, onEnd }: CardProps) {
             onPress={() => act({ type: 'makePrimary', who })}
           />
         )}
-        <SmallButton label="End" aria-label={`End: ${name}`} className="grow" onPress={onEnd} />
+        <SmallButton
+          label="End"
+          aria-label={`End: ${name}`}
+          className="grow"
+          onPress={onEnd}
+        />
       </View>
     </View>
   );
@@ -84,21 +112,42 @@ export function FrontStrip(actions: Actions) {
     return () => clearTimeout(timer);
   }, [ended]);
 
-  const vacant = ended && sessions.length > 0 && !sessions.some(sameFronter(ended)) ? ended : undefined;
+  const vacant =
+    ended && sessions.length > 0 && !sessions.some(sameFronter(ended))
+      ? ended
+      : undefined;
   const cards = [...sessions, ...(vacant ? [vacant] : [])].sort(
     (a, b) => a.since - b.since || (fronterId(a) < fronterId(b) ? -1 : 1),
   );
-  const width = Math.min(room, Math.max(CARD_WIDTH * Math.max(1, textScale), (room + GAP) / Math.max(1, cards.length) - GAP));
+  const width = Math.min(
+    room,
+    Math.max(
+      CARD_WIDTH * Math.max(1, textScale),
+      (room + GAP) / Math.max(1, cards.length) - GAP,
+    ),
+  );
   const size = { width, minHeight: 74 + 56 * textScale };
 
   return (
     <View className="gap-2">
-      <Text role="heading" aria-level={2} variant="label" tone="muted" bold className="pl-1">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="label"
+        tone="muted"
+        bold
+        className="pl-1"
+      >
         Here now{sessions.length > 2 ? `: ${sessions.length}` : ''}
       </Text>
       {cards.length === 0 ? (
-        <View className="items-center justify-center rounded-2xl border border-dashed border-line px-4" style={size}>
-          <Text bold className="text-center">Nobody is {t.fronting}</Text>
+        <View
+          className="items-center justify-center rounded-2xl border border-dashed border-line px-4"
+          style={size}
+        >
+          <Text bold className="text-center">
+            Nobody is {t.fronting}
+          </Text>
           <Text variant="label" tone="muted" className="text-center">
             Choose someone below.
           </Text>
@@ -110,10 +159,17 @@ export function FrontStrip(actions: Actions) {
           keyExtractor={fronterId}
           initialNumToRender={4}
           windowSize={5}
-          getItemLayout={(_cards, index) => ({ index, length: width + GAP, offset: MARGIN + index * (width + GAP) })}
+          getItemLayout={(_cards, index) => ({
+            index,
+            length: width + GAP,
+            offset: MARGIN + index * (width + GAP),
+          })}
           keyboardShouldPersistTaps="handled"
           style={{ marginHorizontal: -MARGIN }}
-          contentContainerStyle={{ paddingLeft: MARGIN, paddingRight: MARGIN - GAP }}
+          contentContainerStyle={{
+            paddingLeft: MARGIN,
+            paddingRight: MARGIN - GAP,
+          }}
           renderItem={({ item: session }) => (
             <View style={{ width: width + GAP }}>
               {session !== vacant && (
@@ -124,7 +180,10 @@ export function FrontStrip(actions: Actions) {
                   size={size}
                   onEnd={() => {
                     setEnded(session);
-                    return actions.act({ type: 'leave', who: fronterOf(session) });
+                    return actions.act({
+                      type: 'leave',
+                      who: fronterOf(session),
+                    });
                   }}
                 />
               )}

@@ -12,7 +12,12 @@ import type { OpenSession } from '@/db/functions/current-front';
 import { changeFront } from '@/db/functions/front';
 import { listRecentStatuses } from '@/db/functions/front-habits';
 import { updateStay } from '@/db/functions/front-stay';
-import { asAlter, fronterId, sameFronter, type Fronter } from '@/domain/front/spans';
+import {
+  asAlter,
+  fronterId,
+  sameFronter,
+  type Fronter,
+} from '@/domain/front/spans';
 import { MAX_LINE_LENGTH } from '@/domain/schemas/common';
 import { useDraft } from '@/hooks/use-draft';
 import { useFronters } from '@/hooks/use-fronters';
@@ -27,19 +32,35 @@ import type { Act } from '../use-act';
 import { formatRecent, levelOptions } from '../words';
 import type { PanelSheet } from './panel-sheets';
 
-type Props = { who: Fronter; act: Act; onOpen: (sheet: PanelSheet) => void; onClose: () => void };
+type Props = {
+  who: Fronter;
+  act: Act;
+  onOpen: (sheet: PanelSheet) => void;
+  onClose: () => void;
+};
 
-function Details({ session, who, act, onOpen, onClose }: Props & { session: OpenSession }) {
+function Details({
+  session,
+  who,
+  act,
+  onOpen,
+  onClose,
+}: Props & { session: OpenSession }) {
   const t = useTerms();
   const { id: sessionId, alterId, since } = session;
   const { data: statuses } = useRead(listRecentStatuses);
-  const [status, setStatus, clearStatus] = useDraft(`front-status:${fronterId(who)}:${since}`, session.customStatus);
+  const [status, setStatus, clearStatus] = useDraft(
+    `front-status:${fronterId(who)}:${since}`,
+    session.customStatus,
+  );
   const [picking, setPicking] = useState<'successor' | 'identity'>();
   const isUnsure = who.stateId === UNSURE_STATE_ID;
 
   async function applyStatus(text = status) {
     const customStatus = text.trim();
-    const isStored = customStatus === session.customStatus || (await act({ type: 'describe', who, details: { customStatus } }));
+    const isStored =
+      customStatus === session.customStatus ||
+      (await act({ type: 'describe', who, details: { customStatus } }));
     if (isStored) clearStatus();
   }
 
@@ -51,14 +72,28 @@ function Details({ session, who, act, onOpen, onClose }: Props & { session: Open
 
   // A guess is about the whole stretch, not about the time from now on.
   const guess = (maybeAlterIds: string[]) =>
-    writeFront(changeFront, { act: { type: 'describe', who, details: { maybeAlterIds } }, at: since }, 'Guess changed');
+    writeFront(
+      changeFront,
+      { act: { type: 'describe', who, details: { maybeAlterIds } }, at: since },
+      'Guess changed',
+    );
 
   function pick(id: string | null) {
     if (!id) return;
     onClose();
     return picking === 'successor'
       ? act({ type: 'handOver', who, to: asAlter(id) })
-      : writeFront(updateStay, { sessionId, who: asAlter(id), startAt: since, endAt: null, details: {} }, `It was ${alterNameOf(id)}`);
+      : writeFront(
+          updateStay,
+          {
+            sessionId,
+            who: asAlter(id),
+            startAt: since,
+            endAt: null,
+            details: {},
+          },
+          `It was ${alterNameOf(id)}`,
+        );
   }
 
   return (
@@ -76,14 +111,51 @@ function Details({ session, who, act, onOpen, onClose }: Props & { session: Open
         <Suggestions texts={statuses} onPick={applyStatus} />
       </View>
       {alterId && (
-        <Segmented label="Level" options={levelOptions(t)} value={session.level} onChange={(level) => act({ type: 'describe', who, details: { level } })} />
+        <Segmented
+          label="Level"
+          options={levelOptions(t)}
+          value={session.level}
+          onChange={(level) =>
+            act({ type: 'describe', who, details: { level } })
+          }
+        />
       )}
-      {isUnsure && <AltersField label="It might be" noneLabel="No guess" value={session.maybeAlterIds ?? []} onChange={guess} />}
+      {isUnsure && (
+        <AltersField
+          label="It might be"
+          noneLabel="No guess"
+          value={session.maybeAlterIds ?? []}
+          onChange={guess}
+        />
+      )}
       <Card flush>
-        {isUnsure && <LinkRow icon="bulb-outline" title="Now we know who it is" subtitle="Gives them this whole stretch" onPress={leaveBy(() => setPicking('identity'))} />}
-        {alterId && <LinkRow icon="pulse-outline" title="Log a feeling, symptom or trigger" onPress={leaveBy(() => onOpen({ type: 'trackers', alterId }))} />}
-        <LinkRow icon="swap-horizontal" title="Hand over to someone" subtitle="Everyone else stays" onPress={leaveBy(() => setPicking('successor'))} />
-        <LinkRow icon="time-outline" title="Edit this stay" subtitle={`Here since ${formatRecent(since)}`} onPress={leaveBy(() => onOpen({ type: 'stay', sessionId }))} />
+        {isUnsure && (
+          <LinkRow
+            icon="bulb-outline"
+            title="Now we know who it is"
+            subtitle="Gives them this whole stretch"
+            onPress={leaveBy(() => setPicking('identity'))}
+          />
+        )}
+        {alterId && (
+          <LinkRow
+            icon="pulse-outline"
+            title="Log a feeling, symptom or trigger"
+            onPress={leaveBy(() => onOpen({ type: 'trackers', alterId }))}
+          />
+        )}
+        <LinkRow
+          icon="swap-horizontal"
+          title="Hand over to someone"
+          subtitle="Everyone else stays"
+          onPress={leaveBy(() => setPicking('successor'))}
+        />
+        <LinkRow
+          icon="time-outline"
+          title="Edit this stay"
+          subtitle={`Here since ${formatRecent(since)}`}
+          onPress={leaveBy(() => onOpen({ type: 'stay', sessionId }))}
+        />
         {alterId && (
           <LinkRow
             icon="person-outline"
@@ -109,6 +181,8 @@ function Details({ session, who, act, onOpen, onClose }: Props & { session: Open
 
 /** Everything about one alter or state that is here now. */
 export function FronterSheet(props: Props) {
-  const session = frontStore(({ sessions }) => sessions.find(sameFronter(props.who)));
+  const session = frontStore(({ sessions }) =>
+    sessions.find(sameFronter(props.who)),
+  );
   return session ? <Details {...props} session={session} /> : null;
 }

@@ -14,10 +14,18 @@ export function LastStep({ onOpen }: { onOpen: (at: number) => void }) {
   const step = useLastFrontStep();
   const { data: lastChangeAt } = useRead(readLastChangeAt);
   const at = step?.at ?? lastChangeAt ?? undefined;
-  const summary = step?.label ?? (at === undefined ? 'Changes apply at once' : `Last ${t.switch}: ${formatRecent(at)}`);
+  const summary =
+    step?.label ??
+    (at === undefined
+      ? 'Changes apply at once'
+      : `Last ${t.switch}: ${formatRecent(at)}`);
   return (
     <View className="flex-row items-center border-t border-line py-1.5 pl-5 pr-2">
-      <Touchable disabled={at === undefined} onPress={() => at !== undefined && onOpen(at)} className="min-h-11 flex-1 justify-center">
+      <Touchable
+        disabled={at === undefined}
+        onPress={() => at !== undefined && onOpen(at)}
+        className="min-h-11 flex-1 justify-center"
+      >
         <Text aria-live="polite" variant="label" bold numberOfLines={1}>
           {summary}
         </Text>

@@ -14,29 +14,71 @@ import { DeleteButton } from '../delete-button';
 import { COCONSCIOUS } from '../words';
 
 /** A new line-up starts from whoever is here now. */
-export function LineUpSheet({ lineUp, onClose }: { lineUp?: LineUp; onClose: () => void }) {
+export function LineUpSheet({
+  lineUp,
+  onClose,
+}: {
+  lineUp?: LineUp;
+  onClose: () => void;
+}) {
   const t = useTerms();
-  const { control, submit, watch } = useDraftForm(`line-up:${lineUp?.id ?? 'new'}`, lineUpFormSchema, {
-    name: lineUp?.name ?? '',
-    alterIds: lineUp?.alterIds ?? alterIdsInFront(),
-    coconsciousAlterIds:
-      lineUp?.coconsciousAlterIds ?? frontStore.getState().sessions.filter(({ level }) => level !== 'front').map(fronterId),
-  });
+  const { control, submit, watch } = useDraftForm(
+    `line-up:${lineUp?.id ?? 'new'}`,
+    lineUpFormSchema,
+    {
+      name: lineUp?.name ?? '',
+      alterIds: lineUp?.alterIds ?? alterIdsInFront(),
+      coconsciousAlterIds:
+        lineUp?.coconsciousAlterIds ??
+        frontStore
+          .getState()
+          .sessions.filter(({ level }) => level !== 'front')
+          .map(fronterId),
+    },
+  );
   const save = submit(async (values) => {
     const saved = await write(saveLineUp, { ...values, id: lineUp?.id });
     if (saved) onClose();
     return saved;
   });
   return (
-    <Sheet title={lineUp ? 'Edit line-up' : 'Save a line-up'} onClose={onClose} footer={<Button label="Save" onPress={save} />}>
-      <FormField control={control} name="name" label="Name" placeholder="Work crew" />
+    <Sheet
+      title={lineUp ? 'Edit line-up' : 'Save a line-up'}
+      onClose={onClose}
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Work crew"
+      />
       <FormField control={control} name="alterIds">
-        {(field) => <AltersField label={t.Fronting} hint="The first one chosen is primary." {...field} />}
+        {(field) => (
+          <AltersField
+            label={t.Fronting}
+            hint="The first one chosen is primary."
+            {...field}
+          />
+        )}
       </FormField>
       <FormField control={control} name="coconsciousAlterIds">
-        {(field) => <AltersField label={COCONSCIOUS} excludeIds={watch('alterIds')} {...field} />}
+        {(field) => (
+          <AltersField
+            label={COCONSCIOUS}
+            excludeIds={watch('alterIds')}
+            {...field}
+          />
+        )}
       </FormField>
-      {lineUp && <DeleteButton what="Line-up" id={lineUp.id} remove={deleteLineUp} onDeleted={onClose} />}
+      {lineUp && (
+        <DeleteButton
+          what="Line-up"
+          id={lineUp.id}
+          remove={deleteLineUp}
+          onDeleted={onClose}
+        />
+      )}
     </Sheet>
   );
 }

@@ -40,9 +40,23 @@ export function PanelSheets({ sheet, at, act, onWhen, onChange }: Props) {
   const onClose = () => onChange(undefined);
   switch (sheet.type) {
     case 'fronter':
-      return <FronterSheet who={sheet.who} act={act} onOpen={onChange} onClose={onClose} />;
+      return (
+        <FronterSheet
+          who={sheet.who}
+          act={act}
+          onOpen={onChange}
+          onClose={onClose}
+        />
+      );
     case 'alter':
-      return <AlterOptions alterId={sheet.alterId} act={act} onOpen={onChange} onClose={onClose} />;
+      return (
+        <AlterOptions
+          alterId={sheet.alterId}
+          act={act}
+          onOpen={onChange}
+          onClose={onClose}
+        />
+      );
     case 'presence':
       return <PresenceSheet name={sheet.name} at={at} onClose={onClose} />;
     case 'state':
@@ -52,7 +66,12 @@ export function PanelSheets({ sheet, at, act, onWhen, onChange }: Props) {
     case 'note':
       return <NoteSheet toAlterId={sheet.toAlterId} onClose={onClose} />;
     case 'trackers':
-      return <TrackerLogSheet alterId={sheet.alterId ?? primaryAlterId()} onClose={onClose} />;
+      return (
+        <TrackerLogSheet
+          alterId={sheet.alterId ?? primaryAlterId()}
+          onClose={onClose}
+        />
+      );
     case 'switch':
       return <SwitchSheet at={sheet.at} onClose={onClose} />;
     case 'stay':

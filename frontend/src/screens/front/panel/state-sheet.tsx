@@ -10,28 +10,53 @@ import { useDraftForm } from '@/hooks/use-draft-form';
 import { write } from '@/hooks/write';
 import { DeleteButton } from '../delete-button';
 
-export function StateSheet({ state, onClose }: { state?: FrontState; onClose: () => void }) {
-  const { control, submit } = useDraftForm(`front-state:${state?.id ?? 'new'}`, stateFormSchema, {
-    name: state?.name ?? '',
-    color: state?.color ?? DEFAULT_ALTER_COLOR,
-  });
+export function StateSheet({
+  state,
+  onClose,
+}: {
+  state?: FrontState;
+  onClose: () => void;
+}) {
+  const { control, submit } = useDraftForm(
+    `front-state:${state?.id ?? 'new'}`,
+    stateFormSchema,
+    {
+      name: state?.name ?? '',
+      color: state?.color ?? DEFAULT_ALTER_COLOR,
+    },
+  );
   const save = submit(async (values) => {
     const saved = await write(saveFrontState, { ...values, id: state?.id });
     if (saved) onClose();
     return saved;
   });
   return (
-    <Sheet title={state ? 'Edit state' : 'Add a state'} onClose={onClose} footer={<Button label="Save" onPress={save} />}>
+    <Sheet
+      title={state ? 'Edit state' : 'Add a state'}
+      onClose={onClose}
+      footer={<Button label="Save" onPress={save} />}
+    >
       <FormField
         control={control}
         name="name"
         label="Name"
-        hint={state ? 'If you delete it, past stays keep this name.' : 'Something that is not a person, such as autopilot.'}
+        hint={
+          state
+            ? 'If you delete it, past stays keep this name.'
+            : 'Something that is not a person, such as autopilot.'
+        }
       />
       <FormField control={control} name="color">
         {(field) => <ColorField label="Colour" {...field} />}
       </FormField>
-      {state && <DeleteButton what="State" id={state.id} remove={deleteFrontState} onDeleted={onClose} />}
+      {state && (
+        <DeleteButton
+          what="State"
+          id={state.id}
+          remove={deleteFrontState}
+          onDeleted={onClose}
+        />
+      )}
     </Sheet>
   );
 }

@@ -14,24 +14,49 @@ const PRESETS = [
   { minutesAgo: 60, label: '1 h', name: '1 hour ago' },
 ];
 
-type Props = { value: When | undefined; onChange: (when: When | undefined) => void; onPickOther: () => void };
+type Props = {
+  value: When | undefined;
+  onChange: (when: When | undefined) => void;
+  onPickOther: () => void;
+};
 
 export function WhenBar({ value, onChange, onPickOther }: Props) {
   const options = [
-    { label: 'Now', name: 'Now', isChosen: !value, pick: () => onChange(undefined) },
+    {
+      label: 'Now',
+      name: 'Now',
+      isChosen: !value,
+      pick: () => onChange(undefined),
+    },
     ...PRESETS.map(({ minutesAgo, ...words }) => ({
       ...words,
       isChosen: value?.minutesAgo === minutesAgo,
       pick: () => onChange({ minutesAgo, at: now() - minutesAgo * MINUTE }),
     })),
-    { label: 'Other', name: 'Other time', isChosen: value !== undefined && !value.minutesAgo, pick: onPickOther },
+    {
+      label: 'Other',
+      name: 'Other time',
+      isChosen: value !== undefined && !value.minutesAgo,
+      pick: onPickOther,
+    },
   ];
   return (
     <View className="gap-1.5">
-      <Text variant="label" tone={value ? 'accent-ink' : 'muted'} bold className="pl-1">
-        {value ? `Changes count from ${formatRecent(value.at)}` : 'When, or how long ago'}
+      <Text
+        variant="label"
+        tone={value ? 'accent-ink' : 'muted'}
+        bold
+        className="pl-1"
+      >
+        {value
+          ? `Changes count from ${formatRecent(value.at)}`
+          : 'When, or how long ago'}
       </Text>
-      <View role="radiogroup" aria-label="When" className="flex-row flex-wrap gap-1">
+      <View
+        role="radiogroup"
+        aria-label="When"
+        className="flex-row flex-wrap gap-1"
+      >
         {options.map(({ label, name, isChosen, pick }) => (
           <Touchable
             key={name}
@@ -41,7 +66,11 @@ export function WhenBar({ value, onChange, onPickOther }: Props) {
             onPress={pick}
             className={`min-h-11 min-w-11 grow items-center justify-center rounded-xl border px-1.5 ${isChosen ? 'border-accent bg-accent-soft' : 'border-line'}`}
           >
-            <Text variant="label" tone={isChosen ? 'accent-ink' : 'ink'} bold={isChosen}>
+            <Text
+              variant="label"
+              tone={isChosen ? 'accent-ink' : 'ink'}
+              bold={isChosen}
+            >
               {label}
             </Text>
           </Touchable>
