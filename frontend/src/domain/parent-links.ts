@@ -1,4 +1,4 @@
-export const MAX_TREE_DEPTH = 100;
+const MAX_TREE_DEPTH = 100;
 
 /**
  * Takes each node's parent, and returns the nodes to move to the top level:

@@ -7,7 +7,7 @@ type Lazy<Props = object> = () => ComponentType<Props>;
 /** What one folder of screens adds to the app. features.ts lists them all. */
 export type Feature<Routes = object> = {
   /** A screen gets its route's params as props. */
-  screens: { [Name in keyof Routes]?: Lazy<NonNullable<Routes[Name]>> };
+  screens: { [Name in keyof Routes]-?: Lazy<NonNullable<Routes[Name]>> };
   /** Cards that the user can arrange on Home. */
   homeCards?: Partial<Record<HomeCardId, Lazy>>;
   /** Shown on Home, and renders nothing while there is nothing to say. */

@@ -8,7 +8,7 @@ import { base64, base64urlnopad } from '@scure/base';
 import nacl from 'tweetnacl';
 import type { Db } from '@/db/connection';
 import { readSettings, saveSettings } from '@/db/functions/setting';
-import { randomBytes } from './random';
+import { randomBytes } from '@/domain/random-bytes';
 import { readSecret, saveSecret } from './vault';
 
 /** Who this device is on one relay. It is never sent to another. */

@@ -16,7 +16,7 @@ import nacl from 'tweetnacl';
 import { shownListSchema, type Shown } from '@/domain/schemas/friend';
 import { PADDING_BYTES } from '@/domain/shown-list';
 import type { Identity } from './identity';
-import { randomBytes } from './random';
+import { randomBytes } from '@/domain/random-bytes';
 
 const SPACE = 0x20;
 

@@ -10,9 +10,6 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: async (name: string, value: string) =>
     void mockKeychain.set(name, value),
 }));
-jest.mock('expo-crypto', () => ({
-  getRandomValues: require('node:crypto').randomFillSync,
-}));
 
 const address = 'https://relay.test';
 

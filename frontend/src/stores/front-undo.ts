@@ -13,7 +13,7 @@ type Outcome = { at: number } | void;
 export type FrontStep = { label: string; changes: RowChange[]; at?: number };
 
 /** Changes to the front and its history that can still be undone, oldest first. A lock forgets them. */
-export const frontUndoStore = create<{ steps: FrontStep[] }>(() => ({
+const frontUndoStore = create<{ steps: FrontStep[] }>(() => ({
   steps: [],
 }));
 

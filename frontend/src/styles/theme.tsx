@@ -13,7 +13,7 @@ export type Theme = {
   fontFamily?: string;
 };
 
-export const ThemeContext = createContext<Theme>({
+const ThemeContext = createContext<Theme>({
   scheme: 'light',
   colors: colorsFor('light', DEFAULT_APPEARANCE.accent),
   textScale: 1,

@@ -4,7 +4,7 @@ const MEGABYTE = 1024 * 1024;
 
 /** For another app's file, and for what a ZIP unpacks to. Real archives reach 40 MB. */
 export const MAX_EXPORT_BYTES = 250 * MEGABYTE;
-export const MAX_NESTING = 64;
+const MAX_NESTING = 64;
 
 /** Keeps every imported row small enough for a line of a backup. */
 export const MAX_TEXT_LENGTH = 1_000_000;

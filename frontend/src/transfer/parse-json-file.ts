@@ -1,7 +1,7 @@
 import { Refusal } from '@/domain/refusal';
 import { checkNesting } from './limits';
 
-export const WHAT_CAN_BE_READ =
+const WHAT_CAN_BE_READ =
   'Choose a backup of this app, or an export from Simply Plural, PluralKit, PluralPort, Octocon, Tupperbox or Ampersand.';
 
 export const notAnExport = (looksLike: string): Refusal =>

@@ -33,6 +33,8 @@ export async function warmUpImport(): Promise<void> {
     size: bytes.length,
     read: async () => bytes,
   });
+  // The first number to be formatted loads the locale's data.
+  bytes.length.toLocaleString();
   await rehearse(appDatabase(), async (db) => {
     await reviewImport(db, { system });
     await importSystem(db, { system });

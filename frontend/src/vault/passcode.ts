@@ -5,11 +5,12 @@ import {
   passcodeProblem,
   waitBeforeNextTry,
 } from '@/domain/passcode';
+import { randomBytes } from '@/domain/random-bytes';
 import { Refusal } from '@/domain/refusal';
 import { formatDuration } from '@/domain/time';
 import type { VaultDevice } from './device';
 import { changeLock, readLock, requireLock, writeLock } from './record';
-import { newKey, randomBytes, unwrapByPhrase, wrapByPhrase } from './wrapping';
+import { newKey, unwrapByPhrase, wrapByPhrase } from './wrapping';
 
 const RECOVERY_BYTES = 15;
 

@@ -1,5 +1,6 @@
 import { hex } from '@scure/base';
 import nacl from 'tweetnacl';
+import { randomBytes } from '@/domain/random-bytes';
 import type { ScryptCost, VaultDevice } from './device';
 
 /** All values here are hex. */
@@ -7,9 +8,6 @@ export type Wrapped = { nonce: string; box: string };
 export type WrappedByPhrase = Wrapped & { salt: string; cost: ScryptCost };
 
 const COST: ScryptCost = { N: 2 ** 17, r: 8, p: 1 };
-
-export const randomBytes = (length: number): Uint8Array =>
-  crypto.getRandomValues(new Uint8Array(length));
 
 export const newKey = (): string => hex.encode(randomBytes(32));
 

@@ -10,6 +10,7 @@ import { updateAlter } from './alter';
 import { addNewPresence, changeFront, undoFrontChange } from './front';
 import { readFrontSpans } from './front-figures';
 import { addStay } from './front-stay';
+import { setArchived } from './lifecycle';
 import { settleFront } from './settle-front';
 
 import {
@@ -182,6 +183,16 @@ describe('changing the front', () => {
 });
 
 describe('settling the front', () => {
+  it("keeps a dormant alter in front through an edit and someone else's archiving", async () => {
+    setClock(() => at(7));
+    await run(updateAlter, { id: a.alterId, status: 'dormant' });
+    await actAt(8, switchTo(a));
+    setClock(() => at(9));
+    await run(updateAlter, { id: a.alterId, pinned: true });
+    await run(setArchived, { id: b.alterId, archived: true });
+    expect(await front()).toMatchObject([a]);
+  });
+
   it.each([
     { deletedAt: 1 },
     { status: 'dormant' },

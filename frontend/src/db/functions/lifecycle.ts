@@ -42,7 +42,7 @@ export async function refreshStatuses(
         ),
       );
   }
-  await settleFront(db);
+  await settleFront(db, { changedIds: alterIds });
 }
 
 export async function setArchived(
@@ -51,7 +51,7 @@ export async function setArchived(
 ): Promise<void> {
   const status = archived ? 'archived' : await livedStatus(db, id);
   await db.update(alters).set({ status }).where(eq(alters.id, id));
-  await settleFront(db);
+  await settleFront(db, { changedIds: [id] });
 }
 
 type EventDetails = Omit<LifecycleEvent, 'id' | 'updatedAt'> & { id?: string };

@@ -56,10 +56,14 @@ async function promoteInPlace(db: Db, leaving: Set<string>) {
 /**
  * Run after anything else has changed alters or sessions. Ends the front of
  * deleted, dormant, fused and archived alters, merges doubled open sessions,
- * and leaves exactly one primary.
+ * and leaves exactly one primary. With `changedIds`, nobody else's front is ended.
  */
-export async function settleFront(db: Db): Promise<void> {
-  const leaving = new Set(await listAltersDueToLeave(db));
+export async function settleFront(
+  db: Db,
+  { changedIds }: { changedIds?: string[] } = {},
+): Promise<void> {
+  const due = await listAltersDueToLeave(db);
+  const leaving = new Set(due.filter((id) => changedIds?.includes(id) ?? true));
   await promoteInPlace(db, leaving);
   const window = await readWindow(db, { from: now(), to: Infinity });
   await saveWindow(

@@ -45,7 +45,7 @@ export function coFrontPairs(figures: FrontTime): Pair[] {
   return table.all().sort((a, b) => b.time - a.time);
 }
 
-export const FOLLOWS_WITHIN = HOUR;
+const FOLLOWS_WITHIN = HOUR;
 
 /** How often `second` was the next to arrive once `first` had left, commonest first. */
 export function successions(figures: FrontTime): Pair[] {

@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE } from '../clock';
 import type { Stretch } from './front-time';
 import { entryOf } from './tally';
 
-export const WEEK_HOURS = 7 * 24;
+const WEEK_HOURS = 7 * 24;
 /** The epoch fell on a Thursday, and weeks here start on Monday. */
 const EPOCH_HOUR = 3 * 24;
 

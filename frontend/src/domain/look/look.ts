@@ -106,7 +106,7 @@ export function surprise(
   };
 }
 
-export const STICKER_SIZE = { min: 16, max: 400 };
+const STICKER_SIZE = { min: 16, max: 400 };
 export const MAX_STICKERS = 100;
 
 export type StickerArt =

@@ -4,7 +4,7 @@ import type { NameEffect } from './options';
 import { times } from './paths';
 
 /** What WCAG AA asks of text from 24 points up. */
-export const AA_LARGE_CONTRAST = 3;
+const AA_LARGE_CONTRAST = 3;
 
 /** Below this, a scrim leaves no room for any colour but black or white. */
 const COMFORTABLE_CONTRAST = 7;
@@ -57,7 +57,7 @@ export function readableOnAll(
 }
 
 /** The darkest and lightest that any blend of these colours can be. */
-export function boundsOf(colors: string[]): string[] {
+function boundsOf(colors: string[]): string[] {
   const channels = colors.map((color) => colord(color).toRgb());
   return [Math.min, Math.max].map((pick) => {
     const extreme = (channel: 'r' | 'g' | 'b') =>

@@ -6,9 +6,7 @@ import { currentTerms } from '@/stores/settings';
 import { listNames } from './wording';
 
 /** Asks before showing these alters, as found by `newlyShown`. True at once if there are none. */
-export async function askAboutExposure(
-  exposures: Exposure[],
-): Promise<boolean> {
+async function askAboutExposure(exposures: Exposure[]): Promise<boolean> {
   if (exposures.length === 0) return true;
   const names = listNames(exposures.map(({ name }) => name));
   const viewers = [...new Set(exposures.flatMap(({ friends }) => friends))];

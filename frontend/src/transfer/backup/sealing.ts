@@ -2,7 +2,7 @@ import { hex } from '@scure/base';
 import { createCipher } from '@/platform/aes';
 import type { Cipher } from '@/platform/cipher';
 import { deriveKey } from '@/platform/key-derivation';
-import { randomBytes } from '@/vault/wrapping';
+import { randomBytes } from '@/domain/random-bytes';
 import type { Sealing } from './format';
 
 export type Seal = { sealing: Sealing; cipher: Cipher };

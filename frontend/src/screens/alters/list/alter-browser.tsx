@@ -107,6 +107,7 @@ export function AlterBrowser({ isGrid, add, selected, onSelect }: Props) {
         key={`${isGrid}/${list.sort}/${list.tag}/${search.groupId}`}
         {...list.scrolling}
         items={alters}
+        windowSize={2}
         numColumns={isGrid ? gridColumns : 1}
         // Rows are reused by place, so a keystroke changes their text and mounts nothing.
         keyExtractor={(_, index) => String(index)}

@@ -103,6 +103,7 @@ export function TimelineScreen() {
         {...pages}
         key={JSON.stringify(filter)}
         items={items}
+        initialNumToRender={8}
         empty={
           filter.kind || filter.alterId
             ? {

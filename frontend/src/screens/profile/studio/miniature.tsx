@@ -16,11 +16,7 @@ type Props = Pick<Person, 'name' | 'avatarAssetId' | 'emoji' | 'crop'> & {
 };
 
 /** The top of a real page, shrunk to a tile. */
-export const Miniature = memo(function Miniature({
-  look,
-  width,
-  ...face
-}: Props) {
+const Miniature = memo(function Miniature({ look, width, ...face }: Props) {
   const dress = useDress(look);
   const scale = width / PAGE.width;
   const person: Person = {
