@@ -33,6 +33,7 @@ export function Board({ groupId }: { groupId: string | null }) {
       <List
         {...posts}
         ref={list}
+        initialNumToRender={6}
         renderItem={(item) => (
           <PostCard post={item} onEdit={() => setEditing(item)} />
         )}

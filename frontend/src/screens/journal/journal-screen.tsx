@@ -131,6 +131,7 @@ export function JournalScreen() {
         {...entries}
         header={isFiltered ? undefined : <Drafts />}
         onSwipeAway={removeEntry}
+        initialNumToRender={6}
         renderItem={(entry) => <EntryRow {...entry} />}
         empty={
           isFiltered

@@ -1,13 +1,14 @@
-import { lazy, Suspense } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { Loaded } from '../../loaded';
 import type { EditorProps } from './bridge';
 
-// Its own chunk keeps Tiptap out of the start-up bundle.
-const Surface = lazy(() => import('./surface'));
-
+/** Its own chunk keeps Tiptap out of the start-up bundle. Not Suspense, which holds a fallback for 300 ms. */
 export function EditorHost(props: EditorProps) {
+  const chunk = useQuery({
+    queryKey: ['editor'],
+    queryFn: async () => ({ Surface: (await import('./surface')).default }),
+  });
   return (
-    <Suspense>
-      <Surface {...props} />
-    </Suspense>
+    <Loaded query={chunk}>{({ Surface }) => <Surface {...props} />}</Loaded>
   );
 }

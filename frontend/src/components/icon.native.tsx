@@ -5,10 +5,15 @@ import type { Tone } from './text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-type Props = { name: IconName; size?: number; tone?: Tone; color?: string };
+export type IconProps = {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  color?: string;
+};
 
 /** Decoration only: the control around it carries the name. */
-export function Icon({ name, size = 22, tone = 'ink', color }: Props) {
+export function Icon({ name, size = 22, tone = 'ink', color }: IconProps) {
   const colors = useColors();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
