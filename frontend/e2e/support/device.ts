@@ -28,6 +28,8 @@ export class Device {
   async launch() {
     this.context = await chromium.launchPersistentContext(this.profile, {
       executablePath: process.env.CHROME_PATH,
+      // Without a graphics card, Chromium would emulate one on the cores that the app needs.
+      args: ['--disable-gpu'],
       baseURL: this.url,
       viewport: PHONE,
       locale: 'en-GB',
