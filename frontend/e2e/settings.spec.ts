@@ -82,3 +82,17 @@ test('a preset without the tab in view keeps that screen and every draft', async
   await tap(page, 'Home');
   await expect(homeFront(page)).toContainText('Wren');
 });
+
+test('radios, checkboxes and buttons work by keyboard alone', async ({
+  page,
+}) => {
+  await openScreen(page, 'Appearance');
+  const dark = page.getByRole('radio', { name: 'Dark' });
+  await dark.press('Space');
+  await expect(dark).toBeChecked();
+  const boards = page.getByRole('checkbox', { name: 'Boards' });
+  await boards.press('Enter');
+  await expect(boards).not.toBeChecked();
+  await page.getByRole('button', { name: 'Text size: more' }).press('Space');
+  await expect(shown(page, '110%')).toBeVisible();
+});

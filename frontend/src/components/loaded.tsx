@@ -1,14 +1,27 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { refreshQueriesInView } from '@/hooks/query-client';
 import { describeError } from '@/stores/overlays';
 import { useColors } from '@/styles/theme';
 import { EmptyState } from './empty-state';
 
+/** Most reads end sooner, and a spinner would only flicker. */
+const SPINNER_DELAY_MS = 200;
+
 export function Loading() {
+  const { muted } = useColors();
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <View className="items-center p-10">
-      <ActivityIndicator aria-label="Loading" color={useColors().muted} />
+    <View
+      role="progressbar"
+      aria-label="Loading"
+      className="h-24 items-center justify-center"
+    >
+      {isSlow && <ActivityIndicator aria-hidden color={muted} />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
-import { Platform, Pressable, type PressableProps } from 'react-native';
+import type { PressableProps } from 'react-native';
 import { showError } from '@/stores/overlays';
+import { PressTarget } from './press-target';
 
 export type TouchableProps = Omit<PressableProps, 'onPress'> & {
   /** While a returned promise is pending, more presses are ignored. If it rejects, the error is shown. */
@@ -30,24 +31,12 @@ export function Touchable({
     }
   }
 
-  // react-native-web lets Space press buttons, but not radios, checkboxes or tabs.
-  const spaceKey = Platform.OS === 'web' &&
-    props.role &&
-    props.role !== 'button' && {
-      onKeyDown(event: { key?: string; preventDefault(): void }) {
-        if (event.key !== ' ') return;
-        event.preventDefault();
-        void press();
-      },
-    };
-
   const feedback = springs
     ? 'scale-100 transition-transform active:scale-95'
     : '';
   return (
-    <Pressable
+    <PressTarget
       role="button"
-      {...spaceKey}
       {...props}
       onPress={press}
       className={`${props.disabled ? 'opacity-40' : ''} active:opacity-70 ${feedback} ${className}`}

@@ -1,4 +1,5 @@
 import { startTransition, Suspense, use, useEffect, useState } from 'react';
+import { warmUpSwitching } from '@/hooks/warm-up-switching';
 import { PanelScreen } from '../panel/panel-screen';
 
 const DELAY_MS = 150;
@@ -19,10 +20,10 @@ function Finish({ onFinish }: { onFinish: (isRunning: false) => void }) {
 export function PanelWarmUp() {
   const [isRunning, setRunning] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(
-      () => startTransition(() => setRunning(true)),
-      DELAY_MS,
-    );
+    const timer = setTimeout(() => {
+      startTransition(() => setRunning(true));
+      void warmUpSwitching();
+    }, DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
   return (

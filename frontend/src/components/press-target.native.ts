@@ -1,0 +1,1 @@
+export { Pressable as PressTarget } from 'react-native';
