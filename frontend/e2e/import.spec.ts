@@ -1,5 +1,4 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
 import { isNull } from 'drizzle-orm';
 import { readCurrentFront } from '@/db/functions/current-front';
 import { alters } from '@/db/schema/alter';
@@ -21,6 +20,7 @@ import {
   tap,
   test,
 } from './support/test';
+import { expectAccessible } from './support/front';
 
 test('a first run imports an export: a wrong file, the preview, the report, and the same file again', async ({
   newDevice,
@@ -39,12 +39,7 @@ test('a first run imports an export: a wrong file, the preview, the report, and 
     shown(page, /The file has Pike and Quill fronting/),
   ).toBeVisible();
   await page.getByRole('radio', { name: 'It ended' }).click();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(
-    violations.filter(
-      ({ impact }) => impact === 'serious' || impact === 'critical',
-    ),
-  ).toEqual([]);
+  await expectAccessible(page);
   await tap(page, 'Import');
 
   await expect(heading(page, 'Skipped rows (4)')).toBeVisible();

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { readProfile } from '@/db/functions/profile';
 import { seedAlters, withDatabase } from './support/database';
@@ -13,6 +12,7 @@ import {
   tap,
   test,
 } from './support/test';
+import { expectAccessible } from './support/front';
 
 const tool = (page: Page, name: string) =>
   page.getByRole('tab', { name, exact: true }).click();
@@ -26,15 +26,6 @@ async function drag(page: Page, testId: string, dx: number, dy: number) {
   await page.mouse.down();
   await page.mouse.move(x + dx, y + dy, { steps: 12 });
   await page.mouse.up();
-}
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(
-    violations.filter(
-      ({ impact }) => impact === 'serious' || impact === 'critical',
-    ),
-  ).toEqual([]);
 }
 
 /** The page's markup, styles and images included, once everything has arrived. */

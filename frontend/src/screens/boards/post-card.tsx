@@ -8,9 +8,9 @@ import { deletePost, savePost, type BoardPost } from '@/db/functions/post';
 import { now } from '@/domain/clock';
 import { isClosed } from '@/domain/polls';
 import { formatMoment } from '@/domain/time';
+import { deleteRecord } from '@/hooks/delete-record';
 import { write } from '@/hooks/write';
 import { go } from '@/navigation/navigate';
-import { discardDraft } from '@/stores/drafts';
 import { EditMessageSheet, MessageMenu } from './message-actions';
 import { PollResults } from './polls/poll-results';
 import { PollSheet } from './polls/poll-sheet';
@@ -22,16 +22,12 @@ export function PostCard({ post, onEdit, onDeleted }: Props) {
   const hasClosed = poll !== null && isClosed(poll, now());
 
   async function remove() {
-    if (
-      !(await write(
-        deletePost,
-        { id },
-        { done: 'Post deleted', undoable: true },
-      ))
-    )
-      return;
-    discardDraft(`${poll ? 'poll' : 'post'}:${id}`);
-    onDeleted?.();
+    const isDeleted = await deleteRecord(deletePost, {
+      id,
+      draftKey: `${poll ? 'poll' : 'post'}:${id}`,
+      done: 'Post deleted',
+    });
+    if (isDeleted) onDeleted?.();
   }
 
   return (

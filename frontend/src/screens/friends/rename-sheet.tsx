@@ -6,7 +6,7 @@ import { updateFriend } from '@/db/functions/friend';
 import type { Friend } from '@/db/schema';
 import { requiredLine } from '@/domain/schemas/common';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { write } from '@/hooks/write';
+import { writeAndClose } from '@/hooks/write-and-close';
 
 export const friendLabelSchema = requiredLine(
   'Give them a label, so that you know who this is.',
@@ -24,11 +24,9 @@ export function RenameSheet({
   const { control, submit } = useDraftForm(`friend-label:${id}`, schema, {
     displayLabel,
   });
-  const save = submit(async (values) => {
-    const saved = await write(updateFriend, { id, ...values });
-    if (saved) onClose();
-    return saved;
-  });
+  const save = submit((values) =>
+    writeAndClose(onClose, updateFriend, { id, ...values }),
+  );
   return (
     <Sheet
       title="Change label"

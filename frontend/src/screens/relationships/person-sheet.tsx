@@ -5,7 +5,7 @@ import { savePerson } from '@/db/functions/person';
 import type { ExternalPerson } from '@/db/schema';
 import { personSchema } from '@/domain/schemas/person';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { write } from '@/hooks/write';
+import { writeAndClose } from '@/hooks/write-and-close';
 import { personDraftKey, removePerson } from './remove-person';
 
 export function PersonSheet({
@@ -21,11 +21,9 @@ export function PersonSheet({
     person ?? { name: '', relation: '', notes: '' },
   );
 
-  const save = submit(async (details) => {
-    const saved = await write(savePerson, { ...details, id: person?.id });
-    if (saved) onClose();
-    return saved;
-  });
+  const save = submit((details) =>
+    writeAndClose(onClose, savePerson, { ...details, id: person?.id }),
+  );
 
   const remove = async ({ id }: ExternalPerson) =>
     (await removePerson(id)) && onClose();

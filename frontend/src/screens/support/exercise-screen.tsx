@@ -3,9 +3,8 @@ import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { deleteExercise, readExercise } from '@/db/functions/exercise';
 import { useRead } from '@/hooks/use-read';
-import { write } from '@/hooks/write';
+import { deleteRecord } from '@/hooks/delete-record';
 import { goBack } from '@/navigation/navigate';
-import { discardDraft } from '@/stores/drafts';
 import { ExercisePlayer } from './exercise-player';
 import { exerciseDraftKey, ExerciseSheet } from './exercise-sheet';
 
@@ -15,16 +14,12 @@ export function ExerciseScreen({ id }: { id: string }) {
   const own = query.data?.builtIn === false ? query.data : undefined;
 
   async function remove() {
-    if (
-      !(await write(
-        deleteExercise,
-        { id },
-        { done: 'Exercise deleted', undoable: true },
-      ))
-    )
-      return;
-    discardDraft(exerciseDraftKey(id));
-    goBack();
+    const isDeleted = await deleteRecord(deleteExercise, {
+      id,
+      draftKey: exerciseDraftKey(id),
+      done: 'Exercise deleted',
+    });
+    if (isDeleted) goBack();
   }
 
   return (

@@ -16,7 +16,7 @@ import {
 import { fieldFormSchema } from '@/domain/schemas/field-form';
 import { fillTerms } from '@/domain/terms';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { write } from '@/hooks/write';
+import { writeAndClose } from '@/hooks/write-and-close';
 import { alterNameOf } from '@/stores/alters';
 import { useTerms } from '@/stores/settings';
 import { ListTextField } from '../list-text-field';
@@ -52,15 +52,13 @@ export function FieldSheet({ alterId, field, fields, onClose }: Props) {
   // Narrowing a shared field to one alter would hide everyone else's answers.
   const ownerId = !field || field.alterId ? alterId : undefined;
 
-  const save = submit(async ({ isForEveryone, ...details }) => {
-    const saved = await write(saveField, {
+  const save = submit(({ isForEveryone, ...details }) =>
+    writeAndClose(onClose, saveField, {
       ...details,
       id: field?.id,
       alterId: ownerId && !isForEveryone ? ownerId : null,
-    });
-    if (saved) onClose();
-    return saved;
-  });
+    }),
+  );
 
   return (
     <Sheet

@@ -16,6 +16,7 @@ import { LIFECYCLE_TYPES } from '@/domain/lifecycle';
 import { lifecycleEventSchema } from '@/domain/schemas/alter-forms';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { write } from '@/hooks/write';
+import { writeAndClose } from '@/hooks/write-and-close';
 import { alterNameOf } from '@/stores/alters';
 import { EVENT_TYPES } from './event-types';
 
@@ -39,15 +40,14 @@ export function EventSheet({ alterId, event, onClose }: Props) {
   );
   const { related, effect } = EVENT_TYPES[useWatch({ control, name: 'type' })];
 
-  const save = submit(async (details) => {
-    const saved = await write(
+  const save = submit((details) =>
+    writeAndClose(
+      onClose,
       saveLifecycleEvent,
       { ...details, alterId, id: event?.id },
       { done: 'Event saved', undoable: true },
-    );
-    if (saved) onClose();
-    return saved;
-  });
+    ),
+  );
 
   async function remove({ id }: LifecycleEvent) {
     if (

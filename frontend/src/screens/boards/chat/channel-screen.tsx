@@ -3,9 +3,8 @@ import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { deleteChannel, readChannel } from '@/db/functions/chat';
 import { useRead } from '@/hooks/use-read';
-import { write } from '@/hooks/write';
+import { deleteRecord } from '@/hooks/delete-record';
 import { goBack } from '@/navigation/navigate';
-import { discardDraft } from '@/stores/drafts';
 import { confirm } from '@/stores/overlays';
 import { ChannelSheet } from './channel-sheet';
 import { Conversation } from './conversation';
@@ -22,17 +21,13 @@ export function ChannelScreen({ id }: { id: string }) {
       action: 'Delete',
       destructive: true,
     });
-    if (
-      !isSure ||
-      !(await write(
-        deleteChannel,
-        { id },
-        { done: 'Channel deleted', undoable: true },
-      ))
-    )
-      return;
-    discardDraft(`chat:${id}`);
-    goBack();
+    if (!isSure) return;
+    const isDeleted = await deleteRecord(deleteChannel, {
+      id,
+      draftKey: `chat:${id}`,
+      done: 'Channel deleted',
+    });
+    if (isDeleted) goBack();
   }
 
   return (

@@ -4,8 +4,7 @@ import { MessageText } from '@/components/message-text';
 import { deleteChatMessage } from '@/db/functions/chat';
 import type { ChatMessage } from '@/db/schema';
 import { formatMoment } from '@/domain/time';
-import { write } from '@/hooks/write';
-import { discardDraft } from '@/stores/drafts';
+import { deleteRecord } from '@/hooks/delete-record';
 import { MessageMenu } from '../message-actions';
 
 export function ChatRow({
@@ -18,14 +17,11 @@ export function ChatRow({
   const { id, authorAlterId, createdAt, body } = message;
 
   async function remove() {
-    if (
-      await write(
-        deleteChatMessage,
-        { id },
-        { done: 'Message deleted', undoable: true },
-      )
-    )
-      discardDraft(`message:${id}`);
+    await deleteRecord(deleteChatMessage, {
+      id,
+      draftKey: `message:${id}`,
+      done: 'Message deleted',
+    });
   }
 
   return (

@@ -7,9 +7,9 @@ import { RichTextView } from '@/components/rich-text/rich-text-view';
 import { Screen } from '@/components/screen';
 import { deleteMeeting, readMeeting } from '@/db/functions/meeting';
 import { useRead } from '@/hooks/use-read';
-import { write } from '@/hooks/write';
+import { deleteRecord } from '@/hooks/delete-record';
 import { goBack } from '@/navigation/navigate';
-import { discardDraft, draftOf } from '@/stores/drafts';
+import { draftOf } from '@/stores/drafts';
 import { MeetingGuide } from './meeting-guide';
 
 /** The guide while a meeting is under way or being changed, and otherwise its minutes. */
@@ -26,16 +26,12 @@ export function MeetingScreen({ id }: { id: string }) {
     icon: 'trash-outline',
     destructive: true,
     async onPress() {
-      if (
-        !(await write(
-          deleteMeeting,
-          { id },
-          { done: 'Meeting deleted', undoable: true },
-        ))
-      )
-        return;
-      discardDraft(draftKey);
-      goBack();
+      const isDeleted = await deleteRecord(deleteMeeting, {
+        id,
+        draftKey,
+        done: 'Meeting deleted',
+      });
+      if (isDeleted) goBack();
     },
   };
 

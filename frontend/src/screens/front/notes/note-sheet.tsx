@@ -6,7 +6,7 @@ import { deleteFrontNote, saveFrontNote } from '@/db/functions/front-note';
 import type { FrontNote } from '@/db/schema';
 import { noteFormSchema } from '@/domain/schemas/front';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { write } from '@/hooks/write';
+import { writeAndClose } from '@/hooks/write-and-close';
 import { primaryAlterId } from '@/stores/front';
 import { DeleteButton } from '../delete-button';
 
@@ -22,15 +22,14 @@ export function NoteSheet({ note, toAlterId, onClose }: Props) {
       body: note?.body ?? '',
     },
   );
-  const save = submit(async (values) => {
-    const saved = await write(
+  const save = submit((values) =>
+    writeAndClose(
+      onClose,
       saveFrontNote,
       { ...values, id: note?.id },
       { done: 'The note will be waiting on Home' },
-    );
-    if (saved) onClose();
-    return saved;
-  });
+    ),
+  );
   return (
     <Sheet
       title={note ? 'Edit note' : 'Leave a note'}

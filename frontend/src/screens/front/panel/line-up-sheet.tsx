@@ -7,7 +7,7 @@ import type { LineUp } from '@/db/schema';
 import { fronterId } from '@/domain/front/spans';
 import { lineUpFormSchema } from '@/domain/schemas/front';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { write } from '@/hooks/write';
+import { writeAndClose } from '@/hooks/write-and-close';
 import { alterIdsInFront, frontStore } from '@/stores/front';
 import { useTerms } from '@/stores/settings';
 import { DeleteButton } from '../delete-button';
@@ -36,11 +36,9 @@ export function LineUpSheet({
           .map(fronterId),
     },
   );
-  const save = submit(async (values) => {
-    const saved = await write(saveLineUp, { ...values, id: lineUp?.id });
-    if (saved) onClose();
-    return saved;
-  });
+  const save = submit((values) =>
+    writeAndClose(onClose, saveLineUp, { ...values, id: lineUp?.id }),
+  );
   return (
     <Sheet
       title={lineUp ? 'Edit line-up' : 'Save a line-up'}

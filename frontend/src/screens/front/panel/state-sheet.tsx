@@ -7,7 +7,7 @@ import { deleteFrontState, saveFrontState } from '@/db/functions/front-state';
 import { DEFAULT_ALTER_COLOR } from '@/domain/color';
 import { stateFormSchema } from '@/domain/schemas/front';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { write } from '@/hooks/write';
+import { writeAndClose } from '@/hooks/write-and-close';
 import { DeleteButton } from '../delete-button';
 
 export function StateSheet({
@@ -25,11 +25,9 @@ export function StateSheet({
       color: state?.color ?? DEFAULT_ALTER_COLOR,
     },
   );
-  const save = submit(async (values) => {
-    const saved = await write(saveFrontState, { ...values, id: state?.id });
-    if (saved) onClose();
-    return saved;
-  });
+  const save = submit((values) =>
+    writeAndClose(onClose, saveFrontState, { ...values, id: state?.id }),
+  );
   return (
     <Sheet
       title={state ? 'Edit state' : 'Add a state'}
