@@ -22,7 +22,26 @@
       #root {
         height: 100%;
       }
+      html {
+        -webkit-text-size-adjust: 100%;
+        -webkit-tap-highlight-color: transparent;
+        font-family: system-ui, sans-serif;
+        line-height: 1.5;
+      }
+      button,
+      input,
+      textarea {
+        box-sizing: border-box;
+        border: 0 solid;
+        font: inherit;
+        color: inherit;
+      }
+      svg,
+      img {
+        display: block;
+      }
       body {
+        margin: 0;
         overflow: hidden;
         background: #fff;
       }
