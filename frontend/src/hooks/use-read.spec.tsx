@@ -1,8 +1,8 @@
-import { NavigationContext } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { setAppDatabase } from '@/db/app-database';
 import { readAlter, updateAlter } from '@/db/functions/alter';
+import { ScreenPresenceContext } from '@/navigation/screen-presence';
 import { addAlters, openTestDatabase } from '../../test/database';
 import {
   keepQueriesFresh,
@@ -20,10 +20,10 @@ async function setUp() {
   setAppDatabase(connection);
   stop = keepQueriesFresh(connection);
   const [id] = await addAlters(connection, 'Old');
-  const navigation = { isFocused: jest.fn(() => true) };
+  const presence = { needsData: jest.fn(() => true) };
   const wrapper = ({ children }) => (
     <QueryClientProvider client={queryClient}>
-      <NavigationContext value={navigation}>{children}</NavigationContext>
+      <ScreenPresenceContext value={presence}>{children}</ScreenPresenceContext>
     </QueryClientProvider>
   );
   async function open() {
@@ -37,16 +37,16 @@ async function setUp() {
   }
   const rename = () =>
     act(() => connection.write((db) => updateAlter(db, { id, name: 'New' })));
-  return { navigation, open, rename };
+  return { presence, open, rename };
 }
 
 it('catches up a screen whose data changed while it was out of view', async () => {
-  const { navigation, open, rename } = await setUp();
+  const { presence, open, rename } = await setUp();
   const { names, close } = await open();
-  navigation.isFocused.mockReturnValue(false);
+  presence.needsData.mockReturnValue(false);
   await rename();
   expect(names.at(-1)).toBe('Old');
-  navigation.isFocused.mockReturnValue(true);
+  presence.needsData.mockReturnValue(true);
   await act(async () => refreshQueriesInView());
   await waitFor(() => expect(names.at(-1)).toBe('New'));
   await close();

@@ -1,4 +1,3 @@
-import { NavigationContext } from '@react-navigation/native';
 import {
   hashKey,
   keepPreviousData,
@@ -10,6 +9,7 @@ import { useContext, useMemo, useState } from 'react';
 import { appDatabase } from '@/db/app-database';
 import type { Db } from '@/db/connection';
 import type { Page } from '@/db/paging';
+import { ScreenPresenceContext } from '@/navigation/screen-presence';
 import { queryClient } from './query-client';
 import { queryKeyOf, readerOf } from './query-keys';
 
@@ -32,10 +32,10 @@ export const readOnce = <Result, Input = void>(
   appDatabase().read((db) => read(db, input), readerOf(read).tables);
 
 function useQueryOptions({ enabled = true, keepPrevious }: ReadOptions) {
-  const navigation = useContext(NavigationContext);
+  const { needsData } = useContext(ScreenPresenceContext);
   return {
     // A function, so that leaving a screen pauses its queries without rendering it again.
-    enabled: () => enabled && (navigation?.isFocused() ?? true),
+    enabled: () => enabled && needsData(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
 }

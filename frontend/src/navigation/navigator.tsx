@@ -5,18 +5,19 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createElement, memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { ErrorBoundary } from '@/components/error-boundary';
 import { refreshQueriesInView } from '@/hooks/query-client';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useLayout } from '@/stores/appearance';
+import { catchUpHiddenScreens } from '@/stores/screen-store';
 import { useTheme } from '@/styles/theme';
 import { FeatureServices } from './feature-services';
 import { SCREENS } from './features';
 import { linking } from './linking';
 import { navigationRef, showFirstScreen, TABS_ROUTE } from './navigate';
+import { RouteScreen } from './route-screen';
 import { TabBar } from './tab-bar';
 
 // On the web too, so that a hidden tab is out of the keyboard's reach.
@@ -25,19 +26,10 @@ if (Platform.OS === 'web') enableScreens();
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
-const RouteScreen = memo(function RouteScreen({
-  route,
-}: {
-  route: { name: string; params?: object };
-}) {
-  const screen = SCREENS.get(route.name)?.();
-  // A screen that is given other params starts afresh, so that no state crosses between records.
-  return (
-    <ErrorBoundary key={JSON.stringify(route.params)}>
-      {screen && createElement(screen, route.params)}
-    </ErrorBoundary>
-  );
-});
+function catchUp() {
+  catchUpHiddenScreens();
+  refreshQueriesInView();
+}
 
 function Tabs() {
   const { tabs } = useLayout();
@@ -77,7 +69,7 @@ export function Navigator() {
       linking={linking}
       documentTitle={{ enabled: false }}
       onReady={showFirstScreen}
-      onStateChange={refreshQueriesInView}
+      onStateChange={catchUp}
     >
       <Stack.Navigator
         screenOptions={({ route }) => ({

@@ -1,9 +1,9 @@
-import { create } from 'zustand';
 import type { RowChange } from '@/db/change-recorder';
 import type { Db } from '@/db/connection';
 import { undoFrontChange } from '@/db/functions/front';
 import { write } from '@/hooks/write';
 import { hideToast, showToast } from './overlays';
+import { createScreenStore } from './screen-store';
 
 const MAX_STEPS = 30;
 
@@ -13,7 +13,7 @@ type Outcome = { at: number } | void;
 export type FrontStep = { label: string; changes: RowChange[]; at?: number };
 
 /** Changes to the front and its history that can still be undone, oldest first. A lock forgets them. */
-const frontUndoStore = create<{ steps: FrontStep[] }>(() => ({
+const frontUndoStore = createScreenStore<{ steps: FrontStep[] }>(() => ({
   steps: [],
 }));
 

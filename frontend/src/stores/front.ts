@@ -1,10 +1,12 @@
-import { create } from 'zustand';
 import type { readCurrentFront } from '@/db/functions/current-front';
+import { createScreenStore } from './screen-store';
 
 type FrontState = { sessions: Awaited<ReturnType<typeof readCurrentFront>> };
 
 /** The open sessions, primary first. */
-export const frontStore = create<FrontState>(() => ({ sessions: [] }));
+export const frontStore = createScreenStore<FrontState>(() => ({
+  sessions: [],
+}));
 
 /** The alters in front, primary first. States and co-conscious alters are left out. */
 export const alterIdsInFront = (

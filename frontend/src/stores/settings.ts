@@ -1,12 +1,14 @@
-import { create } from 'zustand';
 import {
   DEFAULT_SETTINGS,
   type SettingKey,
   type Settings,
 } from '@/domain/settings';
 import { expandTerms, type TermForms, type Terms } from '@/domain/terms';
+import { createScreenStore } from './screen-store';
 
-export const settingsStore = create<Settings>(() => DEFAULT_SETTINGS);
+export const settingsStore = createScreenStore<Settings>(
+  () => DEFAULT_SETTINGS,
+);
 
 export const useSetting = <Key extends SettingKey>(key: Key): Settings[Key] =>
   settingsStore((settings) => settings[key]);

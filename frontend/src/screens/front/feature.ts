@@ -1,3 +1,4 @@
+import { warmUpSwitching } from '@/hooks/warm-up-switching';
 import type { Feature } from '@/navigation/feature';
 import { forgetFrontSteps } from '@/stores/front-undo';
 import { CatchUpScreen } from './catch-up/catch-up-screen';
@@ -22,8 +23,11 @@ export const frontFeature: Feature<FrontRoutes> = {
     CatchUp: () => CatchUpScreen,
   },
   homeNotice: () => FrontNotices,
-  start: () => () => {
-    forgetFrontSteps();
-    forgetLikelyFronters();
+  start() {
+    void warmUpSwitching();
+    return () => {
+      forgetFrontSteps();
+      forgetLikelyFronters();
+    };
   },
 };

@@ -13,10 +13,10 @@ import { fronterId } from '@/domain/front/spans';
 import { formatDuration } from '@/domain/time';
 import { useNow } from '@/hooks/use-now';
 import { go } from '@/navigation/navigate';
+import { usePreload } from '@/navigation/use-preload';
 import { frontStore } from '@/stores/front';
 import { useTerms } from '@/stores/settings';
 import { QuickSwitch } from './home/quick-switch';
-import { PanelWarmUp } from './home/panel-warm-up';
 import { SmallButton } from './small-button';
 import { useTint } from './use-tint';
 import { formatRecent, joinFacts, remarksOf, roleOf } from './words';
@@ -133,10 +133,12 @@ function CurrentFront() {
 }
 
 /** The top of Home: who is here, and the one-tap switch. */
-export const FrontCard = () => (
-  <View className="gap-2">
-    <CurrentFront />
-    <QuickSwitch />
-    <PanelWarmUp />
-  </View>
-);
+export function FrontCard() {
+  usePreload('FrontPanel');
+  return (
+    <View className="gap-2">
+      <CurrentFront />
+      <QuickSwitch />
+    </View>
+  );
+}

@@ -4,6 +4,7 @@ import { Screen } from '@/components/screen';
 import { fillTerms } from '@/domain/terms';
 import { DESTINATIONS, type DestinationName } from '@/navigation/destinations';
 import { go } from '@/navigation/navigate';
+import { usePreload } from '@/navigation/use-preload';
 import { useLayout } from '@/stores/appearance';
 import { useTerms } from '@/stores/settings';
 
@@ -33,6 +34,7 @@ const SECTIONS: Record<string, DestinationName[]> = {
 export function MoreScreen() {
   const t = useTerms();
   const tabs: string[] = useLayout().tabs;
+  usePreload('Analytics');
   return (
     <Screen
       title="More"

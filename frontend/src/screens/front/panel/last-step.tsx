@@ -1,9 +1,10 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { readLastChangeAt } from '@/db/functions/switch-log';
 import { useRead } from '@/hooks/use-read';
-import { useLastFrontStep } from '@/stores/front-undo';
+import { silenceFrontToasts, useLastFrontStep } from '@/stores/front-undo';
 import { useTerms } from '@/stores/settings';
 import { UndoButton } from '../undo-button';
 import { formatRecent } from '../words';
@@ -13,6 +14,8 @@ export function LastStep({ onOpen }: { onOpen: (at: number) => void }) {
   const t = useTerms();
   const step = useLastFrontStep();
   const { data: lastChangeAt } = useRead(readLastChangeAt);
+  // This line stands in for toasts, which would land under a finger that is about to tap.
+  useFocusEffect(silenceFrontToasts);
   const at = step?.at ?? lastChangeAt ?? undefined;
   const summary =
     step?.label ??

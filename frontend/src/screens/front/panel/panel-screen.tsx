@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { AlterSearchBar } from '@/components/alter/alter-search-bar';
@@ -10,7 +9,6 @@ import { Text } from '@/components/text';
 import { MINUTE } from '@/domain/clock';
 import { useAlterSearch } from '@/hooks/use-alter-search';
 import { go } from '@/navigation/navigate';
-import { silenceFrontToasts } from '@/stores/front-undo';
 import { useTerms } from '@/stores/settings';
 import { useAct } from '../use-act';
 import { FrontStrip } from './front-strip';
@@ -31,8 +29,6 @@ export function PanelScreen() {
   const [sheet, setSheet] = useState<PanelSheet>();
   const act = useAct(when?.at);
   const picks = usePicks(kind, search);
-  // A toast would land on the list, under a finger that is about to tap.
-  useFocusEffect(silenceFrontToasts);
 
   useEffect(() => {
     if (!when) return;
