@@ -9,75 +9,105 @@ export type RowChange = {
   after: string | null;
 };
 
-/**
- * Watches one transaction. Temporary triggers see cascades too, and exist only
- * for the tables that the transaction touches, so bulk inserts pay nothing.
- */
-export function createChangeRecorder(driver: SqlDriver, keepRows: boolean) {
-  const tables = new Set<string>();
-  const triggers = new Set<string>();
+const ROW_EVENTS = ['INSERT', 'UPDATE', 'DELETE'] as const;
 
-  function triggerSql(
-    name: string,
-    event: string,
-    table: string,
-    body: string,
-  ) {
-    const id = `${name}_${table}`;
-    if (triggers.has(id)) return '';
-    triggers.add(id);
-    return `CREATE TEMP TRIGGER ${id} AFTER ${event} ON "${table}" BEGIN ${body}; END;`;
-  }
+const createTrigger = (
+  id: string,
+  event: string,
+  table: string,
+  body: string,
+) =>
+  `CREATE TEMP TRIGGER IF NOT EXISTS ${id} AFTER ${event} ON "${table}" BEGIN ${body}; END;`;
 
-  function rowTriggers({ name, columns }: TableInfo) {
-    const log = (before: string, after: string) =>
-      `INSERT INTO row_changes VALUES ('${name}', ${before}, ${after})`;
-    const [before, after] = [jsonOf(columns, 'old'), jsonOf(columns, 'new')];
-    return (
-      triggerSql('inserted', 'INSERT', name, log('NULL', after)) +
-      triggerSql('updated', 'UPDATE', name, log(before, after)) +
-      triggerSql('deleted', 'DELETE', name, log(before, 'NULL'))
-    );
-  }
-
-  const tombstoneTrigger = ({ name, keyColumns }: TableInfo) =>
-    triggerSql(
-      'tombstone',
-      'DELETE',
+const createRowTriggers = ({ name, columns }: TableInfo) =>
+  ROW_EVENTS.map((event) =>
+    createTrigger(
+      `${event}_${name}`,
+      event,
       name,
-      `INSERT OR REPLACE INTO tombstones ("tableName", "key", "deletedAt")
-       VALUES ('${name}', ${jsonOf(keyColumns, 'old')}, ${now()})`,
-    );
+      `INSERT INTO row_changes VALUES ('${name}',
+         ${event === 'INSERT' ? 'NULL' : jsonOf(columns, 'old')},
+         ${event === 'DELETE' ? 'NULL' : jsonOf(columns, 'new')})`,
+    ),
+  ).join('');
 
-  return {
-    tables,
+const dropRowTriggers = ({ name }: TableInfo) =>
+  ROW_EVENTS.map((event) => `DROP TRIGGER ${event}_${name};`).join('');
 
-    async beforeStatement(sql: string): Promise<void> {
-      const { names, deletes } = tablesWrittenBy(sql);
-      let setup = '';
-      for (const name of names) {
-        const info = TABLES.get(name);
-        tables.add(name);
-        if (!info?.inBackup) continue;
-        if (deletes) setup += tombstoneTrigger(info);
-        if (keepRows) setup += rowTriggers(info);
-      }
-      if (setup) await driver.exec(setup);
-    },
+const createTombstoneTrigger = ({ name, keyColumns }: TableInfo) =>
+  createTrigger(
+    `tombstone_${name}`,
+    'DELETE',
+    name,
+    `INSERT OR REPLACE INTO tombstones ("tableName", "key", "deletedAt")
+     VALUES ('${name}', ${jsonOf(keyColumns, 'old')}, ${now()})`,
+  );
 
-    async commit(): Promise<RowChange[]> {
-      const rows = keepRows
-        ? await driver.values('SELECT * FROM row_changes ORDER BY rowid', [])
-        : [];
-      const drops = [...triggers].map((id) => `DROP TRIGGER ${id};`).join('');
-      await driver.exec(
-        `${drops}${rows.length ? 'DELETE FROM row_changes;' : ''} COMMIT`,
-      );
-      return rows.map(
-        ([table, before, after]) => ({ table, before, after }) as RowChange,
-      );
-    },
-  };
+/**
+ * Watches a connection's transactions through temporary triggers, which see
+ * cascades too. Making one outdates every prepared statement, so a table's row
+ * triggers stay until a write that keeps no rows meets them. Bulk inserts pay nothing.
+ */
+export function createChangeRecorder(driver: SqlDriver) {
+  let committed = new Set<TableInfo>();
+
+  function watch(keepRows: boolean) {
+    const tables = new Set<string>();
+    const withRowTriggers = new Set(committed);
+    const withTombstones = new Set<TableInfo>();
+
+    function rowTriggersFor(info: TableInfo) {
+      if (!keepRows)
+        return withRowTriggers.delete(info) ? dropRowTriggers(info) : '';
+      if (withRowTriggers.has(info)) return '';
+      withRowTriggers.add(info);
+      return createRowTriggers(info);
+    }
+
+    return {
+      tables,
+
+      async beforeStatement(sql: string): Promise<void> {
+        const { names, deletes } = tablesWrittenBy(sql);
+        let setup = '';
+        for (const name of names) {
+          const info = TABLES.get(name);
+          tables.add(name);
+          if (!info?.inBackup) continue;
+          if (deletes && !withTombstones.has(info)) {
+            withTombstones.add(info);
+            setup += createTombstoneTrigger(info);
+          }
+          setup += rowTriggersFor(info);
+        }
+        if (setup) await driver.exec(setup);
+      },
+
+      async commit(): Promise<RowChange[]> {
+        const rows = keepRows
+          ? await driver.values('SELECT * FROM row_changes ORDER BY rowid', [])
+          : [];
+        const drops = [...withTombstones]
+          .map(({ name }) => `DROP TRIGGER tombstone_${name};`)
+          .join('');
+        await driver.exec(`${drops} DELETE FROM row_changes; COMMIT`);
+        committed = withRowTriggers;
+        return rows.map(
+          ([table, before, after]) => ({ table, before, after }) as RowChange,
+        );
+      },
+    };
+  }
+
+  async function expect(names: string[]) {
+    for (const info of TABLES.values()) {
+      if (!names.includes(info.name)) continue;
+      await driver.exec(createRowTriggers(info));
+      committed.add(info);
+    }
+  }
+
+  return { watch, expect };
 }
 
 export const CREATE_ROW_CHANGES =

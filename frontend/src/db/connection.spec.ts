@@ -2,6 +2,7 @@ import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
+import * as fc from 'fast-check';
 import { addAlters, openTestDatabase } from '../../test/database';
 import { openNodeDriver } from '../../tools/node-driver';
 import { addAlter, listAlterSummaries, updateAlter } from './functions/alter';
@@ -115,6 +116,40 @@ describe('undo', () => {
     await connection.undo(added.changes);
     expect(await names(connection)).toEqual([]);
   });
+
+  it('records each write’s own rows, whatever was stored or rolled back before it', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.array(
+          fc.record({
+            kind: fc.constantFrom('write', 'record', 'expect'),
+            fails: fc.boolean(),
+          }),
+        ),
+        async (steps) => {
+          const connection = await openTestDatabase();
+          for (const { kind, fails } of steps) {
+            if (kind === 'expect') await connection.expectRecording(['alters']);
+            else
+              await connection[kind](async (db) => {
+                await addAlter(db, { name: 'Earlier' });
+                if (fails) throw new Error('disk full');
+              }).catch((error) => expect(error.message).toBe('disk full'));
+          }
+          const { changes } = await connection.record((db) =>
+            addAlter(db, { name: 'Last' }),
+          );
+          expect(changes).toEqual([
+            {
+              table: 'alters',
+              before: null,
+              after: expect.stringContaining('Last'),
+            },
+          ]);
+          await connection.close();
+        },
+      ),
+    ));
 
   it('refuses to lose a later edit, or a later row that hangs on the undone one', async () => {
     const connection = await openTestDatabase();

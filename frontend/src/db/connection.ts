@@ -13,6 +13,12 @@ import { tablesReadBy } from './tables';
 export type Db = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 export type DbWork<Result> = (db: Db) => Promise<Result>;
 export type Recorded<Result> = { result: Result; changes: RowChange[] };
+/** A write that nobody has asked for yet. See head-start.ts. */
+export type Tentative = {
+  /** Other work is waiting. */
+  giveWay(): void;
+  throwIfAbandoned(): void;
+};
 type ChangeListener = (tables: ReadonlySet<string>) => unknown;
 
 export type Connection = ReturnType<typeof createConnection>;
@@ -33,10 +39,14 @@ const drizzleOver = (
 
 function createConnection(driver: SqlDriver) {
   const listeners = new Set<ChangeListener>();
+  const recorder = createChangeRecorder(driver);
   let queue: Promise<unknown> = Promise.resolve();
+  let lastTentative: Tentative | undefined;
 
   // Transactions on one connection must never overlap.
   function enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
+    lastTentative?.giveWay();
+    lastTentative = undefined;
     const done = queue.then(job);
     queue = done.catch(() => undefined);
     return done;
@@ -45,24 +55,33 @@ function createConnection(driver: SqlDriver) {
   async function transact<Result>(
     work: DbWork<Result>,
     keepRows: boolean,
+    tentative?: Tentative,
   ): Promise<Recorded<Result>> {
-    const recorder = createChangeRecorder(driver, keepRows);
-    const recorded = await enqueue(async () => {
-      await driver.exec('BEGIN');
+    const stored = enqueue(async () => {
+      const watcher = recorder.watch(keepRows);
+      const db = drizzleOver(driver, (sql) => {
+        tentative?.throwIfAbandoned();
+        return watcher.beforeStatement(sql);
+      });
+      // Tentative rows stay in memory, so that abandoned ones leave no trace in the file.
+      await driver.exec(
+        `PRAGMA cache_spill = ${tentative ? 'OFF' : 'ON'}; BEGIN`,
+      );
       try {
-        const result = await work(
-          drizzleOver(driver, recorder.beforeStatement),
-        );
-        return { result, changes: await recorder.commit() };
+        const result = await work(db);
+        const changes = await watcher.commit();
+        return { result, changes, tables: watcher.tables };
       } catch (error) {
         await rollBack(driver);
         throw error;
       }
     });
-    if (recorder.tables.size > 0) {
+    lastTentative = tentative;
+    const { tables, ...recorded } = await stored;
+    if (tables.size > 0) {
       // A listener's failure must not make a stored write look failed.
       await Promise.allSettled(
-        [...listeners].map((listener) => listener(recorder.tables)),
+        [...listeners].map((listener) => listener(tables)),
       );
     }
     return recorded;
@@ -81,11 +100,14 @@ function createConnection(driver: SqlDriver) {
       ),
 
     /** One transaction. Resolves once it is stored and the listeners have caught up. */
-    write: async <Result>(work: DbWork<Result>) =>
-      (await transact(work, false)).result,
+    write: async <Result>(work: DbWork<Result>, tentative?: Tentative) =>
+      (await transact(work, false, tentative)).result,
 
     /** A write that also returns its row changes, for `undo`. */
     record: <Result>(work: DbWork<Result>) => transact(work, true),
+
+    /** Readies the recording of these tables, which the first `record` would otherwise wait for. */
+    expectRecording: (names: string[]) => enqueue(() => recorder.expect(names)),
 
     async undo(changes: RowChange[]): Promise<void> {
       await transact((db) => revertChanges(db, { changes }), true);

@@ -4,11 +4,12 @@ import type { Connection, DbWork } from './connection';
 export async function rehearse<Result>(
   connection: Connection,
   work: DbWork<Result>,
+  kind: 'write' | 'record' = 'write',
 ): Promise<Result> {
   const rollBack = new Error('A rehearsal is never stored.');
   let result: Result | undefined;
   try {
-    await connection.write(async (db) => {
+    await connection[kind](async (db) => {
       result = await work(db);
       throw rollBack;
     });
