@@ -57,6 +57,34 @@ test('a first run imports an export: a wrong file, the preview, the report, and 
   await expect(shown(page, /nothing was added/)).toBeVisible();
 });
 
+test('a preview stores nothing, whether it is left or the browser is closed on it', async ({
+  device,
+  page,
+}, testInfo) => {
+  const path = makeExport(testInfo.outputPath('small.json'), {
+    members: 50,
+    fronts: 5000,
+  });
+  const preview = async () => {
+    await chooseFile(page, path);
+    await expect(heading(page, 'Preview')).toBeVisible();
+    // Nothing on the screen shows that the import has been written ahead.
+    await page.waitForTimeout(1500);
+  };
+  await openScreen(page, 'Import');
+  await preview();
+  await tap(page, 'Back');
+  await preview();
+  await expect(shown(page, /from an earlier import/)).toBeHidden();
+
+  expect(
+    await withDatabase(await device.restart(), async (db) => [
+      await db.$count(alters),
+      await db.$count(frontSessions),
+    ]),
+  ).toEqual([0, 0]);
+});
+
 test('embedded images become assets, and no address is fetched', async ({
   device,
   page,

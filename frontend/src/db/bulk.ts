@@ -73,7 +73,7 @@ export async function insertMany(
     // The OFFSET keeps SQLite from flattening the subquery and writing a row out once for each column.
     await db.run(
       sql`insert into ${target} select ${cells}
-          from (select value as row from json_each(${json}) limit -1 offset 0)
+          from (select jsonb(value) as row from json_each(${json}) limit -1 offset 0)
           where true ${sql.raw(onConflict?.(names) ?? '')}`,
     );
     written += await scalar(db, 'select changes()');

@@ -1,6 +1,13 @@
-import { importSystem, type ImportChoices } from '@/db/functions/import-system';
-import { settleFront } from '@/db/functions/settle-front';
 import { appDatabase } from '@/db/app-database';
+import type { Db } from '@/db/connection';
+import {
+  historyRowCount,
+  importSystem,
+  type ImportChoices,
+} from '@/db/functions/import-system';
+import type { ImportTally } from '@/db/functions/import-writer';
+import { settlingFront } from '@/db/functions/settle-front';
+import { startAhead, type HeadStart } from '@/db/head-start';
 import type { PreparedImage } from '@/domain/assets/image';
 import { prepareImage } from '@/platform/images';
 import { describeError } from '@/stores/overlays';
@@ -12,6 +19,9 @@ import type {
   SkippedRow,
 } from './imported-system';
 import type { OnProgress } from './progress';
+
+/** Rows that are written ahead wait in memory. */
+const MAX_ROWS_AHEAD = 100_000;
 
 async function prepareImages(sources: ImportedImage[], onProgress: OnProgress) {
   const images = new Map<string, PreparedImage>();
@@ -30,25 +40,51 @@ async function prepareImages(sources: ImportedImage[], onProgress: OnProgress) {
   return { images, failed };
 }
 
-/** Imports a file in one transaction. A broken image costs only that image. */
-export async function runImport(
+type Choices = ImportChoices & { knownImageIds: Set<string> };
+
+export type PendingImport = {
+  /** Imports in one transaction. A broken image costs only that image. */
+  confirm(onProgress: OnProgress): Promise<ImportReport>;
+  /** Starts writing now, so that less is left to wait for. Nothing is stored before `confirm`. */
+  getAhead(): void;
+  abandon(): void;
+};
+
+export function planImport(
   system: ImportedSystem,
-  { knownImageIds, ...choices }: ImportChoices & { knownImageIds: Set<string> },
-  onProgress: OnProgress,
-): Promise<ImportReport> {
-  const { images, failed } = await prepareImages(
-    system.images.filter(({ id }) => !knownImageIds.has(id)),
-    onProgress,
-  );
-  const tally = await appDatabase().write(async (db) => {
-    const written = await importSystem(db, {
-      ...choices,
-      system,
-      images,
-      onProgress: (done) => onProgress({ label: 'Importing', done }),
-    });
-    await settleFront(db);
-    return written;
-  });
-  return reportOf(system, tally, failed, currentTerms());
+  { knownImageIds, ...choices }: Choices,
+): PendingImport {
+  const newImages = system.images.filter(({ id }) => !knownImageIds.has(id));
+  let showProgress: OnProgress | undefined;
+  let headStart: HeadStart<ImportTally> | undefined;
+
+  const writeAll = (db: Db, images?: Map<string, PreparedImage>) =>
+    settlingFront(db, () =>
+      importSystem(db, {
+        ...choices,
+        system,
+        images,
+        onProgress: (done) => showProgress?.({ label: 'Importing', done }),
+      }),
+    );
+
+  return {
+    getAhead() {
+      const isLight =
+        newImages.length === 0 && historyRowCount(system) <= MAX_ROWS_AHEAD;
+      if (isLight && !showProgress)
+        headStart ??= startAhead(appDatabase(), writeAll);
+    },
+    abandon: () => headStart?.abandon(),
+    async confirm(onProgress) {
+      showProgress = onProgress;
+      const ahead = headStart;
+      // A second try after a failure starts afresh.
+      headStart = undefined;
+      const { images, failed } = await prepareImages(newImages, onProgress);
+      const tally = await (ahead?.confirm() ??
+        appDatabase().write((db) => writeAll(db, images)));
+      return reportOf(system, tally, failed, currentTerms());
+    },
+  };
 }

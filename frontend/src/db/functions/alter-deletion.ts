@@ -136,7 +136,7 @@ export async function deleteAlter(
     })
     .where(and(eq(alters.id, id), isNull(alters.deletedAt)));
   // First, so that no session goes into the bin open and comes back as the current front.
-  await settleFront(db, { changedIds: [id] });
+  await settleFront(db);
   await binBelongings(db, id);
   if (!keepHistory) await binHistory(db, id);
 }

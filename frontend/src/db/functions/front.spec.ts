@@ -206,7 +206,7 @@ describe('settling the front', () => {
       await actAt(10, { type: 'makePrimary', who: a });
       setClock(() => at(12));
       await run(updateAlter, { id: a.alterId, ...change });
-      await run(settleFront);
+      await run(settleFront, { changedIds: [a.alterId] });
       expect(await front()).toMatchObject([
         { ...c, isPrimary: true, startAt: at(12), since: at(8) },
         b,

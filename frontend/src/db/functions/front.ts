@@ -13,7 +13,7 @@ import { revertChanges } from '../revert';
 import { lifecycleEvents, type NewAlter } from '../schema';
 import { addAlter } from './alter';
 import { readWindow, saveWindow } from './front-window';
-import { listAltersDueToLeave } from './settle-front';
+import { listAltersHere } from './settle-front';
 
 export type Timing = {
   /** A past instant. Without one, the change is as of now. */
@@ -75,6 +75,15 @@ export async function addNewPresence(
     .values({ alterId, type: 'new_presence', date: outcome.at });
   return outcome;
 }
+
+/** Alters with an open session who are deleted, or who may have stopped being active since it began. */
+const listAltersDueToLeave = async (db: Db) =>
+  (await listAltersHere(db))
+    .filter(
+      ({ status, deletedAt, updatedAt, startAt }) =>
+        deletedAt !== null || (status !== 'active' && updatedAt >= startAt),
+    )
+    .map(({ id }) => id);
 
 /** Puts back the rows of a recorded change, unless that would return someone who has since been taken out of the front. */
 export async function undoFrontChange(

@@ -31,16 +31,18 @@ export type ImportInput = ImportChoices & {
   onProgress?: (done: number) => void;
 };
 
+/** The rows that make up nearly all of a large file. */
+export const historyRowCount = (system: ImportedSystem): number =>
+  system.sessions.length +
+  system.switches.length +
+  system.chat.length +
+  system.journal.length;
+
 async function createWriter(
   db: Db,
   { system, bringBackDeleted, onProgress }: ImportInput,
 ) {
-  const total =
-    system.sessions.length +
-    system.switches.length +
-    system.chat.length +
-    system.journal.length +
-    1;
+  const total = historyRowCount(system) + 1;
   let written = 0;
   return new ImportWriter(
     db,

@@ -29,9 +29,10 @@ export async function refreshStatuses(
   db: Db,
   { alterIds }: { alterIds: string[] },
 ): Promise<void> {
+  const changedIds: string[] = [];
   for (const id of new Set(alterIds)) {
     const status = await livedStatus(db, id);
-    await db
+    const changed = await db
       .update(alters)
       .set({ status })
       .where(
@@ -40,9 +41,11 @@ export async function refreshStatuses(
           ne(alters.status, 'archived'),
           ne(alters.status, status),
         ),
-      );
+      )
+      .returning({ id: alters.id });
+    if (changed.length > 0) changedIds.push(id);
   }
-  await settleFront(db, { changedIds: alterIds });
+  await settleFront(db, { changedIds });
 }
 
 export async function setArchived(

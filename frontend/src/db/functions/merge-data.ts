@@ -22,6 +22,7 @@ import { readCurrentFront } from './current-front';
 import { bringBackAlters, readDeletedKeys } from './deleted-rows';
 import { refreshStatuses } from './lifecycle';
 import { createRowSieve } from './row-sieve';
+import { settlingFront } from './settle-front';
 import { breakLoops } from './tree';
 
 export type MergeInput = {
@@ -116,8 +117,7 @@ async function countAll(db: Db) {
   );
 }
 
-/** Adds checked pieces to the data. The newer edit of a record wins, and nothing is deleted or made less private. */
-export async function mergeData(
+async function mergePieces(
   db: Db,
   { pieces, createdAt, bringBackDeleted }: MergeInput,
 ): Promise<MergeTally> {
@@ -168,3 +168,7 @@ export async function mergeData(
   });
   return { added, updated: Math.max(0, written - added) };
 }
+
+/** Adds checked pieces to the data. The newer edit of a record wins, and nothing is deleted or made less private. */
+export const mergeData = (db: Db, input: MergeInput): Promise<MergeTally> =>
+  settlingFront(db, () => mergePieces(db, input));

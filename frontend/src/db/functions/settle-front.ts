@@ -1,32 +1,29 @@
-import { and, eq, gte, isNotNull, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { now } from '@/domain/clock';
 import { cut, fronterId, isAlterInFront, untangle } from '@/domain/front/spans';
 import type { Db } from '../connection';
-import { alters, frontSessions } from '../schema';
+import { alters, frontSessions, type Alter } from '../schema';
 import { readCurrentFront } from './current-front';
 import { overlapsRange } from './front-range';
 import { readWindow, saveWindow } from './front-window';
 
-/** Alters who are here but should not be. One who was brought to the front while already dormant may stay. */
-export async function listAltersDueToLeave(db: Db): Promise<string[]> {
-  const rows = await db
-    .select({ id: alters.id })
+type AlterHere = Pick<Alter, 'id' | 'status' | 'deletedAt' | 'updatedAt'> & {
+  startAt: number;
+};
+
+/** The alters who have an open session, with its start. */
+export const listAltersHere = (db: Db): Promise<AlterHere[]> =>
+  db
+    .select({
+      id: alters.id,
+      status: alters.status,
+      deletedAt: alters.deletedAt,
+      updatedAt: alters.updatedAt,
+      startAt: frontSessions.startAt,
+    })
     .from(frontSessions)
     .innerJoin(alters, eq(alters.id, frontSessions.alterId))
-    .where(
-      and(
-        isNull(frontSessions.endAt),
-        or(
-          isNotNull(alters.deletedAt),
-          and(
-            ne(alters.status, 'active'),
-            gte(alters.updatedAt, frontSessions.startAt),
-          ),
-        ),
-      ),
-    );
-  return rows.map(({ id }) => id);
-}
+    .where(isNull(frontSessions.endAt));
 
 /** An imported front may have had no primary at all, and then it needs no new session to get one. */
 async function promoteInPlace(db: Db, leaving: Set<string>) {
@@ -55,15 +52,23 @@ async function promoteInPlace(db: Db, leaving: Set<string>) {
 
 /**
  * Run after anything else has changed alters or sessions. Ends the front of
- * deleted, dormant, fused and archived alters, merges doubled open sessions,
- * and leaves exactly one primary. With `changedIds`, nobody else's front is ended.
+ * deleted alters, and of those in `changedIds` who are now dormant, fused or
+ * archived: one who was brought to the front while already so may stay.
+ * Merges doubled open sessions, and leaves exactly one primary.
  */
 export async function settleFront(
   db: Db,
-  { changedIds }: { changedIds?: string[] } = {},
+  { changedIds = [] }: { changedIds?: string[] } = {},
 ): Promise<void> {
-  const due = await listAltersDueToLeave(db);
-  const leaving = new Set(due.filter((id) => changedIds?.includes(id) ?? true));
+  const leaving = new Set(
+    (await listAltersHere(db))
+      .filter(
+        ({ id, status, deletedAt }) =>
+          deletedAt !== null ||
+          (status !== 'active' && changedIds.includes(id)),
+      )
+      .map(({ id }) => id),
+  );
   await promoteInPlace(db, leaving);
   const window = await readWindow(db, { from: now(), to: Infinity });
   await saveWindow(
@@ -73,4 +78,17 @@ export async function settleFront(
       leaving.has(fronterId(span)),
     ),
   );
+}
+
+/** Runs a change that may rewrite any alter, as an import does, and then settles the front. */
+export async function settlingFront<Result>(
+  db: Db,
+  change: () => Promise<Result>,
+): Promise<Result> {
+  const changedIds = (await listAltersHere(db))
+    .filter(({ status }) => status === 'active')
+    .map(({ id }) => id);
+  const result = await change();
+  await settleFront(db, { changedIds });
+  return result;
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card, Section } from '@/components/card';
@@ -17,10 +17,13 @@ import { listNames } from '@/screens/friends/wording';
 import { useTerms } from '@/stores/settings';
 import { countsOf, type ImportReport } from '@/transfer/import-report';
 import { APP_NAMES, type ImportedSystem } from '@/transfer/imported-system';
-import { runImport } from '@/transfer/run-import';
+import { planImport } from '@/transfer/run-import';
 import { CountList } from './count-list';
 import { JobScreen } from './job-screen';
 import { useJob } from './use-job';
+
+/** Lets the preview be drawn, and a run of changes to it end. */
+const HEAD_START_DELAY_MS = 50;
 
 type Props = {
   system: ImportedSystem;
@@ -44,23 +47,35 @@ export function ExportPreview({ system, review, onBack, onDone }: Props) {
     system.groups.some(({ privacyLevel }) => privacyLevel !== 'friends');
   const lostRows = system.skipped.length + system.leftOut.length;
 
+  const openFrontsEndAt = hasEnded ? endAt : undefined;
+  const choices = useMemo(
+    () => ({ keepPrivacy, bringBackDeleted, openFrontsEndAt }),
+    [keepPrivacy, bringBackDeleted, openFrontsEndAt],
+  );
+  const pending = useMemo(
+    () => planImport(system, { ...choices, knownImageIds }),
+    [system, choices, knownImageIds],
+  );
+  const mayExpose = keepPrivacy || knownAlters > 0;
+  useEffect(() => {
+    // The check for exposure needs the database, which would undo a head start.
+    if (mayExpose) return;
+    const timer = setTimeout(pending.getAhead, HEAD_START_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      pending.abandon();
+    };
+  }, [pending, mayExpose]);
+
   const start = () =>
     job.run('Nothing was imported.', async (onProgress) => {
-      const choices = {
-        keepPrivacy,
-        bringBackDeleted,
-        openFrontsEndAt: hasEnded ? endAt : undefined,
-      };
-      const mayExpose = keepPrivacy || knownAlters > 0;
       if (
         mayExpose &&
         !(await confirmExposure(importPeople, { ...choices, system }))
       )
         return;
       onProgress({ label: 'Importing', done: 0 });
-      onDone(
-        await runImport(system, { ...choices, knownImageIds }, onProgress),
-      );
+      onDone(await pending.confirm(onProgress));
     });
 
   return (

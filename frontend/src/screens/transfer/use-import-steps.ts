@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { reviewImport, type ImportReview } from '@/db/functions/import-review';
 import { previewBackup } from '@/hooks/backup-actions';
 import { readOnce } from '@/hooks/use-read';
@@ -80,6 +81,8 @@ export function useImportSteps(): Steps {
     return () => void (isOnScreen.current = false);
   }, []);
   useEffect(() => {
+    // Hermes compiles nothing as it runs, so a phone has nothing to warm.
+    if (Platform.OS !== 'web') return;
     // If this fails, so will the real import, which says why.
     const timer = setTimeout(() => warmUpImport().catch(() => undefined));
     return () => clearTimeout(timer);
