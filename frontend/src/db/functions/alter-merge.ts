@@ -30,8 +30,10 @@ import {
   type Alter,
 } from '../schema';
 import { readAlter, updateAlter } from './alter';
+import { readCurrentFront } from './current-front';
 import { listFields, saveField, setFieldValue } from './field';
 import { hasWords } from './front-window';
+import { NEVER_EDITED } from './import-writer';
 import { listLifecycleEvents, refreshStatuses } from './lifecycle';
 import { readProfile, saveDisplacedLook } from './profile';
 
@@ -129,6 +131,18 @@ async function repoint(db: Db, from: string, to: string) {
   }
 }
 
+/** A front that an import left open is the next export's to end, so `change` does not count as editing it. */
+async function keepingImportedFront(db: Db, change: () => Promise<void>) {
+  const ids = (await readCurrentFront(db))
+    .filter(({ updatedAt }) => updatedAt === NEVER_EDITED)
+    .map(({ id }) => id);
+  await change();
+  await db
+    .update(frontSessions)
+    .set({ updatedAt: NEVER_EDITED })
+    .where(isAmong(frontSessions.id, ids));
+}
+
 /** Nobody co-fronts with, switches to or splits from themself. */
 export async function dropSelfReferences(
   db: Db,
@@ -201,7 +215,7 @@ export async function mergeAlters(
     await saveDisplacedLook(db, { alterId: duplicateId, look: keptLook });
   await joinProfilePages(db, duplicateId, keptId);
   await joinMapNodes(db, duplicateId, keptId);
-  await repoint(db, duplicateId, keptId);
+  await keepingImportedFront(db, () => repoint(db, duplicateId, keptId));
   await db.delete(alters).where(eq(alters.id, duplicateId));
   await db
     .insert(mergedAlters)

@@ -180,6 +180,25 @@ test('a later export moves the front on, and an older one does not move it back'
   expect(await inFront()).toMatchObject([{ startAt: at, isPrimary: true }]);
 });
 
+test('a later export ends the front of a duplicate who was merged while fronting', async () => {
+  const live = { _id: 'h', member: 'Sammy', live: true, startTime: 1e12 };
+  file = {
+    members: ['Sam', 'Sammy'].map((name) => ({ _id: name, name })),
+    frontHistory: [live],
+  };
+  await importInto(connection, file);
+  const [keptId, duplicateId] = [
+    (await named(alters, 'Sam')).id,
+    (await named(alters, 'Sammy')).id,
+  ];
+  await connection.write((db) => mergeAlters(db, { duplicateId, keptId }));
+  Object.assign(live, { live: false, endTime: 1e12 + DAY });
+  await importInto(connection, file);
+  expect(await all(frontSessions)).toMatchObject([
+    { alterId: keptId, endAt: 1e12 + DAY },
+  ]);
+});
+
 test('the preview asks about an old open front, and the front here wins', async () => {
   expect((await review()).openFronts).toMatchObject({
     names: ['Moss'],
