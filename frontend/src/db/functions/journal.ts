@@ -1,4 +1,5 @@
 import { and, desc, eq, like, sql } from 'drizzle-orm';
+import { now } from '@/domain/clock';
 import { newId } from '@/domain/id';
 import { Refusal } from '@/domain/refusal';
 import { richTextToPlain, type RichText } from '@/domain/rich-text/document';
@@ -18,6 +19,8 @@ export const journalSearchText = ({
   title?: string;
   body: RichText;
 }): string => foldText(`${title ?? ''}\n${richTextToPlain(body)}`);
+
+export const DATED_IN_THE_FUTURE = 'An entry’s date cannot be in the future.';
 
 export type JournalSummary = Pick<
   JournalEntry,
@@ -94,6 +97,9 @@ export async function saveJournalEntry(
   if (!entry.title.trim() && isBlankRichText(entry.body))
     throw new Refusal('Write something first.');
   const before = await readJournalEntry(db, { id });
+  // An imported entry keeps whatever date it came with.
+  if ((entry.createdAt ?? 0) > now() && entry.createdAt !== before?.createdAt)
+    throw new Refusal(DATED_IN_THE_FUTURE);
   const values = {
     ...entry,
     authorAlterId: await existingAuthor(db, entry.authorAlterId),

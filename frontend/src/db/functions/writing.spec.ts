@@ -195,4 +195,12 @@ describe('the journal', () => {
       run(saveJournalEntry, { title: ' ', body: richTextFromPlain('\n') }),
     ).rejects.toThrow('Write');
   });
+
+  it('refuses a date in the future', async () => {
+    const entry = { title: 'Soon', body: richTextFromPlain('') };
+    await expect(
+      run(saveJournalEntry, { ...entry, createdAt: Date.UTC(2999, 0) }),
+    ).rejects.toThrow('future');
+    expect((await run(listJournal, {})).items).toEqual([]);
+  });
 });

@@ -4,7 +4,8 @@ import { Chip, ChipRow } from '@/components/chip';
 import { DateField } from '@/components/date-field';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
-import { listJournalTags } from '@/db/functions/journal';
+import { DATED_IN_THE_FUTURE, listJournalTags } from '@/db/functions/journal';
+import { now } from '@/domain/clock';
 import { readTags } from '@/domain/journal-tags';
 import { useRead } from '@/hooks/use-read';
 
@@ -58,6 +59,7 @@ export function EntryDetailsSheet({ details, onChange, onClose }: Props) {
         label="Written"
         mode="datetime"
         value={details.createdAt}
+        error={details.createdAt > now() ? DATED_IN_THE_FUTURE : undefined}
         onChange={(createdAt) => onChange({ createdAt })}
       />
     </Sheet>
