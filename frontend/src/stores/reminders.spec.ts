@@ -4,6 +4,7 @@ import { readSettings, saveSettings } from '@/db/functions/setting';
 import { completeTask } from '@/db/functions/task-change';
 import { tasks } from '@/db/schema';
 import { HOUR, now } from '@/domain/clock';
+import { ruleFor } from '@/domain/recurrence';
 import { notifier } from '@/platform/notifier';
 import { deviceNotifier as device } from '../platform/notifier/device';
 import { overlaysStore } from './overlays';
@@ -56,7 +57,8 @@ const addTasks = (count = 1) =>
   );
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  // An asking of the last hour keeps its place in the limit, so the time of day matters.
+  jest.useFakeTimers({ now: new Date(2027, 2, 10, 7) });
   connection = await openTestDatabase();
   setAppDatabase(connection);
   connection.onChange(async () =>
@@ -107,6 +109,33 @@ it('shares the limit with “who’s here?”, which opens the Front panel', asy
   expect(opened).toHaveBeenCalledWith({ screen: 'FrontPanel' });
   stopOpening();
 });
+
+it.each([
+  ['today', 10, 'day', [10, 11, 12, 13, 14, 15, 16, 17]],
+  ['last week', 3, 'day', [10, 11, 12, 13, 14, 15, 16]],
+  ['last week', 3, 'week', [10, 17, 24, 31, 38, 45, 52]],
+])(
+  'goes on reminding of a task due %s (%i March, each %s) that nobody ticks',
+  async (_, day, unit, days) => {
+    const nineOn = (date) => new Date(2027, 2, date, 9).getTime();
+    const due = nineOn(day);
+    const rrule = ruleFor({ unit, every: 1, weekdays: [] }, due);
+    await change((db) =>
+      db
+        .insert(tasks)
+        .values({ id: 't', title: 'Pills', due, reminderAt: due, rrule }),
+    );
+    const times = () =>
+      pending()
+        .map(({ at }) => at)
+        .sort();
+    expect(times()).toEqual(days.map(nineOn));
+
+    await change((db) => completeTask(db, { id: 't' }));
+    expect(new Set(times()).size).toBe(pending().length);
+    expect(JSON.stringify(pending())).not.toContain('"taskId":"t"');
+  },
+);
 
 it('outlives the lock, and drops what is stale at the next start', async () => {
   await addTasks(2);

@@ -1,5 +1,6 @@
-import { and, eq, gt } from 'drizzle-orm';
-import { HOUR, now } from '@/domain/clock';
+import { and, desc, eq, gt, isNotNull, lte } from 'drizzle-orm';
+import { DAY, HOUR, now } from '@/domain/clock';
+import { laterReminders } from '@/domain/missed-repeats';
 import { nextAskings } from '@/domain/who-is-here';
 import type { Notice } from '@/platform/notifier/types';
 import type { Db } from '../connection';
@@ -12,6 +13,9 @@ const MAX_SCHEDULED = 60;
 const MAX_ASKINGS = 24;
 /** Android may deliver this late, and a rebuild in between must not cancel it. */
 const LONGEST_DELAY = HOUR;
+
+/** Bounds the work of a rebuild. */
+const MAX_REPEATING_TASKS = 20;
 
 export const REMINDER_PREFIX = 'reminder:';
 
@@ -37,6 +41,34 @@ export async function listTaskReminders(
   return rows as TaskReminder[];
 }
 
+/** The later reminders of repeating tasks that first remind by `until`, so that a missed one does not end the series. */
+async function listRepeatedReminders(
+  db: Db,
+  { after, until }: { after: number; until: number },
+): Promise<TaskReminder[]> {
+  const repeating = await db
+    .select()
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.done, false),
+        isNotNull(tasks.rrule),
+        lte(tasks.reminderAt, until),
+      ),
+    )
+    .orderBy(desc(tasks.reminderAt))
+    .limit(MAX_REPEATING_TASKS);
+  return repeating.flatMap(({ id, title, rrule, due, reminderAt }) =>
+    due === null || reminderAt === null
+      ? []
+      : laterReminders({ rrule, due, reminderAt }, after).map((at) => ({
+          id,
+          title,
+          at,
+        })),
+  );
+}
+
 export async function dismissReminder(
   db: Db,
   { id }: { id: string },
@@ -49,13 +81,24 @@ export async function planReminders(db: Db): Promise<Notice[]> {
   const after = now() - LONGEST_DELAY;
   const { whoIsHereTimes } = await readSettings(db);
   const askings = nextAskings(whoIsHereTimes, after, MAX_ASKINGS);
-  const upcoming = await listTaskReminders(db, {
+  const limit = MAX_SCHEDULED - askings.length;
+  const first = await listTaskReminders(db, { after, limit });
+  const repeats = await listRepeatedReminders(db, {
     after,
-    limit: MAX_SCHEDULED - askings.length,
+    until: now() + 7 * DAY,
   });
+  const upcoming = [
+    ...first.map((reminder) => ({ ...reminder, key: reminder.id })),
+    ...repeats.map((reminder) => ({
+      ...reminder,
+      key: `${reminder.id}:${reminder.at}`,
+    })),
+  ]
+    .sort((a, b) => a.at - b.at)
+    .slice(0, limit);
   return [
-    ...upcoming.map(({ id, title, at }) => ({
-      id: REMINDER_PREFIX + id,
+    ...upcoming.map(({ id, key, title, at }) => ({
+      id: REMINDER_PREFIX + key,
       title: 'Reminder',
       body: title,
       at,
