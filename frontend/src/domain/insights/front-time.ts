@@ -76,10 +76,12 @@ export function forEachOverlap(
     end: number,
   ) => void,
 ): void {
+  // Only the first `count` are open. Shortening the array at each step would take longer than all the rest.
   const open: Stretch[] = [];
+  let count = 0;
   for (const stretch of stretches) {
     let kept = 0;
-    for (let at = 0; at < open.length; at++) {
+    for (let at = 0; at < count; at++) {
       const other = open[at]!;
       if (other.end <= stretch.start) continue;
       open[kept++] = other;
@@ -90,8 +92,8 @@ export function forEachOverlap(
         Math.min(other.end, stretch.end),
       );
     }
-    open.length = kept;
-    open.push(stretch);
+    open[kept] = stretch;
+    count = kept + 1;
   }
 }
 
