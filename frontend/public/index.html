@@ -25,7 +25,9 @@
       html {
         -webkit-text-size-adjust: 100%;
         -webkit-tap-highlight-color: transparent;
-        font-family: system-ui, sans-serif;
+        font-family:
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica,
+          Arial, sans-serif;
         line-height: 1.5;
       }
       button,
