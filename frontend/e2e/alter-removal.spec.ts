@@ -2,6 +2,7 @@ import { addAlter } from '@/db/functions/alter';
 import { posts } from '@/db/schema/board';
 import { DAY } from '@/domain/clock';
 import { withDatabase } from './support/database';
+import { homeFront, onTheDay, seedFront } from './support/front';
 import {
   button,
   expect,
@@ -55,6 +56,23 @@ test('a deleted alter comes back with their history, until 30 days have passed',
   await page.clock.install({ time: Date.now() + 31 * DAY });
   await openScreen(page, 'DeletedAlters');
   await expect(shown(page, 'Nobody is here')).toBeVisible();
+});
+
+test('undoing the deletion of a fronter puts them back in front', async ({
+  page,
+}) => {
+  const { Ash } = await seedFront(
+    page,
+    onTheDay('12:00'),
+    ['Ash', 'Bee'],
+    [[onTheDay('09:00'), 'Ash', 'Bee']],
+  );
+  await openMenu(page, Ash, 'Delete');
+  await tap(page, 'Delete, keep history');
+  await tap(page, 'Undo');
+  await expect(shown(page, 'Undone')).toBeVisible();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(button(homeFront(page), /^Ash Primary · 3 h/)).toBeVisible();
 });
 
 test('a duplicate is merged into another alter, history and all', async ({

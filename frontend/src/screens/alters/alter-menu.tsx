@@ -10,7 +10,7 @@ import { RESTORE_DAYS } from '@/domain/alter-deletion';
 import { fillTerms } from '@/domain/terms';
 import { countOf } from '@/domain/text';
 import { readOnce } from '@/hooks/use-read';
-import { write } from '@/hooks/write';
+import { undo, write } from '@/hooks/write';
 import { go } from '@/navigation/navigate';
 import { useAlter, type ListedAlter } from '@/stores/alters';
 import { choose, showToast } from '@/stores/overlays';
@@ -79,16 +79,20 @@ async function askToDelete(alter: ListedAlter) {
   });
 
   if (answer === 'archive') await archive(alter, true);
-  else if (
-    answer &&
-    (await write(deleteAlter, { id, keepHistory: answer === 'keep' }))
-  ) {
-    go('Alters');
-    showToast(`Deleted ${name}`, {
-      label: 'Undo',
-      onPress: () => restore(alter),
-    });
-  }
+  if (answer !== 'keep' && answer !== 'erase') return;
+  // Years of history are too many rows to record, and come back from the bin.
+  const keepHistory = answer === 'keep';
+  const deleted = await write(
+    deleteAlter,
+    { id, keepHistory },
+    { undoable: keepHistory },
+  );
+  if (!deleted) return;
+  go('Alters');
+  showToast(`Deleted ${name}`, {
+    label: 'Undo',
+    onPress: () => (keepHistory ? undo(deleted.changes) : restore(alter)),
+  });
 }
 
 /** What can be done to an alter, for a screen's overflow menu. */
