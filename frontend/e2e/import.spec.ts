@@ -39,8 +39,18 @@ test('a first run imports an export: a wrong file, the preview, the report, and 
     shown(page, /The file has Pike and Quill fronting/),
   ).toBeVisible();
   await page.getByRole('radio', { name: 'It ended' }).click();
+  await page.getByLabel('Ended', { exact: true }).fill('2020-01-01T09:00');
+  await expect(
+    shown(page, 'The end has to come after the start.'),
+  ).toBeVisible();
+  await expect(button(page, 'Import')).toBeDisabled();
+  await page.getByLabel('Ended', { exact: true }).fill('2026-01-01T09:00');
   await expectAccessible(page);
+  // The second half of a double tap lands on the report's Done.
+  const { x, y } = await button(page, 'Import').boundingBox();
   await tap(page, 'Import');
+  await page.waitForTimeout(150);
+  await page.mouse.click(x + 40, y + 20);
 
   await expect(heading(page, 'Skipped rows (4)')).toBeVisible();
   const download = page.waitForEvent('download');

@@ -9,6 +9,7 @@ import { Text } from '@/components/text';
 import type { ImportReview } from '@/db/functions/import-review';
 import { importPeople } from '@/db/functions/import-system';
 import { now } from '@/domain/clock';
+import { ENDS_BEFORE_START } from '@/domain/front/acts';
 import { fillTerms } from '@/domain/terms';
 import { countOf } from '@/domain/text';
 import { formatMoment } from '@/domain/time';
@@ -32,6 +33,12 @@ type Props = {
   onDone: (report: ImportReport) => void;
 };
 
+function faultOfEnd(endAt: number, since = 0) {
+  if (endAt > now()) return 'Choose a time that has passed.';
+  // A start in the future leaves no end that could follow it.
+  return endAt < since && since <= now() ? ENDS_BEFORE_START : undefined;
+}
+
 export function ExportPreview({ system, review, onBack, onDone }: Props) {
   const t = useTerms();
   const job = useJob();
@@ -40,8 +47,7 @@ export function ExportPreview({ system, review, onBack, onDone }: Props) {
   const [bringBackDeleted, setBringBackDeleted] = useState(false);
   const [hasEnded, setEnded] = useState(openFronts?.isLocalFront ?? false);
   const [endAt, setEndAt] = useState(openFronts?.suggestedEnd ?? 0);
-  const endError =
-    hasEnded && endAt > now() ? 'Choose a time that has passed.' : undefined;
+  const endError = hasEnded ? faultOfEnd(endAt, openFronts?.since) : undefined;
   const hasLevels =
     system.alters.some(({ privacyLevel }) => privacyLevel !== 'private') ||
     system.groups.some(({ privacyLevel }) => privacyLevel !== 'friends');

@@ -5,12 +5,12 @@ import { Card, Section } from '@/components/card';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { go } from '@/navigation/navigate';
 import { saveTextFile } from '@/platform/save-text-file';
 import { withoutAutoLock } from '@/stores/session';
 import { reportText, type ImportReport } from '@/transfer/import-report';
 import type { SkippedRow } from '@/transfer/imported-system';
 import { CountList } from './count-list';
+import { DoneButton } from './done-button';
 
 const ROWS_AT_A_TIME = 30;
 
@@ -49,10 +49,7 @@ export function ImportReportView({ report }: { report: ImportReport }) {
       }),
     );
   return (
-    <Screen
-      title="Import finished"
-      footer={<Button label="Done" onPress={() => go('Home')} />}
-    >
+    <Screen title="Import finished" footer={<DoneButton />}>
       <Banner icon="checkmark-circle-outline" message={report.summary} />
       <Section title={`From ${report.appName}`}>
         <CountList counts={report.counts} />

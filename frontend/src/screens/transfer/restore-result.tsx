@@ -1,7 +1,7 @@
 import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { go } from '@/navigation/navigate';
 import type { RestoreOutcome } from './backup-preview';
+import { DoneButton } from './done-button';
 import { JobScreen } from './job-screen';
 import { LastReplace } from './last-replace';
 import { useJob } from './use-job';
@@ -14,7 +14,7 @@ export function RestoreResult({ summary, wasReplace }: RestoreOutcome) {
     <JobScreen
       job={job}
       title={wasReplace ? 'Backup restored' : 'Backup merged'}
-      footer={<Button label="Done" onPress={goHome} />}
+      footer={<DoneButton />}
     >
       <Banner icon="checkmark-circle-outline" message={summary} />
       {wasReplace && <LastReplace job={job} onUndone={goHome} />}
