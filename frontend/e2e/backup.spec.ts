@@ -110,6 +110,27 @@ test('Home mentions an overdue backup until one is confirmed as saved', async ({
   await expect(notice).toBeHidden();
 });
 
+test('a replace leaves no switch of the earlier records to undo', async ({
+  page,
+}, testInfo) => {
+  await seedAlters(page, 'Wren');
+  await openScreen(page, 'Backup');
+  const path = await saveBackup(page, testInfo.outputPath('plain.json'));
+  await page.goto('/');
+  await tap(page, 'Switch to Wren');
+  await expect(button(page, 'Undo: Switched to Wren')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await tap(page, 'Settings');
+  await tap(page, /^Import/);
+  await chooseFile(page, path);
+  await page.getByRole('radio', { name: 'Replace' }).click();
+  await tap(page, 'Replace');
+  await tap(page, 'Replace everything');
+  await tap(page, 'Done');
+  await expect(button(page, 'Nothing to undo')).toBeVisible();
+});
+
 test('a backup merges once, and a replace is undone after a restart', async ({
   page,
   newDevice,

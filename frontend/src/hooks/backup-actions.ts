@@ -3,6 +3,7 @@ import type { MergeTally } from '@/db/functions/merge-data';
 import { FEATURES } from '@/navigation/features';
 import { createFile } from '@/platform/files';
 import { databaseFiles } from '@/platform/sqlite';
+import { forgetFrontSteps } from '@/stores/front-undo';
 import { showError } from '@/stores/overlays';
 import { resetReminders } from '@/stores/reminders';
 import { reloadSession } from '@/stores/session';
@@ -54,6 +55,7 @@ async function replacing(work: () => Promise<void>): Promise<boolean> {
     if (beforeDataIsReplaced && !(await beforeDataIsReplaced())) return false;
   }
   await work();
+  forgetFrontSteps();
   await resetReminders().catch((error) =>
     showError(error, 'The earlier reminders could not be cleared.'),
   );
