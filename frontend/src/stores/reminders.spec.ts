@@ -1,5 +1,6 @@
 import { openTestDatabase } from '../../test/database';
 import { setAppDatabase } from '@/db/app-database';
+import { dismissReminder, listWaitingReminders } from '@/db/functions/reminder';
 import { readSettings, saveSettings } from '@/db/functions/setting';
 import { completeTask } from '@/db/functions/task-change';
 import { tasks } from '@/db/schema';
@@ -136,6 +137,24 @@ it.each([
     expect(JSON.stringify(pending())).not.toContain('"taskId":"t"');
   },
 );
+
+it('has a repeating task wait on Home again on the day after each dismissal', async () => {
+  const nineOn = (date) => new Date(2027, 2, date, 9).getTime();
+  const due = nineOn(10);
+  const rrule = ruleFor({ unit: 'day', every: 1, weekdays: [] }, due);
+  await change((db) =>
+    db
+      .insert(tasks)
+      .values({ id: 't', title: 'Pills', due, reminderAt: due, rrule }),
+  );
+  for (const day of [10, 11, 12]) {
+    expect(
+      await connection.read((db) => listWaitingReminders(db, { limit: 2 })),
+    ).toEqual([{ id: 't', title: 'Pills', at: nineOn(day) }]);
+    jest.setSystemTime(nineOn(day) + HOUR);
+    await change((db) => dismissReminder(db, { id: 't' }));
+  }
+});
 
 it('outlives the lock, and drops what is stale at the next start', async () => {
   await addTasks(2);

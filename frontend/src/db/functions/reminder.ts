@@ -1,10 +1,10 @@
-import { and, desc, eq, gt, isNotNull, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, lte, type SQL } from 'drizzle-orm';
 import { DAY, HOUR, now } from '@/domain/clock';
 import { laterReminders } from '@/domain/missed-repeats';
 import { nextAskings } from '@/domain/who-is-here';
 import type { Notice } from '@/platform/notifier/types';
 import type { Db } from '../connection';
-import { tasks } from '../schema';
+import { tasks, type Task } from '../schema';
 import { readSettings } from './setting';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
@@ -22,7 +22,7 @@ export const REMINDER_PREFIX = 'reminder:';
 type TaskReminder = { id: string; title: string; at: number };
 
 /** Reminders of open tasks that nobody has dismissed, the earliest first. */
-export async function listTaskReminders(
+async function listTaskReminders(
   db: Db,
   { after, limit }: { after: number; limit: number },
 ): Promise<TaskReminder[]> {
@@ -41,32 +41,43 @@ export async function listTaskReminders(
   return rows as TaskReminder[];
 }
 
-/** The later reminders of repeating tasks that first remind by `until`, so that a missed one does not end the series. */
-async function listRepeatedReminders(
-  db: Db,
-  { after, until }: { after: number; until: number },
-): Promise<TaskReminder[]> {
-  const repeating = await db
+/** The open repeating tasks that reminded last, among those that meet a condition. */
+const listRepeating = (db: Db, where: SQL) =>
+  db
     .select()
     .from(tasks)
-    .where(
-      and(
-        eq(tasks.done, false),
-        isNotNull(tasks.rrule),
-        lte(tasks.reminderAt, until),
-      ),
-    )
+    .where(and(eq(tasks.done, false), isNotNull(tasks.rrule), where))
     .orderBy(desc(tasks.reminderAt))
     .limit(MAX_REPEATING_TASKS);
-  return repeating.flatMap(({ id, title, rrule, due, reminderAt }) =>
-    due === null || reminderAt === null
-      ? []
-      : laterReminders({ rrule, due, reminderAt }, after).map((at) => ({
-          id,
-          title,
-          at,
-        })),
-  );
+
+/** A missed or dismissed reminder does not end its series. */
+const repeatsOf = (
+  { id, title, rrule, due, reminderAt }: Task,
+  after: number,
+): TaskReminder[] =>
+  due === null || reminderAt === null
+    ? []
+    : laterReminders({ rrule, due, reminderAt }, after).map((at) => ({
+        id,
+        title,
+        at,
+      }));
+
+const earliestFirst = (a: TaskReminder, b: TaskReminder) => a.at - b.at;
+
+/** Each task's next reminder that nobody has dealt with, due or not, the earliest first. */
+export async function listWaitingReminders(
+  db: Db,
+  { limit }: { limit: number },
+): Promise<TaskReminder[]> {
+  const dismissed = await listRepeating(db, eq(tasks.reminderSeen, true));
+  return [
+    ...(await listTaskReminders(db, { after: 0, limit })),
+    // Dismissing is an edit, so a task's edit time tells up to when it has been seen.
+    ...dismissed.flatMap((task) => repeatsOf(task, task.updatedAt).slice(0, 1)),
+  ]
+    .sort(earliestFirst)
+    .slice(0, limit);
 }
 
 export async function dismissReminder(
@@ -83,10 +94,9 @@ export async function planReminders(db: Db): Promise<Notice[]> {
   const askings = nextAskings(whoIsHereTimes, after, MAX_ASKINGS);
   const limit = MAX_SCHEDULED - askings.length;
   const first = await listTaskReminders(db, { after, limit });
-  const repeats = await listRepeatedReminders(db, {
-    after,
-    until: now() + 7 * DAY,
-  });
+  const repeats = (
+    await listRepeating(db, lte(tasks.reminderAt, now() + 7 * DAY))
+  ).flatMap((task) => repeatsOf(task, after));
   const upcoming = [
     ...first.map((reminder) => ({ ...reminder, key: reminder.id })),
     ...repeats.map((reminder) => ({
@@ -94,7 +104,7 @@ export async function planReminders(db: Db): Promise<Notice[]> {
       key: `${reminder.id}:${reminder.at}`,
     })),
   ]
-    .sort((a, b) => a.at - b.at)
+    .sort(earliestFirst)
     .slice(0, limit);
   return [
     ...upcoming.map(({ id, key, title, at }) => ({

@@ -1,6 +1,6 @@
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { listTaskReminders } from '@/db/functions/reminder';
+import { listWaitingReminders } from '@/db/functions/reminder';
 import { now } from '@/domain/clock';
 import { formatMoment } from '@/domain/time';
 import { lastAsking } from '@/domain/who-is-here';
@@ -13,7 +13,7 @@ import { useSetting } from '@/stores/settings';
 import { PermissionBanner } from './permission-banner';
 import { dismissTaskReminder, tickTask } from './task-actions';
 
-const EARLIEST_FEW = { after: 0, limit: 2 };
+const EARLIEST_FEW = { limit: 2 };
 
 /** Whether a "who's here?" has come up since anyone last answered or changed the front. */
 function useUnansweredAsking(at: number): number | undefined {
@@ -29,7 +29,7 @@ function useUnansweredAsking(at: number): number | undefined {
 export function DueReminders() {
   const at = useNow();
   const due =
-    useRead(listTaskReminders, EARLIEST_FEW).data?.filter(
+    useRead(listWaitingReminders, EARLIEST_FEW).data?.filter(
       (reminder) => reminder.at <= at,
     ) ?? [];
   const askedAt = useUnansweredAsking(at);
