@@ -81,3 +81,18 @@ export async function insertMany(
   }
   return written;
 }
+
+/** Drops an index for the length of `work`, and then builds it in one sorted pass. A rollback brings it back too. */
+export async function rebuildingIndex(
+  db: Db,
+  name: string,
+  work: () => Promise<void>,
+): Promise<void> {
+  const [row] = await db.values<[string]>(
+    sql`select sql from sqlite_master where name = ${name}`,
+  );
+  if (!row) throw new Error(`There is no index called ${name}.`);
+  await db.run(sql`drop index ${sql.identifier(name)}`);
+  await work();
+  await db.run(sql.raw(row[0]));
+}

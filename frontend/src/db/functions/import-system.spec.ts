@@ -220,3 +220,31 @@ test('the preview asks about an old open front, and the front here wins', async 
   );
   expect((await review()).openFronts).toBeNull();
 });
+
+test('a very long history leaves the schema as it was, whether it is stored or fails', async () => {
+  const schema = () =>
+    connection.exclusive((driver) =>
+      driver.values('select sql from sqlite_master order by name', []),
+    );
+  const before = await schema();
+  file = {
+    members: [{ _id: 'a', name: 'Ash' }],
+    frontHistory: Array.from({ length: 100_001 }, (_, at) => ({
+      _id: `h${at}`,
+      member: 'a',
+      startTime: 1e12 + at,
+      endTime: 1e12 + at + 1,
+    })),
+  };
+  const onProgress = (done) => {
+    if (done > 0.1) throw new Error('disk full');
+  };
+  await expect(importInto(connection, file, { onProgress })).rejects.toThrow(
+    'disk full',
+  );
+  expect(await schema()).toEqual(before);
+
+  await importInto(connection, file);
+  expect(await schema()).toEqual(before);
+  expect(await connection.read((db) => db.$count(frontSessions))).toBe(100_001);
+});

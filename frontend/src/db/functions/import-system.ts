@@ -1,6 +1,7 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { PreparedImage } from '@/domain/assets/image';
 import type { ImportedSystem } from '@/transfer/imported-system';
+import { rebuildingIndex } from '../bulk';
 import type { Db } from '../connection';
 import { isAmong } from '../id-list';
 import * as tables from '../schema';
@@ -14,6 +15,9 @@ import { readSettings, saveSettings } from './setting';
 import { breakLoops } from './tree';
 
 const { alters, assets, frontSessions, groups } = tables;
+
+/** Past this, filing each session under its alter takes longer than sorting them all afterwards. */
+const VERY_LONG_HISTORY = 100_000;
 
 /** The answers to the preview's questions. */
 export type ImportChoices = {
@@ -121,10 +125,11 @@ async function writeHistory(
 ) {
   const fronts = await readOpenFronts(db, { system });
   const arriving = writer.surviving(frontSessions, fronts.arriving);
-  await writer.writeRows(
-    frontSessions,
-    system.sessions.filter(({ endAt }) => endAt !== null),
-  );
+  const ended = system.sessions.filter(({ endAt }) => endAt !== null);
+  const writeEnded = () => writer.writeRows(frontSessions, ended);
+  await (ended.length > VERY_LONG_HISTORY
+    ? rebuildingIndex(db, 'front_sessions_by_alter', writeEnded)
+    : writeEnded());
 
   const end = openFrontsEndAt ?? fronts.localSince;
   if (end === null && arriving.some(({ isPrimary }) => isPrimary)) {
