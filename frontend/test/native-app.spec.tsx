@@ -52,6 +52,17 @@ it('gets through the first run and renders every screen under the native preset'
     appDatabase().write((db) => seedSampleSystem(db, Date.now())),
   );
 
+  // The panel is built while Home is in view, out of a screen reader's reach until it is opened.
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  await settle();
+  const endWren = (options?) => screen.queryByLabelText('End: Wren', options);
+  expect(endWren({ includeHiddenElements: true })).not.toBeNull();
+  expect(endWren()).toBeNull();
+  await fireEvent.press(screen.getByText('Add or change'));
+  await settle();
+  expect(endWren()).toBeOnTheScreen();
+  await act(async () => go('Home'));
+
   const broken = [];
   for (const [name, params] of Object.entries(ROUTES)) {
     await act(async () =>
