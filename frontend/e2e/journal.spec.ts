@@ -74,6 +74,26 @@ test('an entry is formatted, signed, kept as a draft, found, edited and deleted'
   await expect(button(page, /Market day/)).toBeVisible();
 });
 
+test('an author, tags and a date that are chosen before any text stay chosen', async ({
+  page,
+}) => {
+  await seedAlters(page, 'Ash');
+  await openScreen(page, 'Journal');
+  await tap(page, 'Write an entry');
+  await tap(page, /^Author:/);
+  await tap(page.getByRole('dialog'), /^Ash/);
+  await tap(page, 'Tags: none');
+  await field(page, 'Tags').fill('outside');
+  const written = page.getByLabel('Written', { exact: true });
+  await written.fill('2999-01-01T09:00');
+  await expect(shown(page, /cannot be in the future/)).toBeVisible();
+  await written.fill('2020-01-01T09:00');
+  await tap(page, 'Done');
+  await field(page, 'Title').fill('Market day');
+  await tap(page, 'Save');
+  await expect(button(page, /Ash.*2020.*Market day.*outside/)).toBeVisible();
+});
+
 test('the editor loads only when opened, takes library images and links, and loads nothing that is pasted', async ({
   page,
   appUrl,

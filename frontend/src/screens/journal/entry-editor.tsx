@@ -36,7 +36,10 @@ export function EntryEditor({
   isNew: boolean;
 }) {
   const draftKey = entryDraftKey(initial.id);
-  const [draft, setDraft] = useDraft(draftKey, initial);
+  const [kept, keep] = useDraft(draftKey, initial);
+  // A blank entry is not listed as a draft, but may already have its author, tags or date.
+  const [blank, setBlank] = useState<EntryDraft>();
+  const draft = blank ?? kept;
   const [sheet, setSheet] = useState<'author' | 'details'>();
   const isCramped = useIsCramped();
   const closeSheet = () => setSheet(undefined);
@@ -47,9 +50,10 @@ export function EntryEditor({
 
   function change(changes: Partial<EntryDraft>) {
     const next = { ...draft, ...changes };
-    setDraft(next);
-    if (!next.title.trim() && isBlankRichText(next.body))
-      discardDraft(draftKey);
+    const isBlank = !next.title.trim() && isBlankRichText(next.body);
+    setBlank(isBlank ? next : undefined);
+    if (isBlank) discardDraft(draftKey);
+    else keep(next);
   }
 
   function leave() {
