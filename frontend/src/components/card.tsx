@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useIsCompact } from '@/stores/appearance';
-import { Text } from './text';
+import { Text, type TextProps } from './text';
 
 /** `flush` drops the padding, for a card of rows. */
 export function Card({
@@ -18,22 +18,24 @@ export function Card({
   );
 }
 
+export const SectionHeading = (props: TextProps) => (
+  <Text
+    role="heading"
+    aria-level={2}
+    variant="label"
+    tone="muted"
+    bold
+    {...props}
+  />
+);
+
 type SectionProps = { title: string; action?: ReactNode; children: ReactNode };
 
 export function Section({ title, action, children }: SectionProps) {
   return (
     <View className="gap-2">
       <View className="flex-row items-center justify-between gap-2 pl-1">
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="label"
-          tone="muted"
-          bold
-          className="shrink"
-        >
-          {title}
-        </Text>
+        <SectionHeading className="shrink">{title}</SectionHeading>
         {action}
       </View>
       {children}

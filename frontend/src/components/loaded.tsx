@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { refreshQueriesInView } from '@/hooks/query-client';
+import { useHasElapsed } from '@/hooks/use-has-elapsed';
 import { describeError } from '@/stores/overlays';
 import { useColors } from '@/styles/theme';
 import { EmptyState } from './empty-state';
@@ -10,11 +11,7 @@ const SPINNER_DELAY_MS = 200;
 
 export function Loading() {
   const { muted } = useColors();
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSlow = useHasElapsed(SPINNER_DELAY_MS);
   return (
     <View
       role="progressbar"

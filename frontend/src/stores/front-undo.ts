@@ -12,7 +12,7 @@ type Outcome = { at: number } | void;
 
 export type FrontStep = { label: string; changes: RowChange[]; at?: number };
 
-/** Changes to the front and its history that can still be undone, oldest first. A lock forgets them. */
+/** Changes to the front and its history that can still be undone, oldest first. A lock or a replace forgets them. */
 const frontUndoStore = createScreenStore<{ steps: FrontStep[] }>(() => ({
   steps: [],
 }));

@@ -56,3 +56,6 @@ export const TYPE_SCALE = {
   label: [14, 19],
   caption: [13, 17],
 } as const;
+
+/** As wide as a screen's column gets: `max-w-column` in classes. */
+export const COLUMN_WIDTH = 640;

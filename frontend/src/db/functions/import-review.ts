@@ -80,6 +80,24 @@ export async function readOpenFronts(
   };
 }
 
+/** Those of the file's images that are in the library already. */
+export async function readKnownImageIds(
+  db: Db,
+  { system }: Input,
+): Promise<Set<string>> {
+  if (system.images.length === 0) return new Set();
+  const stored = await db
+    .select({ id: assets.id })
+    .from(assets)
+    .where(
+      isAmong(
+        assets.id,
+        system.images.map(({ id }) => id),
+      ),
+    );
+  return new Set(stored.map(({ id }) => id));
+}
+
 export type ImportReview = {
   knownAlters: number;
   knownImageIds: Set<string>;
@@ -106,15 +124,6 @@ export async function reviewImport(
     )?.name ?? [];
   const mustAsk =
     since !== undefined && (localSince !== null || now() - since > STALE_AFTER);
-  const images = await db
-    .select({ id: assets.id })
-    .from(assets)
-    .where(
-      isAmong(
-        assets.id,
-        system.images.map(({ id }) => id),
-      ),
-    );
   const lastKnown = () =>
     system.sessions.reduce(
       (latest, { startAt, endAt }) => Math.max(latest, endAt ?? startAt),
@@ -131,7 +140,7 @@ export async function reviewImport(
         ),
       ),
     ),
-    knownImageIds: new Set(images.map(({ id }) => id)),
+    knownImageIds: await readKnownImageIds(db, { system }),
     hasDeletions: (await readDeletedFrom(db, { system })).size > 0,
     openFronts: mustAsk
       ? {

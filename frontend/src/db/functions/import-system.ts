@@ -3,11 +3,14 @@ import type { PreparedImage } from '@/domain/assets/image';
 import type { ImportedSystem } from '@/transfer/imported-system';
 import { rebuildingIndex } from '../bulk';
 import type { Db } from '../connection';
-import { isAmong } from '../id-list';
 import * as tables from '../schema';
 import { addAsset } from './asset';
 import { bringBackAlters } from './deleted-rows';
-import { readDeletedFrom, readOpenFronts } from './import-review';
+import {
+  readDeletedFrom,
+  readKnownImageIds,
+  readOpenFronts,
+} from './import-review';
 import { ImportWriter, NEVER_EDITED, type ImportTally } from './import-writer';
 import { journalSearchText } from './journal';
 import { createRowSieve } from './row-sieve';
@@ -64,17 +67,7 @@ async function writeImages(
   writer: ImportWriter,
   { system, images }: ImportInput,
 ) {
-  if (system.images.length === 0) return new Set<string>();
-  const stored = await db
-    .select({ id: assets.id })
-    .from(assets)
-    .where(
-      isAmong(
-        assets.id,
-        system.images.map(({ id }) => id),
-      ),
-    );
-  const ids = new Set(stored.map(({ id }) => id));
+  const ids = await readKnownImageIds(db, { system });
   for (const { id, name } of writer.surviving(assets, system.images)) {
     const image = images?.get(id);
     if (!image || ids.has(id)) continue;

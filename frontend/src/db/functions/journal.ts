@@ -20,6 +20,12 @@ export const journalSearchText = ({
   body: RichText;
 }): string => foldText(`${title ?? ''}\n${richTextToPlain(body)}`);
 
+export const isBlankEntry = ({
+  title,
+  body,
+}: Pick<JournalEntry, 'title' | 'body'>): boolean =>
+  !title.trim() && isBlankRichText(body);
+
 export const DATED_IN_THE_FUTURE = 'An entry’s date cannot be in the future.';
 
 export type JournalSummary = Pick<
@@ -94,8 +100,7 @@ export async function saveJournalEntry(
   db: Db,
   { id = newId(), ...entry }: JournalInput,
 ): Promise<string> {
-  if (!entry.title.trim() && isBlankRichText(entry.body))
-    throw new Refusal('Write something first.');
+  if (isBlankEntry(entry)) throw new Refusal('Write something first.');
   const before = await readJournalEntry(db, { id });
   // An imported entry keeps whatever date it came with.
   if ((entry.createdAt ?? 0) > now() && entry.createdAt !== before?.createdAt)

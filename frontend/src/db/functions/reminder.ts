@@ -14,6 +14,8 @@ const MAX_ASKINGS = 24;
 /** Android may deliver this late, and a rebuild in between must not cancel it. */
 const LONGEST_DELAY = HOUR;
 
+/** A week of a daily task. Opening the app tops them up. */
+const REPEATS_AHEAD = 7;
 /** Bounds the work of a rebuild. */
 const MAX_REPEATING_TASKS = 20;
 
@@ -53,11 +55,11 @@ const listRepeating = (db: Db, where: SQL) =>
 /** A missed or dismissed reminder does not end its series. */
 const repeatsOf = (
   { id, title, rrule, due, reminderAt }: Task,
-  after: number,
+  wanted: { after: number; count: number },
 ): TaskReminder[] =>
   due === null || reminderAt === null
     ? []
-    : laterReminders({ rrule, due, reminderAt }, after).map((at) => ({
+    : laterReminders({ rrule, due, reminderAt }, wanted).map((at) => ({
         id,
         title,
         at,
@@ -74,7 +76,9 @@ export async function listWaitingReminders(
   return [
     ...(await listTaskReminders(db, { after: 0, limit })),
     // Dismissing is an edit, so a task's edit time tells up to when it has been seen.
-    ...dismissed.flatMap((task) => repeatsOf(task, task.updatedAt).slice(0, 1)),
+    ...dismissed.flatMap((task) =>
+      repeatsOf(task, { after: task.updatedAt, count: 1 }),
+    ),
   ]
     .sort(earliestFirst)
     .slice(0, limit);
@@ -96,7 +100,7 @@ export async function planReminders(db: Db): Promise<Notice[]> {
   const first = await listTaskReminders(db, { after, limit });
   const repeats = (
     await listRepeating(db, lte(tasks.reminderAt, now() + 7 * DAY))
-  ).flatMap((task) => repeatsOf(task, after));
+  ).flatMap((task) => repeatsOf(task, { after, count: REPEATS_AHEAD }));
   const upcoming = [
     ...first.map((reminder) => ({ ...reminder, key: reminder.id })),
     ...repeats.map((reminder) => ({

@@ -18,6 +18,7 @@ import { countOf, splitItems } from '@/domain/text';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { readOnce, useRead } from '@/hooks/use-read';
 import { write } from '@/hooks/write';
+import { writeAndClose } from '@/hooks/write-and-close';
 import { confirm } from '@/stores/overlays';
 import { describeUse } from './describe-use';
 
@@ -64,15 +65,9 @@ function AssetDetails({
     name: asset.name,
     tags: asset.tags.join(', '),
   });
-  const save = form.submit(async ({ name, tags }) => {
-    const stored = await write(labelAsset, {
-      id,
-      name,
-      tags: splitItems(tags),
-    });
-    if (stored) onClose();
-    return stored;
-  });
+  const save = form.submit(({ name, tags }) =>
+    writeAndClose(onClose, labelAsset, { id, name, tags: splitItems(tags) }),
+  );
   return (
     <Sheet
       title="Image"

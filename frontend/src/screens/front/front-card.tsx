@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { SectionHeading } from '@/components/card';
 import { ChipRow } from '@/components/chip';
 import {
   FronterAvatar,
@@ -92,9 +93,9 @@ function CurrentFront() {
       style={useTint(lead)}
     >
       <View className="-mr-2 -mt-2 flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text role="heading" aria-level={2} variant="label" tone="muted" bold>
+        <SectionHeading>
           {lead ? `${t.Fronting} now` : 'Right now'}
-        </Text>
+        </SectionHeading>
         <SmallButton
           icon="add"
           label={lead ? 'Add or change' : 'Say who is here'}

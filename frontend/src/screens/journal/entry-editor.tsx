@@ -8,9 +8,9 @@ import { ParseNote } from '@/components/parse-note';
 import { RichTextField } from '@/components/rich-text/rich-text-field';
 import { Screen } from '@/components/screen';
 import { TextField } from '@/components/text-field';
+import { isBlankEntry } from '@/db/functions/journal';
 import type { JournalEntry } from '@/db/schema';
 import { parseRichText } from '@/domain/mentions/rich-text';
-import { isBlankRichText } from '@/domain/rich-text/summary';
 import { formatMoment } from '@/domain/time';
 import { useDraft } from '@/hooks/use-draft';
 import { useIsCramped } from '@/hooks/use-is-cramped';
@@ -50,7 +50,7 @@ export function EntryEditor({
 
   function change(changes: Partial<EntryDraft>) {
     const next = { ...draft, ...changes };
-    const isBlank = !next.title.trim() && isBlankRichText(next.body);
+    const isBlank = isBlankEntry(next);
     setBlank(isBlank ? next : undefined);
     if (isBlank) discardDraft(draftKey);
     else keep(next);

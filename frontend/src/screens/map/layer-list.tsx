@@ -1,7 +1,7 @@
 import { IconButton } from '@/components/button';
+import { SectionHeading } from '@/components/card';
 import { List } from '@/components/list';
 import { Row } from '@/components/row';
-import { Text } from '@/components/text';
 import type {
   LayerContents,
   LayerSummary,
@@ -86,16 +86,7 @@ export function LayerList({
       empty={{ icon: 'map-outline', title: 'Nothing here yet' }}
       renderItem={(item) =>
         item.type === 'heading' ? (
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="label"
-            tone="muted"
-            bold
-            className="pl-1 pt-3"
-          >
-            {item.id}
-          </Text>
+          <SectionHeading className="pl-1 pt-3">{item.id}</SectionHeading>
         ) : item.type === 'node' ? (
           renderNode(item.node)
         ) : (

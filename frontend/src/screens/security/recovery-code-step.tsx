@@ -1,9 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
+import { useHasElapsed } from '@/hooks/use-has-elapsed';
 import { showToast } from '@/stores/overlays';
 import { useTerms } from '@/stores/settings';
 import { newRecoveryCode } from '@/vault/passcode';
@@ -19,11 +20,7 @@ export function RecoveryCodeStep({
 }) {
   const t = useTerms();
   const [code] = useState(newRecoveryCode);
-  const [isArmed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), ARMING_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isArmed = useHasElapsed(ARMING_MS);
   return (
     <View className="gap-4">
       <Text tone="muted">

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { SectionHeading } from '@/components/card';
 import { List } from '@/components/list';
 import { MenuButton, type MenuItems } from '@/components/menu';
 import { Row } from '@/components/row';
@@ -112,16 +113,7 @@ export function FieldsScreen({ alterId }: { alterId?: string }) {
     if (!field) {
       return (
         <View className="-mb-1 min-h-11 flex-row items-center px-1">
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="label"
-            tone="muted"
-            bold
-            className="flex-1"
-          >
-            {title}
-          </Text>
+          <SectionHeading className="flex-1">{title}</SectionHeading>
           {moves.some(Boolean) && (
             <MenuButton title={`section ${title}`} items={moves} />
           )}

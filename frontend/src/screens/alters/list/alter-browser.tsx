@@ -11,13 +11,13 @@ import { List } from '@/components/list';
 import { useAlters } from '@/stores/alters';
 import { useTerms } from '@/stores/settings';
 import { useTheme } from '@/styles/theme';
+import { COLUMN_WIDTH } from '@/styles/tokens';
 import { AlterItem } from './alter-item';
 import { ListSummary } from './list-summary';
 import { SortSheet } from './sort-sheet';
 import { useAlterList } from './use-alter-list';
 
 const CARD_WIDTH = 112;
-const COLUMN_WIDTH = 640;
 
 function useGridColumns(): number {
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 32;

@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/button';
+import { SectionHeading } from '@/components/card';
 import { List } from '@/components/list';
 import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
@@ -77,16 +78,9 @@ export function HistoryScreen({ alterId }: { alterId?: string }) {
     return (
       <>
         {view !== 'day' && !(newer && isSameDay(newer.at, entry.at)) && (
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="label"
-            tone="muted"
-            bold
-            className="pb-2 pl-1 pt-2"
-          >
+          <SectionHeading className="pb-2 pl-1 pt-2">
             {formatDay(entry.at)}
-          </Text>
+          </SectionHeading>
         )}
         <EntryRow
           entry={entry}

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
+import { SectionHeading } from '@/components/card';
 import { FronterAvatar, FronterName } from '@/components/fronter-chip';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
@@ -17,6 +18,7 @@ import { useNow } from '@/hooks/use-now';
 import { frontStore } from '@/stores/front';
 import { useTerms } from '@/stores/settings';
 import { useTheme } from '@/styles/theme';
+import { COLUMN_WIDTH } from '@/styles/tokens';
 import type { Act } from '../use-act';
 import { useTint } from '../use-tint';
 import { COCONSCIOUS, joinFacts, remarksOf } from '../words';
@@ -24,7 +26,6 @@ import { SmallButton } from '../small-button';
 
 const GAP = 8;
 const MARGIN = 16;
-const COLUMN = 640;
 const CARD_WIDTH = 164;
 /** An ended card's place stays empty for this long, so a double tap cannot end its neighbour too. */
 const VACANCY_MS = 600;
@@ -102,7 +103,7 @@ export function FrontStrip(actions: Actions) {
   const t = useTerms();
   const time = useNow();
   const { textScale } = useTheme();
-  const room = Math.min(useWindowDimensions().width, COLUMN) - 2 * MARGIN;
+  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * MARGIN;
   const sessions = frontStore((front) => front.sessions);
   const [ended, setEnded] = useState<OpenSession>();
 
@@ -130,16 +131,9 @@ export function FrontStrip(actions: Actions) {
 
   return (
     <View className="gap-2">
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="label"
-        tone="muted"
-        bold
-        className="pl-1"
-      >
+      <SectionHeading className="pl-1">
         Here now{sessions.length > 2 ? `: ${sessions.length}` : ''}
-      </Text>
+      </SectionHeading>
       {cards.length === 0 ? (
         <View
           className="items-center justify-center rounded-2xl border border-dashed border-line px-4"

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { AlterPicker } from '@/components/alter/alter-picker';
 import { AlterChip } from '@/components/alter/alter-chip';
 import { IconButton } from '@/components/button';
+import { SectionHeading } from '@/components/card';
 import { ChoiceChips } from '@/components/chip';
 import { List } from '@/components/list';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
 import {
   listTimeline,
   type TimelineEntry,
@@ -126,16 +126,9 @@ export function TimelineScreen() {
         }
         renderItem={(item) =>
           'day' in item ? (
-            <Text
-              role="heading"
-              aria-level={2}
-              variant="label"
-              tone="muted"
-              bold
-              className="pl-1 pt-2"
-            >
+            <SectionHeading className="pl-1 pt-2">
               {formatDay(item.day)}
-            </Text>
+            </SectionHeading>
           ) : (
             <TimelineRow entry={item} names={names} onOpen={open} />
           )

@@ -6,9 +6,6 @@ import { useAppTheme } from '@/styles/app-theme';
 import { surfaceOn, surfaceOver, type Surface } from '@/styles/look-theme';
 import type { Theme } from '@/styles/theme';
 
-/** As wide as a screen's column gets. */
-export const COLUMN_WIDTH = 640;
-
 /** A theme for one kind of ground. `scrim` is the opacity of the card colour that text needs behind it. */
 export type Ground = Theme & Surface & { scrim: number };
 

@@ -5,7 +5,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { labelOf } from '@/domain/look/options';
 import { useTheme } from '@/styles/theme';
-import { COLUMN_WIDTH } from '../page/dress';
+import { COLUMN_WIDTH } from '@/styles/tokens';
 
 const PANEL_PADDING = 12;
 const TILE_EDGE = 5;
